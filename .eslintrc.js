@@ -1,4 +1,20 @@
 module.exports = {
   root: true,
   extends: '@react-native',
+  ignorePatterns: ['/server/', '/src/types/api/', '/coverage/', '/vendor/'],
+  rules: {
+    'react-native/no-inline-styles': 'off',
+    // `void promise;` marks a promise that is deliberately not awaited.
+    'no-void': ['warn', {allowAsStatement: true}],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {'@typescript-eslint/no-explicit-any': 'error'},
+    },
+    {
+      files: ['test/**'],
+      env: {jest: true},
+    },
+  ],
 };

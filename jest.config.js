@@ -1,3 +1,41 @@
+// Packages that are published as ES modules, Flow or TypeScript, by name prefix.
+const transformedPackages = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@rnmapbox',
+  '@invertase',
+  '@hookform',
+  'nanoid',
+  'standard-navigation',
+  'uuid',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/server/'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/setup/nativeModules.ts',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/hooks.ts'],
+  moduleNameMapper: {
+    // The package's CommonJS build does not load under Jest.
+    '^@gorhom/bottom-sheet$':
+      '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+  },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!${transformedPackages.join('|')})`,
+  ],
+  // With an empty cache, the first render in a file also compiles React Native.
+  testTimeout: 30_000,
 };

@@ -1,0 +1,11 @@
+import {defineConfig} from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'src/types/api',
+  logs: {file: false},
+  plugins: [
+    '@hey-api/typescript',
+    {name: 'zod', dates: {offset: true}, requests: false, responses: false},
+  ],
+});

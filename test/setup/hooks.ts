@@ -1,0 +1,28 @@
+import {format} from 'node:util';
+import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
+
+setUpTests();
+// @gorhom/bottom-sheet passes dependency arrays, and Reanimated warns about each one.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
+let errorMessages: string[] = [];
+
+beforeEach(() => {
+  clearAllMockStorages();
+  errorMessages = [];
+  // A test that expects an error replaces this with its own `mockImplementation`.
+  jest.spyOn(console, 'error').mockImplementation((...args) => {
+    errorMessages.push(format(...args));
+  });
+});
+
+afterEach(() => {
+  if (errorMessages.length > 0) {
+    throw new Error(`Unexpected console.error:\n${errorMessages.join('\n\n')}`);
+  }
+});
