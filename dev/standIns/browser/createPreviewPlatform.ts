@@ -1,0 +1,34 @@
+/// <reference lib="dom" />
+import {version} from '../../../package.json';
+import type {AppPlatform} from '../../../src/platform';
+import {createBillingStandIn} from '../billing';
+import {createDevConfig} from '../config';
+import {createGeofencingStandIn} from '../geofencing';
+import {createLocationStandIn} from '../location';
+import {createPushStandIn} from '../push';
+import {BrowserDatePicker} from './DatePicker';
+import {browserFiles, browserShare} from './files';
+import {browserLinks} from './links';
+import {browserTokenStorage} from './tokenStorage';
+
+export type PreviewPlatform = ReturnType<typeof createPreviewPlatform>;
+
+/** The browser preview's platform. The dev panel drives its stand-ins. */
+export function createPreviewPlatform({apiUrl}: {apiUrl: string}) {
+  return {
+    appVersion: version,
+    config: createDevConfig(apiUrl),
+    appleSignIn: {isSupported: false, signIn: async () => null},
+    billing: createBillingStandIn(),
+    clipboard: {copyText: text => navigator.clipboard.writeText(text)},
+    DatePicker: BrowserDatePicker,
+    files: browserFiles,
+    geofencing: createGeofencingStandIn(),
+    haptics: {trigger: () => {}},
+    links: browserLinks,
+    location: createLocationStandIn(),
+    push: createPushStandIn(),
+    share: browserShare,
+    tokenStorage: browserTokenStorage,
+  } satisfies AppPlatform;
+}

@@ -1,0 +1,14 @@
+import type {PermissionRationale, Position, Unsubscribe} from './common';
+
+export type PositionUpdate =
+  | {status: 'located'; position: Position}
+  | {status: 'denied'}
+  | {status: 'unavailable'};
+
+/** The foreground position. Screens read it through `useUserPosition`. */
+export interface LocationProvider {
+  /** Prompts if the system still allows it, and resolves to whether access is granted. */
+  requestPermission(rationale: PermissionRationale): Promise<boolean>;
+  /** Reports the current position and later moves. Never prompts. */
+  watchPosition(listener: (update: PositionUpdate) => void): Unsubscribe;
+}

@@ -1,0 +1,2 @@
+export {createFakePlatform, type FakePlatform} from './platform';
+export {createFakeTokenStorage} from './tokenStorage';
