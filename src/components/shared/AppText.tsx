@@ -1,0 +1,34 @@
+import {Text, type TextProps} from 'react-native';
+import {
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const {colors} = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import type {PropsWithChildren} from 'react';
+import {ScrollView, View} from 'react-native';
+import {createStyles, getHitSlop, radii, spacing} from '../../theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {Touchable, type TouchableProps} from './Touchable';
+
+const HEIGHT = 32;
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  /** A computed icon color, such as a tag's. */
+  iconColorValue?: string;
+  isSelected?: boolean;
+  /** Replaces the icon with a lock, for a Pro feature. */
+  isLocked?: boolean;
+}
+
+/** A pill: a button with `onPress`, and a static label without. */
+export function Chip({
+  label,
+  icon,
+  iconColorValue,
+  isSelected,
+  isLocked,
+  style,
+  ...touchableProps
+}: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'text';
+  const iconName = isLocked ? 'lock-outline' : icon;
+  const chipStyle = [styles.chip, isSelected && styles.selected, style];
+  const content = (
+    <>
+      {iconName && (
+        <Icon
+          name={iconName}
+          size={16}
+          color={color}
+          colorValue={iconColorValue}
+        />
+      )}
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}>
+        {label}
+      </AppText>
+    </>
+  );
+
+  if (!touchableProps.onPress) {
+    return <View style={chipStyle}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      hitSlop={getHitSlop(HEIGHT)}
+      style={chipStyle}
+      {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Chips that wrap onto further lines. */
+export function ChipGroup({children}: PropsWithChildren) {
+  const styles = useStyles();
+  return <View style={styles.group}>{children}</View>;
+}
+
+/** One scrolling line of chips, from screen edge to screen edge. */
+export function ChipBar({children}: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: HEIGHT,
+    maxWidth: 280,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
+  label: {flexShrink: 1},
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  bar: {flexGrow: 0, flexShrink: 0},
+  barContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+}));

@@ -1,0 +1,154 @@
+import type {ReactNode} from 'react';
+import {Switch, View, type StyleProp, type ViewStyle} from 'react-native';
+import {createStyles, spacing, useTheme} from '../../theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {IconTile} from './Tiles';
+import {Touchable} from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Replaces the icon tile, for example with an Avatar. */
+  leading?: ReactNode;
+  /** Secondary text on the right, such as the current setting. */
+  value?: string;
+  /** Static content that replaces a pressable row's chevron; null removes it. */
+  trailing?: ReactNode;
+  /** A control on the right. Screen readers reach it separately from the row. */
+  action?: ReactNode;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+  /** Shows a lock in place of the chevron, for a Pro feature. */
+  isLocked?: boolean;
+  hasDivider?: boolean;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A full-width row for people, settings and menus. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  action,
+  isDestructive,
+  isSelected,
+  isLocked,
+  hasDivider = true,
+  onPress,
+  style,
+}: ListRowProps) {
+  const styles = useStyles();
+  const hasIndicator = onPress && trailing === undefined && !action;
+  const content = (
+    <>
+      {leading ??
+        (icon && (
+          <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />
+        ))}
+      <View style={styles.lines}>
+        <AppText
+          variant="rowTitle"
+          color={isDestructive ? 'error' : 'text'}
+          numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {!!value && (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasIndicator && (
+        <Icon
+          name={isLocked ? 'lock-outline' : 'chevron-right'}
+          color="textSecondary"
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, hasDivider && styles.divider, style]}>
+      {onPress ? (
+        <Touchable
+          aria-selected={isSelected}
+          onPress={onPress}
+          style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'hasDivider'
+> {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onValueChange,
+  disabled,
+  ...rowProps
+}: SwitchRowProps) {
+  const {colors} = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      action={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onValueChange}
+          disabled={disabled}
+          thumbColor={colors.thumb}
+          trackColor={{false: colors.track, true: colors.primary}}
+        />
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  divider: {borderBottomWidth: 1, borderBottomColor: colors.border},
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+  },
+  lines: {flex: 1},
+  value: {maxWidth: '45%'},
+}));

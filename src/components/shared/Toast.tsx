@@ -1,0 +1,104 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {create} from 'zustand';
+import {
+  createStyles,
+  FLOATING_BUTTON_CLEARANCE,
+  radii,
+  shadows,
+  spacing,
+} from '../../theme';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
+
+const DEFAULT_DURATION_MS = 4000;
+const TAB_BAR_HEIGHT = 56;
+
+interface Toast {
+  message: string;
+  action?: {label: string; onPress: () => void};
+  durationMs?: number;
+}
+
+const useToastStore = create<{toast: Toast | null}>(() => ({toast: null}));
+
+/** Shows a short message with an optional action, replacing the current toast. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({toast});
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+function hideToast(): void {
+  useToastStore.setState({toast: null});
+}
+
+/** Renders the toast of `showToast`. Mounted once, by App. */
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {toast} = useToastStore();
+
+  useEffect(() => hideToast, []);
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(
+        hideToast,
+        toast.durationMs ?? DEFAULT_DURATION_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
+  if (!toast) {
+    return null;
+  }
+  const {message, action} = toast;
+  const bottom = insets.bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE;
+  return (
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      offset={{opened: bottom - spacing.gutter}}
+      style={[styles.container, {bottom}]}>
+      <View pointerEvents={action ? 'auto' : 'none'} style={styles.toast}>
+        <AppText color="onInverseSurface" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            hitSlop={spacing.gutter}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}>
+            <AppText variant="bodyStrong" color="inversePrimary">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    alignItems: 'center',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gutter,
+    maxWidth: '100%',
+    paddingVertical: spacing.md,
+    paddingHorizontal: 20,
+    borderRadius: radii.sheet + 2,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+  },
+  message: {flexShrink: 1},
+}));
