@@ -1,0 +1,64 @@
+"""Assembles the API from the domains' routers."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from forkmark.adapters import Adapters
+from forkmark.app_config.router import router as app_config_router
+from forkmark.auth.router import router as auth_router
+from forkmark.body_limit import MEGABYTE, BodyLimitMessageMiddleware
+from forkmark.config import Settings
+from forkmark.error_handlers import add_error_handlers
+from forkmark.errors import ErrorResponse
+from forkmark.places.router import router as places_router
+from forkmark.resources import create_resources
+from forkmark.saved_places.router import router as saved_places_router
+from forkmark.sync.idempotency import AlreadyAppliedError, answer_repeated_write
+from forkmark.users.router import router as users_router
+
+ROUTERS = [
+    places_router,
+    app_config_router,
+    auth_router,
+    users_router,
+    saved_places_router,
+]
+
+
+@asynccontextmanager
+async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.resources.close()
+
+
+def create_api() -> FastAPI:
+    """The routes without their resources, which is enough to produce the OpenAPI document."""
+    api = FastAPI(
+        title="Forkmark",
+        version=version("forkmark"),
+        docs=None,
+        lifespan=_manage_resources,
+        max_body_size=MEGABYTE,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+            "5XX": {"model": ErrorResponse, "description": "The request can be retried."},
+        },
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    add_error_handlers(api)
+    api.add_exception_handler(AlreadyAppliedError, answer_repeated_write)
+    api.add_middleware(GZipMiddleware, minimum_size=16_384, compresslevel=1)
+    api.add_middleware(BodyLimitMessageMiddleware)
+    return api
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.resources = create_resources(settings, adapters)
+    return app

@@ -1,0 +1,76 @@
+"""Sign-in sessions and refresh-token rotation."""
+
+import hashlib
+import secrets
+from datetime import timedelta
+
+from sqlmodel import col, delete, select
+
+from forkmark.auth.access_tokens import encode_access_token
+from forkmark.auth.models import RefreshToken, SignInSession
+from forkmark.auth.schemas import TokensResponse
+from forkmark.clock import get_current_time
+from forkmark.config import Settings
+from forkmark.database import Session
+from forkmark.users.models import User
+
+IDLE_SIGN_IN_LIFETIME = timedelta(days=180)
+
+
+async def sign_in_user(session: Session, settings: Settings, user: User) -> TokensResponse:
+    sign_in = SignInSession(user_id=user.id, expires_at=get_current_time() + IDLE_SIGN_IN_LIFETIME)
+    session.add(sign_in)
+    await session.flush()
+    return _issue_tokens(session, settings, sign_in)
+
+
+async def rotate_tokens(
+    session: Session, settings: Settings, refresh_token: str
+) -> TokensResponse | None:
+    """Exchange `refresh_token`, or return None if it is refused.
+
+    A token stays valid until one of its successors is used, so a lost response signs nobody out.
+    Presenting it after that means that two parties hold it, and revokes the whole sign-in.
+    """
+    result = await session.exec(
+        select(SignInSession, RefreshToken.generation)
+        .join(RefreshToken)
+        .where(RefreshToken.token_hash == _hash_token(refresh_token))
+        .with_for_update(of=SignInSession, key_share=True)
+    )
+    row = result.first()
+    if row is None:
+        return None
+    sign_in, generation = row
+    now = get_current_time()
+    if generation < sign_in.last_used_generation or sign_in.expires_at <= now:
+        await session.delete(sign_in)
+        return None
+    sign_in.last_used_generation = generation
+    sign_in.expires_at = now + IDLE_SIGN_IN_LIFETIME
+    return _issue_tokens(session, settings, sign_in)
+
+
+async def sign_out_device(session: Session, refresh_token: str) -> None:
+    sign_in_id = select(RefreshToken.sign_in_session_id).where(
+        RefreshToken.token_hash == _hash_token(refresh_token)
+    )
+    await session.exec(delete(SignInSession).where(col(SignInSession.id).in_(sign_in_id)))
+
+
+def _issue_tokens(session: Session, settings: Settings, sign_in: SignInSession) -> TokensResponse:
+    refresh_token = secrets.token_urlsafe(32)
+    session.add(
+        RefreshToken(
+            token_hash=_hash_token(refresh_token),
+            sign_in_session_id=sign_in.id,
+            generation=sign_in.last_used_generation + 1,
+        )
+    )
+    return TokensResponse(
+        access_token=encode_access_token(settings, sign_in), refresh_token=refresh_token
+    )
+
+
+def _hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()

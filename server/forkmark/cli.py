@@ -1,0 +1,17 @@
+"""The `forkmark` command."""
+
+import json
+
+import typer
+
+from forkmark.app import create_api
+from forkmark.app_config.commands import commands as app_config_commands
+
+cli = typer.Typer(help="Operate a Forkmark server.", no_args_is_help=True, add_completion=False)
+cli.add_typer(app_config_commands, name="config")
+
+
+@cli.command("openapi")
+def print_openapi_document() -> None:
+    """Print the OpenAPI document."""
+    typer.echo(json.dumps(create_api().openapi(), indent=2))

@@ -1,0 +1,34 @@
+"""Every job that the worker runs."""
+
+from typing import Any
+
+from arq import cron
+from arq.connections import RedisSettings
+
+from forkmark.adapters import Adapters
+from forkmark.config import Settings
+from forkmark.jobs.cleanup import delete_expired_rows
+from forkmark.jobs.context import JobContext
+from forkmark.jobs.serialization import deserialize_job, serialize_job
+from forkmark.resources import create_resources
+
+
+async def _close_resources(ctx: JobContext) -> None:
+    await ctx["resources"].close()
+
+
+def create_worker_settings(settings: Settings, adapters: Adapters) -> dict[str, Any]:
+    resources = create_resources(settings, adapters)
+    return {
+        "functions": [],
+        "cron_jobs": [
+            cron(delete_expired_rows, minute=0),
+        ],
+        "ctx": {"resources": resources},
+        "on_shutdown": _close_resources,
+        "redis_settings": RedisSettings.from_dsn(str(settings.redis_url)),
+        "queue_name": resources.redis.default_queue_name,
+        "job_serializer": serialize_job,
+        "job_deserializer": deserialize_job,
+        "keep_result": 0,
+    }

@@ -1,0 +1,28 @@
+"""Who may see a place."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, exists, not_, or_, select
+
+from forkmark.database import Session
+from forkmark.errors import NotFoundError
+from forkmark.places.models import Place
+from forkmark.saved_places.models import SavedPlace
+
+
+def is_place_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
+    """Dataset places are public. A user-created place is seen only through a visible record."""
+    return or_(
+        not_(col(Place.is_user_created)),
+        col(Place.created_by) == viewer_id,
+        exists().where(col(SavedPlace.place_id) == Place.id, col(SavedPlace.user_id) == viewer_id),
+    )
+
+
+async def get_visible_place(session: Session, viewer_id: UUID, place_id: UUID) -> Place:
+    query = select(Place).where(Place.id == place_id, is_place_visible_to(viewer_id))
+    place = (await session.exec(query)).first()
+    if place is None:
+        raise NotFoundError("place_not_found", "We couldn’t find that place.")
+    return place

@@ -1,0 +1,39 @@
+"""The rating rules."""
+
+from sqlmodel import col, select
+
+from forkmark.database import Session
+from forkmark.errors import InvalidInputError
+from forkmark.saved_places.models import RatingScale, SavedPlace, Visit
+from forkmark.users.models import Tier, User
+from forkmark.users.service import require_pro
+
+MAX_STAR_COUNT = 5
+NEWEST_VISIT_FIRST = (col(Visit.visited_on).desc(), col(Visit.created_at).desc(), col(Visit.id))
+
+
+def resolve_rating_scale(
+    user: User, rating: int | None, requested_scale: RatingScale | None
+) -> RatingScale | None:
+    """The scale to store with `rating`. Raises if `user` may not give that rating."""
+    if rating is None:
+        return None
+    scale = requested_scale or (RatingScale.TEN if user.tier == Tier.PRO else RatingScale.FIVE)
+    if scale == RatingScale.TEN:
+        require_pro(user, "Ratings from 1 to 10 come with Pro.")
+    elif rating > MAX_STAR_COUNT:
+        raise InvalidInputError("invalid_input", "Rate from 1 to 5 stars.")
+    return scale
+
+
+async def update_current_rating(session: Session, saved_place: SavedPlace) -> None:
+    """Copy the rating of the most recent visit that has one."""
+    result = await session.exec(
+        select(Visit)
+        .where(Visit.saved_place_id == saved_place.id, col(Visit.rating).is_not(None))
+        .order_by(*NEWEST_VISIT_FIRST)
+        .limit(1)
+    )
+    visit = result.first()
+    saved_place.current_rating = visit.rating if visit else None
+    saved_place.rating_scale = visit.rating_scale if visit else None

@@ -1,0 +1,91 @@
+"""Saving, editing and removing places. Every function expects `user`'s row to be locked."""
+
+from uuid import UUID
+
+from sqlmodel import func, select
+
+from forkmark.database import Session
+from forkmark.errors import ForbiddenError, NotFoundError
+from forkmark.places.visibility import get_visible_place
+from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
+from forkmark.saved_places.schemas import SavedPlaceCreate, SavedPlacePatch
+from forkmark.sync.conflicts import TimedWrite, reject_stale_write
+from forkmark.users.models import User
+
+
+def mark_saved_places_changed(session: Session, user: User) -> None:
+    """Call after any change to what `GET /saved-places` returns for `user`."""
+    user.saved_places_revision += 1
+    session.add(user)
+
+
+async def find_saved_place(session: Session, user: User, place_id: UUID) -> SavedPlace | None:
+    query = select(SavedPlace).where(SavedPlace.user_id == user.id, SavedPlace.place_id == place_id)
+    return (await session.exec(query)).first()
+
+
+async def get_saved_place(session: Session, user: User, place_id: UUID) -> SavedPlace:
+    saved_place = await find_saved_place(session, user, place_id)
+    if saved_place is None:
+        raise NotFoundError("saved_place_not_found", "This place isn’t in your saved places.")
+    return saved_place
+
+
+async def count_saved_places(session: Session, user: User) -> int:
+    return (await session.exec(select(func.count()).where(SavedPlace.user_id == user.id))).one()
+
+
+async def save_place(
+    session: Session, user: User, body: SavedPlaceCreate
+) -> tuple[SavedPlace, bool]:
+    """Return the user's one record of the place, and whether this call created it."""
+    mark_saved_places_changed(session, user)
+    if existing := await find_saved_place(session, user, body.place_id):
+        _merge_repeated_save(existing, body)
+        return existing, False
+
+    await get_visible_place(session, user.id, body.place_id)
+    limit = user.saved_place_limit
+    if limit is not None and await count_saved_places(session, user) >= limit:
+        raise ForbiddenError("save_limit_reached", f"You’ve filled your {limit} free places.")
+    saved_place = SavedPlace(**body.model_dump(), user_id=user.id, created_at=body.updated_at)
+    session.add(saved_place)
+    return saved_place, True
+
+
+def _merge_repeated_save(saved_place: SavedPlace, body: SavedPlaceCreate) -> None:
+    """Fill blank text and never demote a visited place.
+
+    Stored text is replaced only by a save that states a later `updated_at`.
+    """
+    is_newer = "updated_at" in body.model_fields_set and body.updated_at > saved_place.updated_at
+    if body.note and (is_newer or not saved_place.note):
+        saved_place.note = body.note
+    if body.source_note and (is_newer or not saved_place.source_note):
+        saved_place.source_note = body.source_note
+    if body.status == SavedPlaceStatus.VISITED:
+        saved_place.status = body.status
+    if is_newer:
+        saved_place.updated_at = body.updated_at
+
+
+async def update_saved_place(
+    session: Session, user: User, place_id: UUID, patch: SavedPlacePatch
+) -> SavedPlace:
+    saved_place = await get_saved_place(session, user, place_id)
+    reject_stale_write(patch, saved_place.updated_at)
+    saved_place.sqlmodel_update(patch.get_changes())
+    mark_saved_places_changed(session, user)
+    return saved_place
+
+
+async def remove_saved_place(
+    session: Session, user: User, place_id: UUID, removal: TimedWrite
+) -> None:
+    saved_place = await get_saved_place(session, user, place_id)
+    # The visits go with the place, so a visit that changed after the removal also overrules it.
+    latest_change = select(func.greatest(func.max(Visit.updated_at), saved_place.updated_at))
+    result = await session.exec(latest_change.where(Visit.saved_place_id == saved_place.id))
+    reject_stale_write(removal, result.one())
+    await session.delete(saved_place)
+    mark_saved_places_changed(session, user)

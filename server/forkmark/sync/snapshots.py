@@ -1,0 +1,55 @@
+"""Snapshot responses: a user's whole set of one record type, rendered as JSON by PostgreSQL.
+
+Building thousands of models in Python would block the event loop for every other request.
+"""
+
+from collections.abc import Awaitable, Callable, Iterable
+from importlib.metadata import version
+from typing import Annotated, Any
+
+from fastapi import Header, Response
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, func, literal_column
+
+from forkmark.tables import Table
+
+SERVER_VERSION = version("forkmark")
+
+IfNoneMatch = Annotated[str | None, Header()]
+
+# Pass as `responses=` to every snapshot route.
+SNAPSHOT_RESPONSES: dict[int | str, dict[str, Any]] = {
+    304: {"description": "The snapshot still has the ETag in If-None-Match."}
+}
+
+
+def build_json_object(
+    schema: type[BaseModel], table: type[Table], **expressions: ColumnElement[Any]
+) -> ColumnElement[Any]:
+    """A JSON object with `schema`'s fields, each from `expressions` or else `table`'s column."""
+    arguments: list[ColumnElement[Any]] = []
+    for name in schema.model_fields:
+        value = expressions[name] if name in expressions else getattr(table, name)
+        arguments += [literal_column(f"'{name}'"), value]
+    return func.json_build_object(*arguments)
+
+
+def create_json_response(document: str, status_code: int = 200) -> Response:
+    return Response(document, status_code, media_type="application/json")
+
+
+async def create_snapshot_response(
+    revision: str, if_none_match: str | None, read_items: Callable[[], Awaitable[Iterable[str]]]
+) -> Response:
+    """Answer 304 if the client holds `revision`, or else the JSON documents from `read_items`.
+
+    The caller reads `revision` before the items, so that an ETag is never newer than its body.
+    """
+    etag = f'W/"{SERVER_VERSION}-{revision}"'
+    if if_none_match == etag:
+        response = Response(status_code=304)
+    else:
+        response = create_json_response('{"items":[' + ",".join(await read_items()) + "]}")
+    # The app stores snapshots itself, per user. The phone's HTTP cache must not keep a copy.
+    response.headers.update({"ETag": etag, "Cache-Control": "no-store"})
+    return response

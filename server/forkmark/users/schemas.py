@@ -1,0 +1,41 @@
+import re
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, BaseModel, Field
+
+from forkmark.schemas import ResponseModel
+from forkmark.users.models import HANDLE_PATTERN, ProSource, Tier
+
+
+def _validate_handle(handle: str) -> str:
+    if not re.fullmatch(HANDLE_PATTERN, handle):
+        raise ValueError("Use 3–20 lowercase letters, digits or underscores.")
+    return handle
+
+
+Handle = Annotated[
+    str, AfterValidator(_validate_handle), Field(json_schema_extra={"pattern": HANDLE_PATTERN})
+]
+
+
+class HandleRequest(BaseModel):
+    handle: Handle
+
+
+class HandleAvailabilityResponse(ResponseModel):
+    is_available: bool
+
+
+class CurrentUserResponse(ResponseModel):
+    id: UUID
+    email: str | None
+    handle: str | None
+    display_name: str
+    avatar_url: str | None
+    tier: Tier
+    pro_source: ProSource
+    pro_expires_at: datetime | None
+    saved_place_limit: int | None
+    created_at: datetime
