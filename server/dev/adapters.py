@@ -1,0 +1,8 @@
+from dev.mailer import RecordingMailer
+from forkmark.adapters import Adapters
+
+
+def create_dev_adapters() -> Adapters:
+    return Adapters(
+        mailer=RecordingMailer(),
+    )

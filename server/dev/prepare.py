@@ -1,0 +1,53 @@
+"""`python -m dev.prepare` readies the dev database. It is safe to run again."""
+
+import asyncio
+import sys
+
+import asyncpg
+from pydantic import ValidationError
+from redis import RedisError
+
+from dev.adapters import create_dev_adapters
+from dev.databases import create_database
+from dev.demo.accounts import DEMO_ACCOUNTS
+from dev.demo.loader import load_demo_data
+from dev.settings import DevSettings
+from forkmark.database import open_transaction
+from forkmark.resources import Resources, create_resources
+
+
+async def prepare_services(resources: Resources) -> str | None:
+    """Return a one-line description of the missing prerequisite, if there is one."""
+    try:
+        await resources.redis.ping()
+    except RedisError as error:
+        return f"Cannot use Redis: start it, or set REDIS_URL. ({error})"
+    try:
+        await create_database(resources.settings)
+    except (OSError, asyncpg.PostgresError) as error:
+        return f"Cannot use PostgreSQL: start it, or set DATABASE_URL. ({error})"
+    return None
+
+
+async def prepare_database(settings: DevSettings) -> str | None:
+    resources = create_resources(settings, create_dev_adapters())
+    try:
+        if failure := await prepare_services(resources):
+            return failure
+        async with open_transaction(resources) as session:
+            await load_demo_data(session)
+    finally:
+        await resources.close()
+    print("Test logins:")
+    for account in DEMO_ACCOUNTS:
+        print(f"  {account.email:24}{account.description}")
+    return None
+
+
+if __name__ == "__main__":
+    try:
+        dev_settings = DevSettings()
+    except ValidationError as validation_error:
+        first_error = validation_error.errors()[0]
+        sys.exit(f"{str(first_error['loc'][0]).upper()} is not valid: {first_error['msg']}")
+    sys.exit(asyncio.run(prepare_database(dev_settings)))
