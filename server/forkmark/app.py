@@ -6,6 +6,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from forkmark.adapters import Adapters
 from forkmark.app_config.router import router as app_config_router
@@ -42,7 +43,6 @@ def create_api() -> FastAPI:
         version=version("forkmark"),
         docs=None,
         lifespan=_manage_resources,
-        max_body_size=MEGABYTE,
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused."},
@@ -54,6 +54,8 @@ def create_api() -> FastAPI:
     add_error_handlers(api)
     api.add_exception_handler(AlreadyAppliedError, answer_repeated_write)
     api.add_middleware(GZipMiddleware, minimum_size=16_384, compresslevel=1)
+    # `FastAPI(max_body_size=...)` would answer from outside the middleware that words the refusal.
+    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MEGABYTE)
     api.add_middleware(BodyLimitMessageMiddleware)
     return api
 

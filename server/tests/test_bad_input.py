@@ -40,3 +40,13 @@ async def test_body_over_the_limit_is_refused_with_the_limit(user, place):
 
 async def test_unknown_route_has_the_error_body(client):
     assert (await client.get("/unknown")).json() == {"code": "not_found", "message": "Not Found"}
+
+
+async def test_streamed_body_over_the_limit_is_refused(user):
+    async def generate_chunks():
+        for _ in range(20):
+            yield b" " * 100_000
+
+    response = await user.post("/saved-places", content=generate_chunks(), headers=JSON_HEADERS)
+
+    assert (response.status_code, response.json()["code"]) == (413, "too_large")
