@@ -1,7 +1,13 @@
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['/server/', '/src/types/api/', '/coverage/', '/vendor/'],
+  ignorePatterns: [
+    '/server/',
+    '/src/types/api/',
+    '/coverage/',
+    '/vendor/',
+    '/test-results/',
+  ],
   rules: {
     'react-native/no-inline-styles': 'off',
     // `void promise;` marks a promise that is deliberately not awaited.
@@ -15,6 +21,22 @@ module.exports = {
     {
       files: ['test/**'],
       env: {jest: true},
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      rules: {'no-empty-pattern': 'off'},
+    },
+    {
+      // The preview's DOM types are visible to the whole project, but a phone has no DOM.
+      files: ['App.tsx', 'src/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          'document',
+          'window',
+          'localStorage',
+          'navigator',
+          'location',
+        ],
+      },
     },
   ],
 };

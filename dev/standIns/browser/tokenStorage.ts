@@ -1,11 +1,11 @@
 import type {TokenStorage} from '../../../src/platform';
 
-const STORAGE_KEY = 'forkmark.tokens';
+export const TOKEN_STORAGE_KEY = 'forkmark.tokens';
 
 export const browserTokenStorage: TokenStorage = {
   loadTokens: async () =>
-    JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null'),
+    JSON.parse(localStorage.getItem(TOKEN_STORAGE_KEY) ?? 'null'),
   saveTokens: async tokens =>
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(tokens)),
-  clearTokens: async () => localStorage.removeItem(STORAGE_KEY),
+    localStorage.setItem(TOKEN_STORAGE_KEY, JSON.stringify(tokens)),
+  clearTokens: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
 };

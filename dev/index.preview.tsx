@@ -1,0 +1,22 @@
+/// <reference lib="dom" />
+import {createRoot} from 'react-dom/client';
+
+import App from '../App';
+import {DevApp} from './DevApp';
+import {createDevApi} from './panel/devApi';
+import {createPreviewPlatform} from './standIns/browser/createPreviewPlatform';
+
+const {apiUrl, showDevPanel} = window.previewSettings;
+const platform = createPreviewPlatform({apiUrl});
+const devTools = {
+  platform,
+  devApi: createDevApi(apiUrl),
+  reloadApp: () => window.location.assign('/'),
+};
+
+// For end-to-end tests, which drive the stand-ins through `page.evaluate`.
+Object.assign(window, {previewPlatform: platform});
+
+createRoot(document.getElementById('root')!).render(
+  showDevPanel ? <DevApp devTools={devTools} /> : <App platform={platform} />,
+);
