@@ -1,9 +1,17 @@
-/**
- * @format
- */
+import './src/polyfills';
 
-import { AppRegistry } from 'react-native';
+import {AppRegistry} from 'react-native';
+import Config from 'react-native-config';
+
 import App from './App';
-import { name as appName } from './app.json';
+import {name as appName} from './app.json';
+import {parseReleaseSettings} from './src/config/releaseSettings';
+import {createNativePlatform} from './src/platform/native';
 
-AppRegistry.registerComponent(appName, () => App);
+const platform = createNativePlatform(parseReleaseSettings(Config));
+
+function ReleaseApp() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(appName, () => ReleaseApp);

@@ -26,7 +26,7 @@ export function createLocationStandIn(): LocationStandIn {
     state,
     moveTo: position => state.setState({position}),
     setDenied: isDenied => state.setState({isDenied}),
-    requestPermission: async () => !state.getState().isDenied,
+    requestPermission: async () => {},
     watchPosition(listener) {
       function reportState({position, isDenied}: LocationState): void {
         listener(isDenied ? {status: 'denied'} : {status: 'located', position});

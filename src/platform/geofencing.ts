@@ -11,7 +11,7 @@ export interface Geofence extends Position {
 
 export type GeofencingEvent =
   | {type: 'enter'; geofenceId: string}
-  /** The device has moved, so the closest places may have changed. */
+  /** The device has moved about 1 km, so the closest places may have changed. */
   | {type: 'move'; position: Position};
 
 /** Background region monitoring. Positions never leave the device. */
@@ -20,8 +20,11 @@ export interface Geofencing {
   requestPermission(
     rationale: PermissionRationale,
   ): Promise<GeofencingPermission>;
-  /** Replaces the monitored set. Monitoring continues after the app closes or the device restarts. */
-  startMonitoring(geofences: Geofence[]): Promise<void>;
+  /**
+   * Replaces the monitored set, which was selected at `position`.
+   * Monitoring continues after the app closes or the device restarts.
+   */
+  startMonitoring(geofences: Geofence[], position: Position): Promise<void>;
   /** Stops monitoring and removes every geofence. */
   stopMonitoring(): Promise<void>;
   /** Call it from the entry point: no component is mounted when the app is closed. */

@@ -7,8 +7,8 @@ export type PositionUpdate =
 
 /** The foreground position. Screens read it through `useUserPosition`. */
 export interface LocationProvider {
-  /** Prompts if the system still allows it, and resolves to whether access is granted. */
-  requestPermission(rationale: PermissionRationale): Promise<boolean>;
+  /** Prompts if the system still allows it. `watchPosition` reports the answer. */
+  requestPermission(rationale?: PermissionRationale): Promise<void>;
   /** Reports the current position and later moves. Never prompts. */
   watchPosition(listener: (update: PositionUpdate) => void): Unsubscribe;
 }

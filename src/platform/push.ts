@@ -20,7 +20,10 @@ export interface LocalNotification extends PushMessage {
 
 export interface PushService {
   getPermission(): Promise<PushPermission>;
-  /** Prompts if needed and resolves to whether notifications are allowed. On iOS, `onToken` follows. */
+  /**
+   * Prompts if needed and resolves to whether notifications are allowed. Call it on each launch
+   * once they are: it renews the iOS token and starts Android's background fetch.
+   */
   register(): Promise<boolean>;
   /** Stops remote push, removes shown and scheduled notifications, and clears the badge. */
   unregister(): Promise<void>;

@@ -5,6 +5,7 @@ import {
   ReanimatedLogLevel,
   setUpTests,
 } from 'react-native-reanimated';
+import {clearUserPosition} from '../../src/hooks/userPositionStore';
 
 setUpTests();
 // @gorhom/bottom-sheet passes dependency arrays, and Reanimated warns about each one.
@@ -13,6 +14,7 @@ configureReanimatedLogger({level: ReanimatedLogLevel.error});
 let errorMessages: string[] = [];
 
 beforeEach(() => {
+  clearUserPosition();
   clearAllMockStorages();
   errorMessages = [];
   // A test that expects an error replaces this with its own `mockImplementation`.
