@@ -2,3 +2,4 @@
 export {default as categories} from './categories.json';
 export {default as common} from './common.json';
 export {default as location} from './location.json';
+export {default as sync} from './sync.json';

@@ -1,0 +1,78 @@
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import {useStore} from 'zustand';
+
+import {fetchCurrentUser} from '../services/users';
+import {AccountManager, type Account} from '../sync/accountManager';
+import {deviceStorage} from '../sync/deviceStorage';
+import {usePlatform} from './PlatformProvider';
+
+/** Invalidate to refetch the signed-in user. */
+export const CURRENT_USER_QUERY_KEY = ['currentUser'];
+
+const AccountManagerContext = createContext<AccountManager | null>(null);
+
+/** Refetches the cached user at start, on foregrounding and on reconnection. */
+function CurrentUserRefresher({account}: {account: Account}) {
+  const manager = useAccountManager();
+  const {data: user, dataUpdatedAt} = useQuery({
+    queryKey: [...CURRENT_USER_QUERY_KEY, account.user.id],
+    queryFn: () => fetchCurrentUser(account.api),
+  });
+  useEffect(() => {
+    if (user) {
+      manager.updateUser(user);
+    }
+  }, [manager, user, dataUpdatedAt]);
+  return null;
+}
+
+export function AuthProvider({children}: PropsWithChildren) {
+  const {config, tokenStorage} = usePlatform();
+  const queryClient = useQueryClient();
+  const [manager] = useState(
+    () =>
+      new AccountManager({
+        apiUrl: config.apiUrl,
+        queryClient,
+        storage: deviceStorage,
+        tokenStorage,
+      }),
+  );
+  const {phase, account} = useStore(manager.store);
+  const [restoreError, setRestoreError] = useState<unknown>(null);
+
+  useEffect(() => {
+    manager.restore().catch(setRestoreError);
+    return () => {
+      void manager.stop();
+    };
+  }, [manager]);
+
+  if (restoreError) {
+    // Continuing without the stored outbox would send later writes out of order.
+    throw restoreError;
+  }
+  return (
+    <AccountManagerContext value={manager}>
+      {phase === 'active' && account && (
+        <CurrentUserRefresher account={account} />
+      )}
+      {children}
+    </AccountManagerContext>
+  );
+}
+
+export function useAccountManager(): AccountManager {
+  const manager = useContext(AccountManagerContext);
+  if (manager === null) {
+    throw new Error('useAccountManager must be called inside AuthProvider.');
+  }
+  return manager;
+}

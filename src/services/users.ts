@@ -1,0 +1,32 @@
+import {
+  zCurrentUserResponse,
+  zHandleAvailabilityResponse,
+} from '../types/api/zod.gen';
+import type {CurrentUser} from '../types/models';
+import type {ApiClient} from './apiClient';
+
+export function fetchCurrentUser(api: ApiClient): Promise<CurrentUser> {
+  return api.fetchJson(zCurrentUserResponse, {url: '/me'});
+}
+
+export function setHandle(
+  api: ApiClient,
+  handle: string,
+): Promise<CurrentUser> {
+  return api.fetchJson(zCurrentUserResponse, {
+    method: 'PUT',
+    url: '/handle',
+    data: {handle},
+  });
+}
+
+export async function checkHandleAvailability(
+  api: ApiClient,
+  handle: string,
+): Promise<boolean> {
+  const body = await api.fetchJson(zHandleAvailabilityResponse, {
+    url: '/handle/availability',
+    params: {handle},
+  });
+  return body.is_available;
+}

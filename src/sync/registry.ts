@@ -1,0 +1,27 @@
+import type {OperationDefinition, SnapshotDefinition} from './definitions';
+import {savedPlaceOperations} from './savedPlaces/savedPlaceOperations';
+import {savedPlacesSnapshot} from './savedPlaces/savedPlacesSnapshot';
+import {visitOperations} from './savedPlaces/visitOperations';
+
+export const snapshotDefinitions: SnapshotDefinition[] = [savedPlacesSnapshot];
+
+const operationDefinitions: OperationDefinition[] = [
+  ...savedPlaceOperations,
+  ...visitOperations,
+];
+
+const definitionsByType = new Map(
+  operationDefinitions.map(definition => [definition.type, definition]),
+);
+
+export function isOperationType(type: string): boolean {
+  return definitionsByType.has(type);
+}
+
+export function getOperationDefinition(type: string): OperationDefinition {
+  const definition = definitionsByType.get(type);
+  if (definition === undefined) {
+    throw new Error(`Operation type "${type}" is not in sync/registry.ts.`);
+  }
+  return definition;
+}

@@ -1,0 +1,187 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import {
+  QueryObserver,
+  queryOptions,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import type {ApiClient} from '../services/apiClient';
+import {fetchSnapshot} from '../services/snapshots';
+import type {SnapshotDefinition, SnapshotEditor} from './definitions';
+import {snapshotDefinitions} from './registry';
+import {
+  EMPTY_SNAPSHOT,
+  editItems,
+  shareEqualItems,
+  type Snapshot,
+} from './snapshot';
+import {SnapshotStorage} from './snapshotStorage';
+
+/** Pass to `invalidateQueries` to refetch a snapshot. */
+export function getSnapshotQueryKey(definition: SnapshotDefinition): string[] {
+  return ['snapshots', definition.name];
+}
+
+export function shareSnapshot(previous: unknown, next: unknown): Snapshot {
+  const previousSnapshot = (previous ?? EMPTY_SNAPSHOT) as Snapshot;
+  const {items, etag, isComplete} = next as Snapshot;
+  const sharedItems = shareEqualItems(previousSnapshot.items, items);
+  const isEqual =
+    sharedItems === previousSnapshot.items &&
+    etag === previousSnapshot.etag &&
+    isComplete === previousSnapshot.isComplete;
+  return isEqual ? previousSnapshot : {items: sharedItems, etag, isComplete};
+}
+
+/** One user's confirmed data: held by TanStack Query and mirrored to the storage. */
+export class SnapshotCache {
+  private readonly api: ApiClient;
+  private readonly queryClient: QueryClient;
+  private readonly keyPrefix: string;
+  private readonly storages: Map<SnapshotDefinition, SnapshotStorage>;
+  private readonly staleDefinitions = new Set<SnapshotDefinition>();
+  private unsubscribeCallbacks: (() => void)[] = [];
+  private lastPersistence: Promise<unknown> = Promise.resolve();
+  private isStopped = false;
+
+  constructor(
+    api: ApiClient,
+    queryClient: QueryClient,
+    storage: AsyncStorage,
+    keyPrefix: string,
+  ) {
+    this.api = api;
+    this.queryClient = queryClient;
+    this.keyPrefix = keyPrefix;
+    this.storages = new Map(
+      snapshotDefinitions.map(definition => [
+        definition,
+        new SnapshotStorage(
+          storage,
+          `${keyPrefix}${definition.name}/`,
+          definition,
+        ),
+      ]),
+    );
+  }
+
+  getQueryOptions<Item>(definition: SnapshotDefinition<Item>) {
+    return queryOptions<Snapshot<Item>>({
+      queryKey: [...getSnapshotQueryKey(definition), this.keyPrefix],
+      queryFn: ({signal}) => this.download(definition, signal),
+      structuralSharing: shareSnapshot,
+      gcTime: Infinity,
+    });
+  }
+
+  getSnapshot<Item>(definition: SnapshotDefinition<Item>): Snapshot<Item> {
+    const {queryKey} = this.getQueryOptions(definition);
+    return this.queryClient.getQueryData(queryKey) ?? EMPTY_SNAPSHOT;
+  }
+
+  async load(): Promise<void> {
+    for (const [definition, storage] of this.storages) {
+      const snapshot = await storage.read();
+      const {queryKey, ...options} = this.getQueryOptions(definition);
+      this.queryClient.setQueryDefaults(queryKey, options);
+      this.queryClient.setQueryData(queryKey, snapshot, {updatedAt: 0});
+    }
+  }
+
+  /** Observes every snapshot, so that each is kept current with no screen open. */
+  start(): void {
+    this.unsubscribeCallbacks = snapshotDefinitions.map(definition =>
+      new QueryObserver(
+        this.queryClient,
+        this.getQueryOptions(definition),
+      ).subscribe(() => {
+        // A failed write leaves the earlier copy, which the next write replaces.
+        this.persist().catch(() => {});
+      }),
+    );
+  }
+
+  /** Resolves once no write to the storage is running or can start. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
+    await this.lastPersistence;
+  }
+
+  /** Stores a write's result in each snapshot that `edit` addresses. */
+  async confirm(edit: (editor: SnapshotEditor) => void): Promise<void> {
+    for (const definition of snapshotDefinitions) {
+      const snapshot = this.getSnapshot(definition);
+      const items = editItems(definition, snapshot.items, edit);
+      if (items !== snapshot.items) {
+        this.replace(definition, {...snapshot, items, etag: null});
+      }
+    }
+    await this.persist();
+  }
+
+  /**
+   * Reads and stores every snapshot. It bypasses `fetchQuery`, which would join
+   * an older read, and which resolves with the old data if it is cancelled.
+   */
+  async reload(): Promise<void> {
+    for (const definition of snapshotDefinitions) {
+      this.replace(definition, await this.download(definition));
+    }
+    await this.persist();
+  }
+
+  markStale(definitions: SnapshotDefinition[] = snapshotDefinitions): void {
+    definitions.forEach(definition => this.staleDefinitions.add(definition));
+  }
+
+  /** Refetches, in the background, what `markStale` has collected. */
+  refetchStale(): void {
+    for (const definition of this.staleDefinitions) {
+      const {queryKey} = this.getQueryOptions(definition);
+      void this.queryClient.invalidateQueries({queryKey});
+    }
+    this.staleDefinitions.clear();
+  }
+
+  private replace(definition: SnapshotDefinition, snapshot: Snapshot): void {
+    this.assertRunning();
+    const {queryKey} = this.getQueryOptions(definition);
+    // A read that began before the write committed would undo it.
+    if (this.queryClient.isFetching({queryKey}) > 0) {
+      void this.queryClient.cancelQueries({queryKey});
+      this.markStale([definition]);
+    }
+    this.queryClient.setQueryData(queryKey, snapshot);
+  }
+
+  private async persist(): Promise<void> {
+    this.assertRunning();
+    const writes = [...this.storages].map(([definition, storage]) =>
+      storage.write(this.getSnapshot(definition)),
+    );
+    this.lastPersistence = Promise.allSettled(writes);
+    await Promise.all(writes);
+  }
+
+  private assertRunning(): void {
+    if (this.isStopped) {
+      throw new Error(`The snapshot cache "${this.keyPrefix}" is stopped.`);
+    }
+  }
+
+  private async download<Item>(
+    definition: SnapshotDefinition<Item>,
+    signal?: AbortSignal,
+  ): Promise<Snapshot<Item>> {
+    const cached = this.getSnapshot(definition);
+    const body = await fetchSnapshot(this.api, definition, cached.etag, signal);
+    if (body === null) {
+      return cached;
+    }
+    const items = new Map(
+      body.items.map(item => [definition.getKey(item), item]),
+    );
+    return {items, etag: body.etag, isComplete: true};
+  }
+}

@@ -1,0 +1,144 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import {z} from 'zod';
+
+import type {SnapshotDefinition} from './definitions';
+import {EMPTY_SNAPSHOT, type Snapshot} from './snapshot';
+import {
+  createTaskQueue,
+  listKeys,
+  parseStoredValue,
+  readValues,
+  removeKeys,
+} from './storage';
+
+// Android cannot read back a value of about 2 MB. A part has at most 100,000
+// code points, which is 400 KB of UTF-8.
+const MAX_PART_LENGTH = 100_000;
+const PART_PATTERN = new RegExp(`[^]{1,${MAX_PART_LENGTH}}`, 'gu');
+
+const zManifest = z.object({
+  formatVersion: z.literal(1),
+  etag: z.string().nullable(),
+  isComplete: z.boolean(),
+  /** Reveals a missing or surplus item. */
+  itemCount: z.number(),
+});
+
+/** Keeps a snapshot on the device, item by item, so that one edit writes one item. */
+export class SnapshotStorage {
+  private readonly runExclusively = createTaskQueue();
+  private readonly storage: AsyncStorage;
+  private readonly keyPrefix: string;
+  private readonly definition: SnapshotDefinition;
+  /** What the storage holds; null if it may hold damaged entries as well. */
+  private stored: Snapshot | null = null;
+
+  constructor(
+    storage: AsyncStorage,
+    keyPrefix: string,
+    definition: SnapshotDefinition,
+  ) {
+    this.storage = storage;
+    this.keyPrefix = keyPrefix;
+    this.definition = definition;
+  }
+
+  /** Returns the readable items. After any damage the ETag is null, which forces a download. */
+  async read(): Promise<Snapshot> {
+    const values = await readValues(this.storage, this.keyPrefix).catch(
+      () => null,
+    );
+    if (values === null) {
+      return EMPTY_SNAPSHOT;
+    }
+    const items = new Map<string, unknown>();
+    let hasCorruptItem = false;
+    for (const json of this.joinParts(values)) {
+      const item = parseStoredValue(this.definition.itemSchema, json);
+      if (item === null) {
+        hasCorruptItem = true;
+      } else {
+        items.set(this.definition.getKey(item), item);
+      }
+    }
+    const manifest = parseStoredValue(zManifest, values.get(this.manifestKey));
+    if (hasCorruptItem || manifest?.itemCount !== items.size) {
+      return {...EMPTY_SNAPSHOT, items};
+    }
+    this.stored = {items, etag: manifest.etag, isComplete: manifest.isComplete};
+    return this.stored;
+  }
+
+  /** Writes the items that differ, by identity, from those last read or written. */
+  write(snapshot: Snapshot): Promise<void> {
+    return this.runExclusively(async () => {
+      const {stored} = this;
+      if (snapshot === stored) {
+        return;
+      }
+      const entries = {[this.manifestKey]: serializeManifest(snapshot)};
+      snapshot.items.forEach((item, key) => {
+        if (stored?.items.get(key) !== item) {
+          Object.assign(entries, this.serializeItem(key, item));
+        }
+      });
+      const replacedKeys = stored
+        ? this.listReplacedKeys(stored, snapshot)
+        : await listKeys(this.storage, this.keyPrefix);
+
+      this.stored = null;
+      await this.storage.setMany(entries);
+      await removeKeys(
+        this.storage,
+        replacedKeys.filter(key => !(key in entries)),
+      );
+      this.stored = snapshot;
+    });
+  }
+
+  private get manifestKey(): string {
+    return `${this.keyPrefix}manifest`;
+  }
+
+  private listReplacedKeys(stored: Snapshot, snapshot: Snapshot): string[] {
+    const keys: string[] = [];
+    stored.items.forEach((item, key) => {
+      if (snapshot.items.get(key) !== item) {
+        keys.push(...Object.keys(this.serializeItem(key, item)));
+      }
+    });
+    return keys;
+  }
+
+  /** Returns the item's JSON in parts, keyed `<keyPrefix><key>/<part index>`. */
+  private serializeItem(key: string, item: unknown): Record<string, string> {
+    const json = JSON.stringify(item);
+    const parts =
+      json.length > MAX_PART_LENGTH ? (json.match(PART_PATTERN) ?? []) : [json];
+    return Object.fromEntries(
+      parts.map((part, index) => [`${this.keyPrefix}${key}/${index}`, part]),
+    );
+  }
+
+  private joinParts(values: Map<string, string | null>): string[] {
+    return [...values.keys()]
+      .filter(key => key.endsWith('/0'))
+      .map(firstKey => {
+        const itemPrefix = firstKey.slice(0, -1);
+        let json = '';
+        for (let index = 0; values.has(itemPrefix + index); index++) {
+          json += values.get(itemPrefix + index);
+        }
+        return json;
+      });
+  }
+}
+
+function serializeManifest({items, etag, isComplete}: Snapshot): string {
+  return JSON.stringify({
+    formatVersion: 1,
+    etag,
+    isComplete,
+    itemCount: items.size,
+  } satisfies z.infer<typeof zManifest>);
+}

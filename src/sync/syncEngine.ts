@@ -1,0 +1,144 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import {
+  focusManager,
+  onlineManager,
+  type QueryClient,
+} from '@tanstack/react-query';
+import {nanoid} from 'nanoid';
+
+import type {ApiClient} from '../services/apiClient';
+import type {Write} from './definitions';
+import {Outbox} from './outbox';
+import {OutboxSender} from './outboxSender';
+import {SnapshotCache} from './snapshotCache';
+import {listKeys, removeKeys} from './storage';
+
+/** How long a screen offers Undo. */
+export const UNDO_DURATION_MS = 5000;
+
+/** Covers the time that the offer takes to appear and disappear. */
+const UNDO_MARGIN_MS = 1000;
+
+export interface Undoable {
+  /** Resolves with false if the write was already sent. */
+  undo(): Promise<boolean>;
+}
+
+export interface SyncEngineOptions {
+  userId: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  storage: AsyncStorage;
+  /** Milliseconds since the epoch, by the server's clock. */
+  getServerTime(): number;
+}
+
+/** The outbox and the snapshots of one signed-in user. See docs/sync.md. */
+export class SyncEngine {
+  readonly outbox: Outbox;
+  readonly snapshots: SnapshotCache;
+  private readonly sender: OutboxSender;
+  private readonly storage: AsyncStorage;
+  private readonly keyPrefix: string;
+  private unsubscribeCallbacks: (() => void)[] = [];
+
+  constructor(options: SyncEngineOptions) {
+    const {userId, api, queryClient, storage, getServerTime} = options;
+    const keyPrefix = `users/${userId}/`;
+    this.storage = storage;
+    this.keyPrefix = keyPrefix;
+    this.outbox = new Outbox(storage, `${keyPrefix}outbox/`, getServerTime);
+    this.snapshots = new SnapshotCache(
+      api,
+      queryClient,
+      storage,
+      `${keyPrefix}snapshots/`,
+    );
+    this.sender = new OutboxSender(api, this.outbox, this.snapshots);
+  }
+
+  /** Reads the storage. Needs no connection. */
+  async load(): Promise<void> {
+    await Promise.all([this.outbox.load(), this.snapshots.load()]);
+  }
+
+  /** Starts sending and fetching, and again on each reconnection and foregrounding. */
+  start(): void {
+    const retryIfActive = (isActive: boolean): void => {
+      if (isActive) {
+        void this.retryNow();
+      }
+    };
+    this.unsubscribeCallbacks = [
+      onlineManager.subscribe(retryIfActive),
+      focusManager.subscribe(retryIfActive),
+    ];
+    this.snapshots.start();
+    void this.sender.drain();
+  }
+
+  /** Stops for good. Unsent operations stay in the storage. */
+  async stop(): Promise<void> {
+    this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
+    this.sender.stop();
+    await this.snapshots.stop();
+  }
+
+  /** Stops, then deletes the user's snapshots and unsent operations. */
+  async erase(): Promise<void> {
+    await this.stop();
+    const keys = await listKeys(this.storage, this.keyPrefix);
+    await removeKeys(this.storage, keys);
+  }
+
+  /** Resolves once all of `writes` are on the device. Sending follows in the background. */
+  async enqueue(...writes: Write[]): Promise<void> {
+    await this.outbox.add(writes);
+    void this.sender.drain();
+  }
+
+  /** Stores `write` at once, and sends it when the offer of Undo has ended. */
+  async enqueueUndoable(write: Write): Promise<Undoable> {
+    const operationId = nanoid();
+    const holdOperation = () =>
+      this.sender.setDelay(
+        operationId,
+        'undo',
+        UNDO_DURATION_MS + UNDO_MARGIN_MS,
+      );
+    holdOperation();
+    await this.outbox.add([{...write, id: operationId}]);
+    return {
+      undo: async () => {
+        if (!this.sender.isUnsent(operationId)) {
+          return false;
+        }
+        holdOperation();
+        await this.discard(operationId);
+        return true;
+      },
+    };
+  }
+
+  /** Attempts every operation in backoff now. */
+  retryNow(): Promise<void> {
+    return this.sender.retryNow();
+  }
+
+  /** Attempts everything except rejected operations, and returns how many remain. */
+  async flush(): Promise<number> {
+    await this.sender.retryNow({includeUndo: true});
+    return this.outbox.operations.length;
+  }
+
+  /** Applies a rejected operation again, as a change made now. */
+  async reapply(operationId: string): Promise<void> {
+    await this.outbox.requeue(operationId);
+    void this.retryNow();
+  }
+
+  async discard(operationId: string): Promise<void> {
+    await this.outbox.remove(operationId);
+    void this.sender.drain();
+  }
+}

@@ -1,0 +1,53 @@
+import type {SavedPlace} from '../types/models';
+
+/** Replacements for the characters that Unicode does not decompose. */
+const REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+
+// Only Latin combining marks are dropped: without its mark, ガ would match カ.
+const FOLDED_CHARACTERS = /[\u0300-\u036f'‘’ßæœøłđðþı]/g;
+
+/** Removes differences of case, accents, character width and apostrophes. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(FOLDED_CHARACTERS, character => REPLACEMENTS[character] ?? '')
+    .normalize('NFC');
+}
+
+function getSearchableText(savedPlace: SavedPlace): string {
+  const {place, note, source_note: sourceNote, visits} = savedPlace;
+  return [
+    place.name,
+    place.city,
+    place.category.replaceAll('_', ' '),
+    note,
+    sourceNote,
+    visits.map(visit => visit.note).join(' '),
+  ].join(' ');
+}
+
+/** Keeps the places whose name, city, category and notes contain every word of `text`. */
+export function filterByText(
+  savedPlaces: readonly SavedPlace[],
+  text: string,
+): SavedPlace[] {
+  const words = foldText(text).split(/\s+/).filter(Boolean);
+  if (words.length === 0) {
+    return [...savedPlaces];
+  }
+  return savedPlaces.filter(savedPlace => {
+    const searchableText = foldText(getSearchableText(savedPlace));
+    return words.every(word => searchableText.includes(word));
+  });
+}
