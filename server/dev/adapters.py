@@ -1,3 +1,4 @@
+from dev.apple_id import StandInAppleId
 from dev.mailer import RecordingMailer
 from forkmark.adapters import Adapters
 
@@ -5,4 +6,5 @@ from forkmark.adapters import Adapters
 def create_dev_adapters() -> Adapters:
     return Adapters(
         mailer=RecordingMailer(),
+        apple_id=StandInAppleId(),
     )

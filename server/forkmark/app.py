@@ -10,11 +10,15 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from forkmark.adapters import Adapters
 from forkmark.app_config.router import router as app_config_router
+from forkmark.app_links.router import router as app_links_router
+from forkmark.apple_sign_in.router import router as apple_sign_in_router
 from forkmark.auth.router import router as auth_router
 from forkmark.body_limit import MEGABYTE, BodyLimitMessageMiddleware
 from forkmark.config import Settings
 from forkmark.error_handlers import add_error_handlers
 from forkmark.errors import ErrorResponse
+from forkmark.health.router import router as health_router
+from forkmark.logs import AccessLogMiddleware
 from forkmark.places.router import router as places_router
 from forkmark.resources import create_resources
 from forkmark.saved_places.router import router as saved_places_router
@@ -25,6 +29,9 @@ ROUTERS = [
     places_router,
     app_config_router,
     auth_router,
+    apple_sign_in_router,
+    app_links_router,
+    health_router,
     users_router,
     saved_places_router,
 ]
@@ -57,6 +64,7 @@ def create_api() -> FastAPI:
     # `FastAPI(max_body_size=...)` would answer from outside the middleware that words the refusal.
     api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MEGABYTE)
     api.add_middleware(BodyLimitMessageMiddleware)
+    api.add_middleware(AccessLogMiddleware)
     return api
 
 

@@ -2,7 +2,9 @@
 
 from forkmark.adapters import create_release_adapters
 from forkmark.app import create_app
-from forkmark.config import Settings
+from forkmark.config import load_settings
+from forkmark.logs import configure_logging
 
-settings = Settings()
+configure_logging()
+settings = load_settings()
 app = create_app(settings, create_release_adapters(settings))

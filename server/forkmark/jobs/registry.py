@@ -6,11 +6,18 @@ from arq import cron
 from arq.connections import RedisSettings
 
 from forkmark.adapters import Adapters
+from forkmark.apple_sign_in.jobs import revoke_apple_tokens
 from forkmark.config import Settings
 from forkmark.jobs.cleanup import delete_expired_rows
 from forkmark.jobs.context import JobContext
 from forkmark.jobs.serialization import deserialize_job, serialize_job
+from forkmark.logs import configure_logging
 from forkmark.resources import create_resources
+
+
+async def _start_logging(_ctx: JobContext) -> None:
+    """The `arq` command configures its own logging after it imports these settings."""
+    configure_logging()
 
 
 async def _close_resources(ctx: JobContext) -> None:
@@ -23,8 +30,10 @@ def create_worker_settings(settings: Settings, adapters: Adapters) -> dict[str, 
         "functions": [],
         "cron_jobs": [
             cron(delete_expired_rows, minute=0),
+            cron(revoke_apple_tokens),
         ],
         "ctx": {"resources": resources},
+        "on_startup": _start_logging,
         "on_shutdown": _close_resources,
         "redis_settings": RedisSettings.from_dsn(str(settings.redis_url)),
         "queue_name": resources.redis.default_queue_name,

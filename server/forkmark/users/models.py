@@ -8,6 +8,7 @@ from forkmark.clock import get_current_time
 from forkmark.tables import Table, create_enum_type
 
 HANDLE_PATTERN = r"^[a-z0-9_]{3,20}$"
+MAX_DISPLAY_NAME_LENGTH = 50
 FREE_SAVED_PLACE_LIMIT = 50
 
 
