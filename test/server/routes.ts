@@ -1,0 +1,11 @@
+import {registerAccountRoutes} from './accountRoutes';
+import type {InMemoryServer} from './InMemoryServer';
+import {registerPlaceRoutes} from './placeRoutes';
+import {registerSavedPlaceRoutes} from './savedPlaceRoutes';
+
+/** The routes of every test. Each snapshot in src/sync/registry.ts needs one. */
+export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
+  registerAccountRoutes,
+  registerPlaceRoutes,
+  registerSavedPlaceRoutes,
+];
