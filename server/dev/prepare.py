@@ -6,13 +6,17 @@ import sys
 import asyncpg
 from pydantic import ValidationError
 from redis import RedisError
+from sqlmodel import select
 
 from dev.adapters import create_dev_adapters
 from dev.databases import create_database
 from dev.demo.accounts import DEMO_ACCOUNTS
 from dev.demo.loader import load_demo_data
 from dev.settings import DevSettings
-from forkmark.database import open_transaction
+from forkmark.database import Session, open_transaction
+from forkmark.places.dataset.files import STARTER_FILE
+from forkmark.places.dataset.importer import import_file
+from forkmark.places.models import Place
 from forkmark.resources import Resources, create_resources
 
 
@@ -29,12 +33,19 @@ async def prepare_services(resources: Resources) -> str | None:
     return None
 
 
+async def load_starter_places(session: Session) -> None:
+    if (await session.exec(select(Place.id).limit(1))).first() is None:
+        print("Loading the bundled places and the world's cities…", flush=True)
+        await import_file(session, STARTER_FILE)
+
+
 async def prepare_database(settings: DevSettings) -> str | None:
     resources = create_resources(settings, create_dev_adapters())
     try:
         if failure := await prepare_services(resources):
             return failure
         async with open_transaction(resources) as session:
+            await load_starter_places(session)
             await load_demo_data(session)
     finally:
         await resources.close()

@@ -1,9 +1,23 @@
+from datetime import datetime
 from enum import StrEnum
+from types import MappingProxyType
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field
+from sqlalchemy import event
+from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.orm import deferred
+from sqlmodel import CheckConstraint, Column, Field, Index, text
 
+from forkmark.places.city_naming import CityEntry
+from forkmark.places.geo import Position
+from forkmark.places.search.folding import fold_text
+from forkmark.places.search.terms import build_search_vector
 from forkmark.tables import Table, create_enum_type
+
+USER_PROVIDER_PREFIX = "user:"
+
+# The places that everyone finds in search and on the map. Their indexes hold no others.
+IS_LISTED_SQL = "NOT is_user_created AND NOT is_closed"
 
 
 class Category(StrEnum):
@@ -42,9 +56,34 @@ class Category(StrEnum):
     OTHER = "other"
 
 
+def create_map_point_sql(lat: str = "lat", lng: str = "lng") -> str:
+    """The Mercator projection, in which east and north have the same scale at every latitude."""
+    return f"point({lng}, degrees(asinh(tan(radians({lat})))))"
+
+
+def _create_listed_index(name: str, method: str, *expressions: str) -> Index:
+    return Index(
+        f"ix_places_{name}",
+        *map(text, expressions),
+        postgresql_using=method,
+        postgresql_where=text(IS_LISTED_SQL),
+    )
+
+
+_SEARCH_TERMS_COLUMN = Column("search_terms", TSVECTOR, nullable=False, server_default="")
+
+
 class Place(Table, table=True):
     __tablename__ = "places"
-    __table_args__ = (CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="complete_position"),)
+    __table_args__ = (
+        CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="complete_position"),
+        _create_listed_index("search_terms", "gin", "search_terms"),
+        _create_listed_index("search_name_lat", "btree", "search_name", "lat"),
+        _create_listed_index("map_point", "gist", create_map_point_sql()),
+    )
+    __mapper_args__ = MappingProxyType(
+        {"properties": {"search_terms": deferred(_SEARCH_TERMS_COLUMN)}}
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     provider_id: str = Field(unique=True)
@@ -62,3 +101,51 @@ class Place(Table, table=True):
     created_by: UUID | None = Field(
         default=None, foreign_key="users.id", ondelete="SET NULL", index=True
     )
+    # The time of the creator's last edit. Dataset places have none.
+    updated_at: datetime | None = None
+    is_closed: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
+    search_name: str = Field(default="", sa_column_kwargs={"server_default": ""})
+    search_terms: str = Field(default="", sa_column=_SEARCH_TERMS_COLUMN)
+
+    @property
+    def position(self) -> Position | None:
+        return None if self.lat is None or self.lng is None else Position(self.lat, self.lng)
+
+
+@event.listens_for(Place, "before_insert")
+@event.listens_for(Place, "before_update")
+def _update_search_columns(_mapper: object, _connection: object, place: Place) -> None:
+    place.search_name = fold_text(place.name)
+    place.search_terms = build_search_vector(
+        place.name, [place.city], place.category, place.position
+    )
+
+
+class SearchWord(Table, table=True):
+    """A word of some dataset place's name, to which a typo can be corrected."""
+
+    __tablename__ = "search_words"
+
+    word: str = Field(primary_key=True)
+
+
+class City(Table, table=True):
+    """A GeoNames city or district. `id` is GeoNames' own."""
+
+    __tablename__ = "cities"
+    __table_args__ = (Index("ix_cities_search_terms", "search_terms", postgresql_using="gin"),)
+
+    id: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})
+    name: str
+    country_code: str = Field(max_length=2)
+    region_code: str
+    lat: float = Field(index=True)
+    lng: float
+    population: int
+    search_name: str
+    # Its names in every language, folded.
+    search_terms: str = Field(sa_type=TSVECTOR)
+
+    def to_entry(self) -> CityEntry:
+        position = Position(self.lat, self.lng)
+        return CityEntry(self.name, self.country_code, self.region_code, position, self.population)

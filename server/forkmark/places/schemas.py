@@ -1,7 +1,54 @@
+from typing import Annotated, Self
 from uuid import UUID
 
+from pydantic import MISSING, BaseModel, Field, StringConstraints, model_validator
+
+from forkmark.places.geo import Position
 from forkmark.places.models import Category
-from forkmark.schemas import ResponseModel
+from forkmark.schemas import Collection, Name, ResponseModel, Text
+from forkmark.sync.conflicts import TimedWrite
+
+MAX_QUERY_LENGTH = 200
+
+Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
+Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
+PlaceName = Annotated[Name, StringConstraints(max_length=200)]
+Address = Annotated[Text, StringConstraints(strip_whitespace=True, max_length=300)]
+QueryText = Annotated[Text, StringConstraints(min_length=1, max_length=MAX_QUERY_LENGTH)]
+
+
+class OptionalPosition(BaseModel):
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+    @model_validator(mode="after")
+    def require_both_coordinates(self) -> Self:
+        is_supplied = ("lat" in self.model_fields_set, "lng" in self.model_fields_set)
+        if (self.lat is None) != (self.lng is None) or is_supplied[0] != is_supplied[1]:
+            raise ValueError("A position needs both a latitude and a longitude.")
+        return self
+
+    @property
+    def position(self) -> Position | None:
+        return None if self.lat is None or self.lng is None else Position(self.lat, self.lng)
+
+
+class PlaceSearch(OptionalPosition):
+    q: QueryText
+    limit: int = Field(default=20, ge=1, le=50)
+
+
+class PlaceCreate(TimedWrite, OptionalPosition):
+    id: UUID
+    name: PlaceName
+    category: Category
+    address: Address = ""
+
+
+class PlacePatch(TimedWrite, OptionalPosition):
+    name: PlaceName | MISSING = MISSING
+    category: Category | MISSING = MISSING
+    address: Address | MISSING = MISSING
 
 
 class PlaceResponse(ResponseModel):
@@ -17,3 +64,26 @@ class PlaceResponse(ResponseModel):
     website: str | None
     phone: str | None
     created_by: UUID | None
+
+
+PLACE_COLUMNS_SQL = ", ".join(PlaceResponse.model_fields)
+
+
+class PlaceCollection(Collection[PlaceResponse]):
+    pass
+
+
+class CityResponse(ResponseModel):
+    name: str
+    country_code: str
+    lat: float
+    lng: float
+
+
+class CityCollection(Collection[CityResponse]):
+    pass
+
+
+class AreaResponse(ResponseModel):
+    city: CityResponse | None
+    has_places: bool = Field(description="Whether the dataset has a place within 25 km.")

@@ -1,0 +1,15 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, select
+
+from forkmark.database import Session
+from forkmark.saved_places.models import SavedPlace
+from forkmark.users.service import invalidate_saved_places_snapshots
+
+
+async def announce_place_changes(session: Session, place_ids: Sequence[UUID]) -> None:
+    """Invalidate every snapshot that contains a copy of one of these places."""
+    if place_ids:
+        user_ids = select(SavedPlace.user_id).where(col(SavedPlace.place_id).in_(place_ids))
+        await invalidate_saved_places_snapshots(session, user_ids)

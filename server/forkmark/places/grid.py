@@ -1,0 +1,46 @@
+"""Grids that divide the globe into cells of equal size in degrees."""
+
+import math
+from dataclasses import dataclass
+from itertools import product
+
+from forkmark.places.geo import EARTH_RADIUS_M, METERS_PER_DEGREE, Position
+
+Cell = tuple[int, int]
+
+
+@dataclass(frozen=True)
+class Grid:
+    # Must divide 360, so that the columns wrap around at the 180th meridian.
+    cell_degrees: float
+
+    @property
+    def column_count(self) -> int:
+        return round(360 / self.cell_degrees)
+
+    def get_cell(self, position: Position) -> Cell:
+        return self._get_index(position.lat), self._get_index(position.lng) % self.column_count
+
+    def count_cells(self, center: Position, radius_m: float) -> int:
+        rows, columns = self._get_extent(center, radius_m)
+        return len(rows) * len(columns)
+
+    def list_cells(self, center: Position, radius_m: float) -> list[Cell]:
+        """The cells that cover every point within `radius_m` of `center`."""
+        rows, columns = self._get_extent(center, radius_m)
+        return [(row, column % self.column_count) for row, column in product(rows, columns)]
+
+    def _get_index(self, degrees: float) -> int:
+        return math.floor(degrees / self.cell_degrees)
+
+    def _get_range(self, center: float, half_width: float) -> range:
+        return range(self._get_index(center - half_width), self._get_index(center + half_width) + 1)
+
+    def _get_extent(self, center: Position, radius_m: float) -> tuple[range, range]:
+        lat_span = min(180, radius_m / METERS_PER_DEGREE)
+        rows = self._get_range(center.lat, lat_span)
+        contains_pole = abs(center.lat) + lat_span >= 90
+        if contains_pole:
+            return rows, range(self.column_count)
+        sine = math.sin(radius_m / EARTH_RADIUS_M) / math.cos(math.radians(center.lat))
+        return rows, self._get_range(center.lng, math.degrees(math.asin(min(1, sine))))
