@@ -11,6 +11,7 @@ export const radii = {input: 12, card: 16, sheet: 20, pill: 999} as const;
 
 export const shadows = {
   floating: '0 4px 14px rgba(0, 0, 0, 0.22)',
+  soft: '0 6px 20px rgba(0, 0, 0, 0.06)',
   raised: '0 1px 6px rgba(0, 0, 0, 0.16)',
 } as const;
 

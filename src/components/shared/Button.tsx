@@ -22,6 +22,11 @@ const variants = {
   },
   destructive: {fill: 'errorTint', content: 'error', border: 'transparent'},
   text: {fill: 'transparent', content: 'primary', border: 'transparent'},
+  destructiveText: {
+    fill: 'transparent',
+    content: 'error',
+    border: 'transparent',
+  },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
 const sizes = {

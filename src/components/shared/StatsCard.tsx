@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {createStyles, spacing} from '../../theme';
 import {AppText} from './AppText';
 import {Card} from './Card';

@@ -3,6 +3,7 @@ import {AccessibilityInfo, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {create} from 'zustand';
+import {i18n} from '../../i18n';
 import {
   createStyles,
   FLOATING_BUTTON_CLEARANCE,
@@ -28,6 +29,11 @@ const useToastStore = create<{toast: Toast | null}>(() => ({toast: null}));
 export function showToast(toast: Toast): void {
   useToastStore.setState({toast});
   AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+/** Reports that a write could not be stored on the device. */
+export function showSaveFailure(): void {
+  showToast({message: i18n.t('common.saveFailed')});
 }
 
 function hideToast(): void {

@@ -24,6 +24,7 @@ export * from './SearchField';
 export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetForm';
 export * from './SheetHost';
 export * from './Skeleton';
 export * from './StackHeader';

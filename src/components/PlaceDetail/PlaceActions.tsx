@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import type {Place, SavedPlace} from '../../types/models';
+import {openSaveSheet} from '../SavePlace/SavePlaceSheet';
+import {Button} from '../shared';
+import {openVisitSheet} from '../Visits/VisitSheet';
+
+interface PlaceActionsProps {
+  place: Place;
+  savedPlace?: SavedPlace;
+}
+
+export function PlaceActions({place, savedPlace}: PlaceActionsProps) {
+  const {t} = useTranslation();
+
+  return (
+    <View style={styles.actions}>
+      {savedPlace ? (
+        <Button
+          label={t('visits.log')}
+          icon="plus"
+          size="medium"
+          onPress={() => openVisitSheet(place)}
+          style={styles.mainAction}
+        />
+      ) : (
+        <Button
+          label={t('common.save')}
+          icon="bookmark-plus-outline"
+          size="medium"
+          onPress={() => openSaveSheet(place)}
+          style={styles.mainAction}
+        />
+      )}
+      {savedPlace ? (
+        <Button
+          label={t('common.edit')}
+          variant="secondary"
+          size="medium"
+          onPress={() => openSaveSheet(place)}
+        />
+      ) : (
+        <Button
+          label={t('placeDetail.beenHere')}
+          variant="secondary"
+          size="medium"
+          onPress={() => openSaveSheet(place, {status: 'visited'})}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  mainAction: {flexGrow: 1},
+});

@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {
+  UNDO_DURATION_MS,
+  useEditSavedPlace,
+  useRemoveSavedPlace,
+} from '../../hooks/useSavedPlaceWrites';
+import type {SavedPlace} from '../../types/models';
+import {openActionMenu, showSaveFailure, showToast} from '../shared';
+
+/** Returns a function that opens a saved place's menu: change its status, or remove it. */
+export function usePlaceMenu(): (savedPlace: SavedPlace) => void {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const editSavedPlace = useEditSavedPlace();
+  const removeSavedPlace = useRemoveSavedPlace();
+
+  async function toggleStatus(savedPlace: SavedPlace) {
+    const status = savedPlace.status === 'visited' ? 'wishlist' : 'visited';
+    await editSavedPlace(savedPlace, {status});
+    showToast({message: t(`placeDetail.movedTo.${status}`)});
+  }
+
+  async function removeWithUndo(savedPlace: SavedPlace) {
+    const {undo} = await removeSavedPlace(savedPlace);
+    navigation.goBack();
+    showToast({
+      message: t('placeDetail.removed', {name: savedPlace.place.name}),
+      action: {label: t('common.undo'), onPress: undo},
+      durationMs: UNDO_DURATION_MS,
+    });
+  }
+
+  return savedPlace => {
+    const isVisited = savedPlace.status === 'visited';
+    openActionMenu({
+      title: savedPlace.place.name,
+      actions: [
+        {
+          label: isVisited
+            ? t('placeDetail.moveToWishlist')
+            : t('placeDetail.markVisited'),
+          icon: isVisited ? 'bookmark-outline' : 'check-circle-outline',
+          onPress: () => toggleStatus(savedPlace).catch(showSaveFailure),
+        },
+        {
+          label: t('common.remove'),
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          onPress: () => removeWithUndo(savedPlace).catch(showSaveFailure),
+        },
+      ],
+    });
+  };
+}

@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useCurrentUser} from '../../hooks/useAuth';
+import {spacing} from '../../theme';
+import {Screen, ScrollContent, TabHeader} from '../shared';
+import {ProfileIdentity} from './ProfileIdentity';
+import {ProfileStats} from './ProfileStats';
+import {SignOutRow} from './SignOutRow';
+import {TopPlaces} from './TopPlaces';
+
+export function ProfileScreen() {
+  const {t} = useTranslation();
+  const {handle} = useCurrentUser();
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.profile')} subtitle={`@${handle}`} />
+      <ScrollContent isFullBleed>
+        <View style={styles.cards}>
+          <ProfileIdentity />
+          <ProfileStats />
+          <TopPlaces />
+        </View>
+        <SignOutRow />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+});

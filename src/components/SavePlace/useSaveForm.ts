@@ -1,0 +1,60 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useCurrentUser} from '../../hooks/useAuth';
+import {useSavedPlace} from '../../hooks/useSavedPlaces';
+import {useEditSavedPlace, useSavePlace} from '../../hooks/useSavedPlaceWrites';
+import type {Place, SavedPlaceStatus} from '../../types/models';
+import {getToday} from '../../utils/calendarDate';
+import {getTierScale} from '../../utils/ratings';
+import {showToast, useSheetSubmit} from '../shared';
+import {toVisitInput} from '../Visits/visitForm';
+import {saveFormSchema, type SaveFormValues} from './saveForm';
+
+export interface SaveDefaults {
+  status?: SavedPlaceStatus;
+  sourceNote?: string;
+}
+
+/** The Save sheet's form. It edits the existing record if `place` is already saved. */
+export function useSaveForm(place: Place, defaults: SaveDefaults) {
+  const {t} = useTranslation();
+  const scale = getTierScale(useCurrentUser().tier);
+  const savePlace = useSavePlace();
+  const editSavedPlace = useEditSavedPlace();
+  // Fixed when the sheet opens, so that only the user's own edits count as changes.
+  const [savedPlace] = useState(useSavedPlace(place.id));
+
+  const form = useForm<SaveFormValues>({
+    resolver: zodResolver(saveFormSchema),
+    defaultValues: {
+      status: savedPlace?.status ?? defaults.status ?? 'wishlist',
+      sourceNote:
+        (savedPlace ? savedPlace.source_note : defaults.sourceNote) ?? '',
+      note: savedPlace?.note ?? '',
+      visitedOn: getToday(),
+      rating: null,
+    },
+  });
+
+  const submitForm = useSheetSubmit(form, async values => {
+    const fields = {
+      status: values.status,
+      note: values.note || null,
+      source_note: values.sourceNote || null,
+    };
+    if (savedPlace) {
+      await editSavedPlace(savedPlace, fields);
+      return;
+    }
+    const visit =
+      values.status === 'visited'
+        ? toVisitInput({...values, note: ''}, scale)
+        : undefined;
+    await savePlace({place, ...fields, visit});
+    showToast({message: t(`savePlace.savedTo.${values.status}`)});
+  });
+
+  return {form, savedPlace, submitForm};
+}

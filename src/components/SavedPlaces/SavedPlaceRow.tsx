@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {SavedPlace} from '../../types/models';
+import {
+  formatDistance,
+  getPlaceDistance,
+  type Coordinates,
+} from '../../utils/distance';
+import {AppText, joinDetails, PlaceCard} from '../shared';
+import {OwnRating} from './OwnRating';
+import {SavedPlaceContext} from './SavedPlaceContext';
+
+interface SavedPlaceRowProps {
+  savedPlace: SavedPlace;
+  /** The user's position. The row shows the distance from it. */
+  position?: Coordinates | null;
+  rank?: number | null;
+}
+
+/** One of the user's own places. Opens Place Detail. */
+export const SavedPlaceRow = memo(function SavedPlaceRowContent({
+  savedPlace,
+  position = null,
+  rank,
+}: SavedPlaceRowProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {place, status, current_rating, rating_scale} = savedPlace;
+  const distanceMeters = getPlaceDistance(place, position);
+  const distance =
+    distanceMeters === null ? null : formatDistance(distanceMeters);
+  const isRated = current_rating !== null;
+  const isDistanceTrailing = status === 'wishlist' && !isRated;
+
+  return (
+    <PlaceCard
+      place={place}
+      rank={rank}
+      detail={joinDetails(place.city, isDistanceTrailing ? null : distance)}
+      context={<SavedPlaceContext savedPlace={savedPlace} />}
+      trailing={
+        isRated ? (
+          <OwnRating rating={current_rating} scale={rating_scale} />
+        ) : (
+          <AppText variant="captionStrong" color="textSecondary">
+            {isDistanceTrailing ? distance : t('savedPlaces.notRated')}
+          </AppText>
+        )
+      }
+      onPress={() => navigation.navigate('PlaceDetail', {placeId: place.id})}
+    />
+  );
+});

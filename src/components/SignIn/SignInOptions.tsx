@@ -1,0 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import {Button} from '../shared';
+
+export function SignInOptions() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.options}>
+      <Button
+        label={t('signIn.welcome.continueWithEmail')}
+        icon="email-outline"
+        onPress={() => navigation.navigate('EnterEmail')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: {
+    gap: 10,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
+});

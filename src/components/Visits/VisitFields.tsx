@@ -1,0 +1,24 @@
+import {useController} from 'react-hook-form';
+import {RatingInput} from './RatingInput';
+import {VisitDateInput} from './VisitDateInput';
+import type {VisitFormValues} from './visitForm';
+
+/** The rating and date fields of the enclosing FormProvider's form. */
+export function VisitFields() {
+  const rating = useController<VisitFormValues, 'rating'>({name: 'rating'});
+  const date = useController<VisitFormValues, 'visitedOn'>({name: 'visitedOn'});
+
+  return (
+    <>
+      <RatingInput
+        value={rating.field.value}
+        onChange={rating.field.onChange}
+      />
+      <VisitDateInput
+        value={date.field.value}
+        onChange={date.field.onChange}
+        error={date.fieldState.error?.message}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {LaunchScreen} from '../components/SignIn/LaunchScreen';
+import {usePlatform} from '../context/PlatformProvider';
+import {useAuth} from '../hooks/useAuth';
+import {useTheme, type Theme} from '../theme';
+import {createLinking} from './linking';
+import {navigationRef} from './navigationRef';
+import {fullScreens, publicScreens} from './screens';
+import {SignInNavigator} from './SignInNavigator';
+import {renderScreens, Stack, STACK_OPTIONS} from './stack';
+import {TabNavigator} from './TabNavigator';
+
+function createNavigationTheme({scheme, colors}: Theme): NavigationTheme {
+  return {
+    ...(scheme === 'dark' ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.badge,
+    },
+  };
+}
+
+export function RootNavigator() {
+  const {status} = useAuth();
+  const {publicUrl} = usePlatform().config;
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const linking = useMemo(() => createLinking(publicUrl), [publicUrl]);
+  const isSignedIn = status === 'signedIn';
+
+  if (status === 'loading') {
+    return <LaunchScreen />;
+  }
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={linking}
+      fallback={<LaunchScreen />}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        // Opens a link that arrived while signed out, once the user has signed in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+        {isSignedIn ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {renderScreens(fullScreens)}
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInNavigator} />
+        )}
+        <Stack.Group navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}>
+          {renderScreens(publicScreens)}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

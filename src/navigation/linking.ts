@@ -1,0 +1,39 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import type {RootStackParamList} from './types';
+
+/** Maps `forkmark://` and `publicUrl` links to screens. Each path belongs to one tab. */
+export function createLinking(
+  publicUrl: string,
+): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: ['forkmark://', publicUrl],
+    config: {
+      screens: {
+        Tabs: {
+          screens: {
+            WishlistTab: {
+              initialRouteName: 'Wishlist',
+              screens: {
+                Wishlist: 'wishlist',
+                PlaceDetail: 'places/:placeId',
+              },
+            },
+            VisitedTab: {
+              initialRouteName: 'Visited',
+              screens: {Visited: 'visited'},
+            },
+            MapTab: {initialRouteName: 'Map', screens: {Map: 'map'}},
+            SocialTab: {
+              initialRouteName: 'Social',
+              screens: {Social: 'social'},
+            },
+            ProfileTab: {
+              initialRouteName: 'Profile',
+              screens: {Profile: 'profile'},
+            },
+          },
+        },
+      },
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import {PlaceDetailScreen} from '../components/PlaceDetail/PlaceDetailScreen';
+import {SearchScreen} from '../components/Search/SearchScreen';
+
+// A screen declares its params with `StaticScreenProps<Params>`; types.ts infers
+// the route types from there. Params hold ids and strings, never whole records.
+
+/** Pushed inside whichever tab is active, so that Back stays in that tab. */
+export const stackScreens = {
+  PlaceDetail: PlaceDetailScreen,
+  Search: SearchScreen,
+};
+
+/** Cover the tab bar and any open sheet, which keeps its input. Need a signed-in user. */
+export const fullScreens = {};
+
+/** Full screens that also open before sign-in. */
+export const publicScreens = {};
