@@ -1,10 +1,9 @@
 import type {LinkingOptions} from '@react-navigation/native';
-import type {RootStackParamList} from './types';
 
 /** Maps `forkmark://` and `publicUrl` links to screens. Each path belongs to one tab. */
 export function createLinking(
   publicUrl: string,
-): LinkingOptions<RootStackParamList> {
+): LinkingOptions<ReactNavigation.RootParamList> {
   return {
     prefixes: ['forkmark://', publicUrl],
     config: {

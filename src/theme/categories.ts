@@ -1,4 +1,5 @@
 import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
+import type {Category} from '../types/models';
 
 interface CategoryStyle {
   icon: MaterialDesignIconsIconName;
@@ -40,6 +41,4 @@ export const categoryStyles = {
   park: {icon: 'tree', hue: 145},
   museum: {icon: 'bank', hue: 215},
   other: {icon: 'map-marker', hue: 210},
-} as const satisfies Record<string, CategoryStyle>;
-
-export type PlaceCategory = keyof typeof categoryStyles;
+} as const satisfies Record<Category, CategoryStyle>;

@@ -1,7 +1,8 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {createStyles, spacing, type PlaceCategory} from '../../theme';
+import {createStyles, spacing} from '../../theme';
+import type {Category} from '../../types/models';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {CategoryTile} from './Tiles';
@@ -15,7 +16,7 @@ export function joinDetails(...details: Detail[]): string {
 }
 
 interface PlaceCardProps extends Omit<TouchableProps, 'children' | 'style'> {
-  place: {name: string; category: PlaceCategory; city?: string | null};
+  place: {name: string; category: Category; city?: string | null};
   /** `compact` has a smaller tile; `row` is full width, with a divider. */
   variant?: 'card' | 'compact' | 'row';
   /** Follows the category on the second line. Defaults to the city. */

@@ -1,6 +1,9 @@
 import type {ReactNode} from 'react';
-import {View, type ScrollViewProps} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {View} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from 'react-native-keyboard-controller';
 import {SafeAreaView, type Edge} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../../theme';
 
@@ -26,7 +29,7 @@ export function Screen({
 /** The `edges` of a screen that has no tab bar below it. */
 export const ALL_EDGES: Edge[] = ['top', 'right', 'bottom', 'left'];
 
-interface ScrollContentProps extends ScrollViewProps {
+interface ScrollContentProps extends KeyboardAwareScrollViewProps {
   /** Removes the gutter and gaps, for full-width ListRows. */
   isFullBleed?: boolean;
 }

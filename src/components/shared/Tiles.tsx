@@ -5,9 +5,9 @@ import {
   tones,
   useTheme,
   type ColorPair,
-  type PlaceCategory,
   type Tone,
 } from '../../theme';
+import type {Category} from '../../types/models';
 import {Icon, type IconName} from './Icon';
 
 interface TileProps {
@@ -66,7 +66,7 @@ export function IconTile({
 }
 
 interface CategoryTileProps {
-  category: PlaceCategory;
+  category: Category;
   size?: number;
   radius?: number;
 }

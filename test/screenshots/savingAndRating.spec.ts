@@ -1,0 +1,134 @@
+import {createIdentity, getDevApi} from '../e2e/support/account';
+import {expect, test} from '../e2e/support/fixtures';
+import {captureScreen} from './support/captureScreen';
+
+const press = (page, name, role = 'button') =>
+  page.getByRole(role, {name, exact: typeof name === 'string'}).click();
+
+async function openRatedPlace(openApp, account, scale) {
+  const place = await account.savePlace('karl fazer', {
+    note: 'Order the salmon soup, then a slice of Sacher. Sit under the dome.',
+    source_note: 'Priya, at the climbing gym',
+  });
+  const topRating = scale === 'ten' ? 9 : 5;
+  await account.logVisit(place, {
+    rating: topRating - 1,
+    rating_scale: scale,
+    note: 'Long queue, worth it.',
+  });
+  await account.logVisit(place, {
+    visited_on: '2026-01-08',
+    rating: topRating,
+    rating_scale: scale,
+    note: 'Even better than last time.',
+  });
+  const page = await openApp(account, {path: `/places/${place.id}`});
+  await expect(page.getByText('Long queue, worth it.')).toBeVisible();
+  return page;
+}
+
+test('sign-in', async ({openApp}) => {
+  const {email, handle} = createIdentity('alex');
+  const page = await openApp();
+  await expect(page.getByText('Every place worth')).toBeVisible();
+  await captureScreen(page, 'welcome');
+
+  await press(page, 'Continue with e-mail');
+  await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
+  await captureScreen(page, 'email');
+
+  await press(page, 'Send code');
+  await page.getByLabel('Six-digit code').fill('042');
+  await captureScreen(page, 'code');
+
+  const emails = await getDevApi().listEmails();
+  const {subject} = emails.find(({recipient}) => recipient === email);
+  await page.getByLabel('Six-digit code').fill(subject.match(/\d{6}/)[0]);
+  await page.getByRole('textbox', {name: 'Handle'}).fill(handle);
+  await expect(page.getByText(/is available/)).toBeVisible();
+  await captureScreen(page, 'handle');
+
+  await press(page, 'Start saving places');
+  await expect(page.getByText('Save your first place')).toBeVisible();
+  await captureScreen(page, 'wishlist-empty');
+});
+
+test('tabs', async ({openApp, demoAccount}) => {
+  const page = await openApp(demoAccount);
+  await expect(page.getByText(/places to try/)).toBeVisible();
+  await captureScreen(page, 'wishlist');
+
+  await press(page, /^Sort by/);
+  await captureScreen(page, 'sort-menu');
+  await press(page, 'Close');
+
+  await page.getByRole('searchbox').fill('durian');
+  await captureScreen(page, 'no-matches');
+
+  await press(page, 'Visited', 'tab');
+  await captureScreen(page, 'visited');
+  await press(page, 'Ranked', 'radio');
+  await captureScreen(page, 'ranked');
+
+  await press(page, 'Profile', 'tab');
+  await captureScreen(page, 'profile');
+});
+
+test('search and save', async ({openApp, account}) => {
+  await account.savePlace('karl fazer');
+  const page = await openApp(account);
+  await press(page, 'Search for a place');
+  await page.getByRole('searchbox', {name: 'Search places'}).fill('ka');
+  const saveButton = page.getByRole('button', {name: /^Save /}).first();
+  await expect(saveButton).toBeVisible();
+  await captureScreen(page, 'search');
+
+  await saveButton.click();
+  await page.getByLabel('Who or where').fill('Priya, at the climbing gym');
+  await captureScreen(page, 'save-sheet');
+
+  await press(page, 'Visited', 'radio');
+  await press(page, '4 stars', 'radio');
+  await captureScreen(page, 'save-sheet-visited');
+
+  await press(page, 'Close');
+  await captureScreen(page, 'discard-dialog');
+});
+
+test('place detail', async ({openApp, account}) => {
+  const page = await openRatedPlace(openApp, account, 'five');
+  await captureScreen(page, 'place-detail');
+
+  await press(page, 'Log visit');
+  await press(page, '4 stars', 'radio');
+  await page
+    .getByRole('textbox', {name: 'Note'})
+    .fill('Soup again. Skip the sandwich.');
+  await captureScreen(page, 'log-visit');
+  await press(page, 'Save visit');
+
+  await press(page, 'More actions');
+  await press(page, 'Remove');
+  await captureScreen(page, 'removed');
+});
+
+test('place detail for Pro', async ({openApp, createAccount}) => {
+  const account = await createAccount({tier: 'pro'});
+  const page = await openRatedPlace(openApp, account, 'ten');
+  await captureScreen(page, 'place-detail-pro');
+
+  await press(page, /Even better/);
+  await captureScreen(page, 'edit-visit-pro');
+});
+
+test('loading and error states', async ({openApp, account}) => {
+  const page = await openApp(account);
+  await expect(page.getByText('Save your first place')).toBeVisible();
+  await page.route('**/places/*', route => route.abort());
+  await press(page, 'Search');
+  await captureScreen(page, 'search-prompt');
+
+  await page.getByRole('searchbox').fill('ramen');
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await captureScreen(page, 'search-offline');
+});
