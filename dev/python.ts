@@ -1,11 +1,6 @@
 import {spawnSync} from 'node:child_process';
-import path from 'node:path';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
-export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
-
-/** An error whose one-line message is enough to fix it, so no stack trace is printed. */
-export class SetupError extends Error {}
+import {ScriptError, SERVER_DIRECTORY} from './script';
 
 /** Returns the interpreter of the server's virtual environment. */
 export function findPython(): string {
@@ -14,7 +9,7 @@ export function findPython(): string {
     encoding: 'utf8',
   });
   if (poetry.error) {
-    throw new SetupError(
+    throw new ScriptError(
       'Poetry 2 is not on PATH. See https://python-poetry.org/docs/#installation',
     );
   }
@@ -23,7 +18,7 @@ export function findPython(): string {
     poetry.status !== 0 ||
     spawnSync(python, ['-c', 'import uvicorn']).status !== 0
   ) {
-    throw new SetupError(
+    throw new ScriptError(
       "The server's packages are not installed. Run: poetry -C server install",
     );
   }

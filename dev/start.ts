@@ -7,7 +7,8 @@ import waitOn from 'wait-on';
 
 import {createDevApi} from './panel/devApi';
 import {PREVIEW_BUNDLE_PATH} from './preview/pageMiddleware';
-import {findPython, SERVER_DIRECTORY, SetupError} from './python';
+import {findPython} from './python';
+import {runScript, ScriptError, SERVER_DIRECTORY} from './script';
 
 const LOOPBACK = '127.0.0.1';
 
@@ -20,10 +21,10 @@ async function readFreePort(
 ): Promise<number> {
   const port = Number(process.env[variable] ?? defaultPort);
   if (!Number.isInteger(port) || port < 1024 || port > 65535) {
-    throw new SetupError(`${variable} must be a port from 1024 to 65535.`);
+    throw new ScriptError(`${variable} must be a port from 1024 to 65535.`);
   }
   if ((await getPort({port, host: LOOPBACK})) !== port) {
-    throw new SetupError(
+    throw new ScriptError(
       `Port ${port} is in use. Stop what is using it, or set ${variable}.`,
     );
   }
@@ -88,10 +89,11 @@ async function startDevelopment(): Promise<void> {
     });
   }
 
+  console.log('Preparing the database.');
   // dev.prepare prints its own message when PostgreSQL or Redis is unreachable.
   const preparation = spawnSync(python, ['-m', 'dev.prepare'], {
     cwd: SERVER_DIRECTORY,
-    stdio: 'inherit',
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   if (preparation.status !== 0) {
     process.exit(1);
@@ -108,7 +110,4 @@ async function startDevelopment(): Promise<void> {
   await announceWhenReady(apiUrl, `http://${LOOPBACK}:${previewPort}`);
 }
 
-startDevelopment().catch(error => {
-  console.error(error instanceof SetupError ? error.message : error);
-  process.exitCode = 1;
-});
+runScript(startDevelopment);

@@ -1,9 +1,9 @@
-import {spawn} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
-import {once} from 'node:events';
 
-import {SERVER_DIRECTORY, SetupError} from './python';
+import {runCommand, SERVER_DIRECTORY} from './script';
 
+// The same default as in server/dev/settings.py.
 const DEFAULT_DATABASE_URL = 'postgresql://localhost/forkmark_dev';
 
 export interface ThrowawayDatabase {
@@ -24,19 +24,15 @@ export async function createThrowawayDatabase(
     DATABASE_URL: url.href,
     REDIS_KEY_PREFIX: name,
   };
+  const options = {cwd: SERVER_DIRECTORY, env: environment};
+  const dropArgs = ['-m', 'dev.drop_database'];
 
-  async function runModule(moduleName: string): Promise<void> {
-    const child = spawn(python, ['-m', moduleName], {
-      cwd: SERVER_DIRECTORY,
-      env: environment,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    });
-    const [exitCode] = await once(child, 'exit');
-    if (exitCode !== 0) {
-      throw new SetupError(`${moduleName} failed for the database ${name}.`);
-    }
+  try {
+    await runCommand(python, ['-m', 'dev.prepare'], options);
+  } catch (error) {
+    // A failed migration leaves the database behind. Its own error is the one to report.
+    spawnSync(python, dropArgs, options);
+    throw error;
   }
-
-  await runModule('dev.prepare');
-  return {environment, drop: () => runModule('dev.drop_database')};
+  return {environment, drop: () => runCommand(python, dropArgs, options)};
 }

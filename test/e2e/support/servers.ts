@@ -12,7 +12,7 @@ import {
   createPageMiddleware,
   PREVIEW_BUNDLE_PATH,
 } from '../../../dev/preview/pageMiddleware';
-import {PROJECT_DIRECTORY, SERVER_DIRECTORY} from '../../../dev/python';
+import {PROJECT_DIRECTORY, SERVER_DIRECTORY} from '../../../dev/script';
 
 const HOST = '127.0.0.1';
 const LOG_PATH = path.join(PROJECT_DIRECTORY, 'test-results', 'server.log');

@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import {type Page, test} from '@playwright/test';
 
-import {PROJECT_DIRECTORY} from '../../../dev/python';
+import {PROJECT_DIRECTORY} from '../../../dev/script';
 
 const VIEWPORTS = [
   {width: 390, height: 844},
