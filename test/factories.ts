@@ -74,6 +74,7 @@ export function createSavedPlace({
     source_note: null,
     ...getCurrentRating(visits),
     visits: sortVisits(visits),
+    tag_ids: [],
     created_at: CREATED_AT,
     updated_at: CREATED_AT,
     ...overrides,

@@ -23,6 +23,7 @@ from forkmark.places.router import router as places_router
 from forkmark.resources import create_resources
 from forkmark.saved_places.router import router as saved_places_router
 from forkmark.sync.idempotency import AlreadyAppliedError, answer_repeated_write
+from forkmark.tags.router import router as tags_router
 from forkmark.users.router import router as users_router
 
 ROUTERS = [
@@ -34,6 +35,7 @@ ROUTERS = [
     health_router,
     users_router,
     saved_places_router,
+    tags_router,
 ]
 
 

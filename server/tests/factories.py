@@ -32,6 +32,10 @@ class UserClient(httpx.AsyncClient):
         body = {"id": str(uuid4()), "place_id": str(place.id), "visited_on": "2025-06-15", **fields}
         return await self.post("/visits", json=body)
 
+    async def create_tag(self, name="Brunch", **fields):
+        body = {"id": str(uuid4()), "name": name, "color": "green", **fields}
+        return await self.post("/tags", json=body)
+
     async def list_items(self, path, **params):
         response = await self.get(path, params=params)
         return response.raise_for_status().json()["items"]

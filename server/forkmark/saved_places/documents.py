@@ -13,6 +13,7 @@ from forkmark.saved_places.models import SavedPlace, Visit
 from forkmark.saved_places.ratings import NEWEST_VISIT_FIRST
 from forkmark.saved_places.schemas import SavedPlaceResponse, VisitResponse
 from forkmark.sync.snapshots import build_json_object
+from forkmark.tags.models import SavedPlaceTag
 
 _VISITS = (
     select(
@@ -23,11 +24,18 @@ _VISITS = (
     .where(Visit.saved_place_id == SavedPlace.id)
     .scalar_subquery()
 )
+_TAG_IDS = (
+    select(SavedPlaceTag.tag_id)
+    .where(SavedPlaceTag.saved_place_id == SavedPlace.id)
+    .order_by(col(SavedPlaceTag.tag_id))
+    .scalar_subquery()
+)
 _DOCUMENT = build_json_object(
     SavedPlaceResponse,
     SavedPlace,
     place=build_json_object(PlaceResponse, Place),
     visits=func.coalesce(_VISITS, literal_column("'[]'::json")),
+    tag_ids=func.array(_TAG_IDS),
 )
 _DOCUMENTS = select(cast(_DOCUMENT, Text)).select_from(SavedPlace).join(Place)
 

@@ -8,6 +8,7 @@ from forkmark.places.schemas import PlaceResponse
 from forkmark.saved_places.models import RatingScale, SavedPlaceStatus
 from forkmark.schemas import Collection, Note, ResponseModel
 from forkmark.sync.conflicts import TimedWrite
+from forkmark.tags.schemas import TagIds
 
 EASTERNMOST_TIME_ZONE = timezone(timedelta(hours=14))
 EARLIEST_VISIT_YEAR = 1900
@@ -30,12 +31,14 @@ class SavedPlaceCreate(TimedWrite):
     status: SavedPlaceStatus
     note: Note | None = None
     source_note: Note | None = None
+    tag_ids: TagIds = Field(default_factory=list, description="Added to the tags that it has.")
 
 
 class SavedPlacePatch(TimedWrite):
     status: SavedPlaceStatus | MISSING = MISSING
     note: Note | None = None
     source_note: Note | None = None
+    tag_ids: TagIds | MISSING = MISSING
 
 
 class VisitFields(TimedWrite):
@@ -76,6 +79,7 @@ class SavedPlaceResponse(ResponseModel):
     current_rating: int | None
     rating_scale: RatingScale | None
     visits: list[VisitResponse] = Field(description="Newest first.")
+    tag_ids: list[UUID]
     created_at: datetime
     updated_at: datetime
 

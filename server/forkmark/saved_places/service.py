@@ -10,6 +10,7 @@ from forkmark.places.visibility import get_visible_place
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
 from forkmark.saved_places.schemas import SavedPlaceCreate, SavedPlacePatch
 from forkmark.sync.conflicts import TimedWrite, reject_stale_write
+from forkmark.tags.assignments import add_tags, replace_tags
 from forkmark.users.models import User
 
 
@@ -42,14 +43,18 @@ async def save_place(
     mark_saved_places_changed(session, user)
     if existing := await find_saved_place(session, user, body.place_id):
         _merge_repeated_save(existing, body)
+        await add_tags(session, user, existing, body.tag_ids)
         return existing, False
 
     await get_visible_place(session, user.id, body.place_id)
     limit = user.saved_place_limit
     if limit is not None and await count_saved_places(session, user) >= limit:
         raise ForbiddenError("save_limit_reached", f"You’ve filled your {limit} free places.")
-    saved_place = SavedPlace(**body.model_dump(), user_id=user.id, created_at=body.updated_at)
+    saved_place = SavedPlace(
+        **body.model_dump(exclude={"tag_ids"}), user_id=user.id, created_at=body.updated_at
+    )
     session.add(saved_place)
+    await add_tags(session, user, saved_place, body.tag_ids)
     return saved_place, True
 
 
@@ -74,7 +79,10 @@ async def update_saved_place(
 ) -> SavedPlace:
     saved_place = await get_saved_place(session, user, place_id)
     reject_stale_write(patch, saved_place.updated_at)
-    saved_place.sqlmodel_update(patch.get_changes())
+    changes = patch.get_changes()
+    if "tag_ids" in changes:
+        await replace_tags(session, user, saved_place, changes.pop("tag_ids"))
+    saved_place.sqlmodel_update(changes)
     mark_saved_places_changed(session, user)
     return saved_place
 

@@ -32,6 +32,7 @@ function createSavedPlace(
     current_rating: null,
     rating_scale: null,
     visits: [],
+    tag_ids: [],
     created_at: createdAt,
     updated_at: createdAt,
   };
