@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from typing import Annotated
+from uuid import UUID
 
 import structlog
 from fastapi import Depends
@@ -21,6 +22,8 @@ class Session(AsyncSession):
     def __init__(self, engine: AsyncEngine) -> None:
         super().__init__(engine, expire_on_commit=False)
         self.after_commit_callbacks: list[AfterCommitCallback] = []
+        # The sign-in whose outbox sent this transaction's write, if one did.
+        self.origin_sign_in_id: UUID | None = None
 
     def run_after_commit(self, callback: AfterCommitCallback) -> None:
         """Defer a socket event or a job. It is dropped on rollback, and if Redis is down."""

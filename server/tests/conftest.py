@@ -15,6 +15,7 @@ from dev.databases import create_database, drop_database, replace_database_name
 from dev.settings import DevSettings
 from forkmark.app import create_app
 from tests.factories import Factory
+from tests.friends.factories import create_friend
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -68,6 +69,12 @@ async def user(factory):
 @pytest.fixture
 async def other_user(factory):
     return await factory.create_user()
+
+
+@pytest.fixture
+async def friend(factory, user):
+    """A friend of `user`."""
+    return await create_friend(factory, user)
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from sqlmodel import col, exists, not_, or_, select
 
 from forkmark.database import Session
 from forkmark.errors import NotFoundError
+from forkmark.friends.visibility import are_friends
 from forkmark.places.models import Place
 from forkmark.saved_places.models import SavedPlace
 
@@ -16,7 +17,11 @@ def is_place_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
     return or_(
         not_(col(Place.is_user_created)),
         col(Place.created_by) == viewer_id,
-        exists().where(col(SavedPlace.place_id) == Place.id, col(SavedPlace.user_id) == viewer_id),
+        exists().where(
+            col(SavedPlace.place_id) == Place.id,
+            (col(SavedPlace.user_id) == viewer_id)
+            | are_friends(viewer_id, col(SavedPlace.user_id)),
+        ),
     )
 
 

@@ -4,9 +4,12 @@ from uuid import UUID
 
 from sqlmodel import func, select
 
+from forkmark.activity.service import record_save_activity
 from forkmark.database import Session
 from forkmark.errors import ForbiddenError, NotFoundError
 from forkmark.places.visibility import get_visible_place
+from forkmark.realtime.events import SavedPlacesChangedEvent
+from forkmark.realtime.publishing import publish_event
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
 from forkmark.saved_places.schemas import SavedPlaceCreate, SavedPlacePatch
 from forkmark.sync.conflicts import TimedWrite, reject_stale_write
@@ -18,6 +21,7 @@ def mark_saved_places_changed(session: Session, user: User) -> None:
     """Call after any change to what `GET /saved-places` returns for `user`."""
     user.saved_places_revision += 1
     session.add(user)
+    publish_event(session, [user.id], SavedPlacesChangedEvent(), exclude_origin=True)
 
 
 async def find_saved_place(session: Session, user: User, place_id: UUID) -> SavedPlace | None:
@@ -54,6 +58,7 @@ async def save_place(
         **body.model_dump(exclude={"tag_ids"}), user_id=user.id, created_at=body.updated_at
     )
     session.add(saved_place)
+    await record_save_activity(session, saved_place)
     await add_tags(session, user, saved_place, body.tag_ids)
     return saved_place, True
 

@@ -8,6 +8,7 @@ from uuid import UUID
 
 from sqlmodel import select
 
+from forkmark.activity.service import update_rating_activity
 from forkmark.database import Session
 from forkmark.errors import ConflictError, NotFoundError
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
@@ -25,15 +26,15 @@ async def log_visit(session: Session, user: User, body: VisitCreate) -> SavedPla
             raise ConflictError("id_in_use", "This visit can’t be saved. Please log it again.")
         return saved_place
 
-    session.add(
-        Visit(
-            **body.model_dump(exclude={"place_id", "rating_scale"}),
-            rating_scale=resolve_rating_scale(user, body.rating, body.rating_scale),
-            saved_place_id=saved_place.id,
-            created_at=body.updated_at,
-        )
+    visit = Visit(
+        **body.model_dump(exclude={"place_id", "rating_scale"}),
+        rating_scale=resolve_rating_scale(user, body.rating, body.rating_scale),
+        saved_place_id=saved_place.id,
+        created_at=body.updated_at,
     )
+    session.add(visit)
     saved_place.status = SavedPlaceStatus.VISITED
+    await update_rating_activity(session, saved_place, visit)
     await _apply_visit_change(session, user, saved_place)
     return saved_place
 
@@ -50,6 +51,7 @@ async def update_visit(
         else visit.rating_scale
     )
     visit.sqlmodel_update(changes)
+    await update_rating_activity(session, saved_place, visit)
     await _apply_visit_change(session, user, saved_place)
     return saved_place
 

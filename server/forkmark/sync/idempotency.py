@@ -6,7 +6,7 @@ from typing import Annotated, Any
 from fastapi import Depends, Header, Request, Response
 from sqlalchemy.dialects.postgresql import insert
 
-from forkmark.auth.dependencies import CurrentUser
+from forkmark.auth.dependencies import CurrentClaims, CurrentUser
 from forkmark.clock import get_current_time
 from forkmark.database import SessionDep
 from forkmark.schemas import Name
@@ -33,6 +33,7 @@ async def answer_repeated_write(_request: Request, _error: Exception) -> Respons
 async def begin_write(
     session: SessionDep,
     user: CurrentUser,
+    claims: CurrentClaims,
     idempotency_key: Annotated[Name | None, Header(max_length=128)] = None,
 ) -> User:
     """Serialize the user's writes, and record the key in the write's own transaction.
@@ -42,6 +43,7 @@ async def begin_write(
     """
     await lock_user(session, user.id)
     if idempotency_key is not None:
+        session.origin_sign_in_id = claims.sign_in_session_id
         expires_at = get_current_time() + RECORD_LIFETIME
         result = await session.exec(
             insert(IdempotencyRecord)

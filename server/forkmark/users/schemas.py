@@ -28,6 +28,15 @@ class HandleAvailabilityResponse(ResponseModel):
     is_available: bool
 
 
+class UserSummary(ResponseModel):
+    """All that other users ever see of an account."""
+
+    id: UUID
+    handle: str
+    display_name: str
+    avatar_url: str | None
+
+
 class CurrentUserResponse(ResponseModel):
     id: UUID
     email: str | None
