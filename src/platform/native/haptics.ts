@@ -1,13 +1,13 @@
-import {HapticFeedbackTypes, trigger} from 'react-native-haptic-feedback';
+import {trigger} from 'react-native-haptic-feedback';
 
-import type {HapticEffect, Haptics} from '../haptics';
+import type {Haptics} from '../haptics';
 
-const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
-  selection: HapticFeedbackTypes.selection,
-  impact: HapticFeedbackTypes.impactMedium,
-  success: HapticFeedbackTypes.notificationSuccess,
-  error: HapticFeedbackTypes.notificationError,
-};
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  impact: 'impactMedium',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
 
 export const nativeHaptics: Haptics = {
   trigger: effect => trigger(FEEDBACK_TYPES[effect]),
