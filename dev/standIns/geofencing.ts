@@ -5,7 +5,9 @@ import type {
   Geofencing,
   GeofencingEvent,
   GeofencingPermission,
+  Position,
 } from '../../src/platform';
+import {getDistanceMeters} from '../../src/utils/distance';
 
 export interface GeofencingState {
   permission: GeofencingPermission;
@@ -17,6 +19,12 @@ export interface GeofencingStandIn extends Geofencing {
   /** `requestPermission` grants `always` unless another answer was set here. */
   setPermission(permission: GeofencingPermission): void;
   emitEvent(event: GeofencingEvent): Promise<void>;
+  /** Reports a move, then each geofence that contains `to` but not `from`. */
+  simulateMove(from: Position, to: Position): Promise<void>;
+}
+
+function containsPosition(geofence: Geofence, position: Position): boolean {
+  return getDistanceMeters(geofence, position) <= geofence.radiusMeters;
 }
 
 export function createGeofencingStandIn(): GeofencingStandIn {
@@ -30,6 +38,20 @@ export function createGeofencingStandIn(): GeofencingStandIn {
     state,
     setPermission: permission => state.setState({permission}),
     emitEvent: event => eventHandler(event),
+    async simulateMove(from, to) {
+      if (state.getState().permission !== 'always') {
+        return;
+      }
+      await eventHandler({type: 'move', position: to});
+      for (const geofence of state.getState().geofences) {
+        if (
+          containsPosition(geofence, to) &&
+          !containsPosition(geofence, from)
+        ) {
+          await eventHandler({type: 'enter', geofenceId: geofence.id});
+        }
+      }
+    },
 
     getPermission: async () => state.getState().permission,
     async requestPermission() {

@@ -15,6 +15,12 @@ export type PreviewPlatform = ReturnType<typeof createPreviewPlatform>;
 
 /** The browser preview's platform. The dev panel drives its stand-ins. */
 export function createPreviewPlatform({apiUrl}: {apiUrl: string}) {
+  const location = createLocationStandIn();
+  const geofencing = createGeofencingStandIn();
+  location.state.subscribe((current, previous) =>
+    geofencing.simulateMove(previous.position, current.position),
+  );
+
   return {
     appVersion: version,
     config: createDevConfig(apiUrl),
@@ -23,10 +29,10 @@ export function createPreviewPlatform({apiUrl}: {apiUrl: string}) {
     clipboard: {copyText: text => navigator.clipboard.writeText(text)},
     DatePicker: BrowserDatePicker,
     files: browserFiles,
-    geofencing: createGeofencingStandIn(),
+    geofencing,
     haptics: {trigger: () => {}},
     links: browserLinks,
-    location: createLocationStandIn(),
+    location,
     push: createPushStandIn(),
     share: browserShare,
     tokenStorage: browserTokenStorage,
