@@ -16,7 +16,8 @@ module.exports = mergeConfig(phoneConfig, {
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
-    unstable_conditionNames: ['browser'],
+    // With 'react-native', zustand resolves to its build without import.meta.
+    unstable_conditionNames: ['browser', 'react-native'],
     resolveRequest,
   },
   serializer: {
