@@ -20,6 +20,7 @@ from forkmark.errors import ErrorResponse
 from forkmark.health.router import router as health_router
 from forkmark.logs import AccessLogMiddleware
 from forkmark.places.router import router as places_router
+from forkmark.replaced_texts.router import router as replaced_texts_router
 from forkmark.resources import create_resources
 from forkmark.saved_places.router import router as saved_places_router
 from forkmark.sync.idempotency import AlreadyAppliedError, answer_repeated_write
@@ -35,6 +36,7 @@ ROUTERS = [
     health_router,
     users_router,
     saved_places_router,
+    replaced_texts_router,
     tags_router,
 ]
 

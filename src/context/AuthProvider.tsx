@@ -49,8 +49,10 @@ export function AuthProvider({children}: PropsWithChildren) {
   const [restoreError, setRestoreError] = useState<unknown>(null);
 
   useEffect(() => {
-    manager.restore().catch(setRestoreError);
+    const controller = new AbortController();
+    manager.restore(controller.signal).catch(setRestoreError);
     return () => {
+      controller.abort();
       void manager.stop();
     };
   }, [manager]);

@@ -7,6 +7,7 @@ import {
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {AppState} from 'react-native';
 
+import {UpdateGate} from '../components/UpdateRequired/UpdateGate';
 import {createQueryClient} from '../services/queryClient';
 import {deviceStorage} from '../sync/deviceStorage';
 import {SERVER_CONFIG_QUERY_KEY, readServerConfig} from '../sync/serverConfig';
@@ -26,7 +27,7 @@ function observeDeviceState(): () => void {
   };
 }
 
-/** Provides everything that the data hooks need. */
+/** Provides everything that the data hooks need, unless an update is required. */
 export function DataProvider({children}: PropsWithChildren) {
   const [queryClient] = useState(createQueryClient);
   const [isConfigRead, setIsConfigRead] = useState(false);
@@ -42,7 +43,11 @@ export function DataProvider({children}: PropsWithChildren) {
 
   return (
     <QueryClientProvider client={queryClient}>
-      {isConfigRead && <AuthProvider>{children}</AuthProvider>}
+      {isConfigRead && (
+        <UpdateGate>
+          <AuthProvider>{children}</AuthProvider>
+        </UpdateGate>
+      )}
     </QueryClientProvider>
   );
 }

@@ -7,6 +7,7 @@ import type {ApiClient} from '../services/apiClient';
 import type {Account, AccountState} from '../sync/accountManager';
 import type {SyncEngine} from '../sync/syncEngine';
 import type {CurrentUser} from '../types/models';
+import {clearUserPosition} from './userPositionStore';
 
 export type AuthStatus = 'loading' | 'signedOut' | 'needsHandle' | 'signedIn';
 
@@ -37,7 +38,10 @@ export function useAuth(): Auth {
       status,
       isSessionExpired: phase === 'expired',
       signIn: tokens => manager.signIn(tokens),
-      signOut: () => manager.signOut(),
+      signOut: async () => {
+        await manager.signOut();
+        clearUserPosition();
+      },
       updateUser: user => manager.updateUser(user),
     }),
     [manager, phase, status],

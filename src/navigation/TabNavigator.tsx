@@ -6,8 +6,10 @@ import {MapScreen} from '../components/Map/MapScreen';
 import {ProfileScreen} from '../components/Profile/ProfileScreen';
 import {SheetHost} from '../components/shared';
 import {SocialScreen} from '../components/Social/SocialScreen';
+import {SyncBannerLayout} from '../components/Sync/SyncBanner';
 import {VisitedScreen} from '../components/Visited/VisitedScreen';
 import {WishlistScreen} from '../components/Wishlist/WishlistScreen';
+import {navigationRef} from './navigationRef';
 import {stackScreens} from './screens';
 import {renderScreens, Stack, STACK_OPTIONS} from './stack';
 import {TabBar} from './TabBar';
@@ -30,25 +32,28 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   return (
     <SheetHost>
-      <Tabs.Navigator
-        tabBar={renderTabBar}
-        screenOptions={{headerShown: false}}>
-        <Tabs.Screen name="WishlistTab">
-          {() => renderStack({Wishlist: WishlistScreen})}
-        </Tabs.Screen>
-        <Tabs.Screen name="VisitedTab">
-          {() => renderStack({Visited: VisitedScreen})}
-        </Tabs.Screen>
-        <Tabs.Screen name="MapTab">
-          {() => renderStack({Map: MapScreen})}
-        </Tabs.Screen>
-        <Tabs.Screen name="SocialTab">
-          {() => renderStack({Social: SocialScreen})}
-        </Tabs.Screen>
-        <Tabs.Screen name="ProfileTab">
-          {() => renderStack({Profile: ProfileScreen})}
-        </Tabs.Screen>
-      </Tabs.Navigator>
+      <SyncBannerLayout
+        onReview={() => navigationRef.navigate('UnsentChanges')}>
+        <Tabs.Navigator
+          tabBar={renderTabBar}
+          screenOptions={{headerShown: false}}>
+          <Tabs.Screen name="WishlistTab">
+            {() => renderStack({Wishlist: WishlistScreen})}
+          </Tabs.Screen>
+          <Tabs.Screen name="VisitedTab">
+            {() => renderStack({Visited: VisitedScreen})}
+          </Tabs.Screen>
+          <Tabs.Screen name="MapTab">
+            {() => renderStack({Map: MapScreen})}
+          </Tabs.Screen>
+          <Tabs.Screen name="SocialTab">
+            {() => renderStack({Social: SocialScreen})}
+          </Tabs.Screen>
+          <Tabs.Screen name="ProfileTab">
+            {() => renderStack({Profile: ProfileScreen})}
+          </Tabs.Screen>
+        </Tabs.Navigator>
+      </SyncBannerLayout>
     </SheetHost>
   );
 }

@@ -1,5 +1,6 @@
 import {PlaceDetailScreen} from '../components/PlaceDetail/PlaceDetailScreen';
 import {SearchScreen} from '../components/Search/SearchScreen';
+import {UnsentChangesScreen} from '../components/Sync/UnsentChangesScreen';
 
 // A screen declares its params with `StaticScreenProps<Params>`; types.ts infers
 // the route types from there. Params hold ids and strings, never whole records.
@@ -8,6 +9,7 @@ import {SearchScreen} from '../components/Search/SearchScreen';
 export const stackScreens = {
   PlaceDetail: PlaceDetailScreen,
   Search: SearchScreen,
+  UnsentChanges: UnsentChangesScreen,
 };
 
 /** Cover the tab bar and any open sheet, which keeps its input. Need a signed-in user. */

@@ -54,9 +54,12 @@ export class AccountManager {
   }
 
   /** Resumes the stored sign-in. Waits for the server only if the cached user is unreadable. */
-  async restore(): Promise<void> {
+  async restore(signal?: AbortSignal): Promise<void> {
     const {storage, tokenStorage} = this.options;
     const tokens = await tokenStorage.loadTokens().catch(() => null);
+    if (signal?.aborted) {
+      return;
+    }
     if (tokens) {
       const api = this.startSession(tokens);
       const user =

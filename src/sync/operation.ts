@@ -30,8 +30,12 @@ export type Operation = z.infer<typeof zOperation>;
  */
 export type OperationStatus = 'pending' | 'stalled' | 'rejected';
 
+export function isRejected(operation: Operation): boolean {
+  return operation.lastError?.isRefusal === true;
+}
+
 export function getOperationStatus(operation: Operation): OperationStatus {
-  if (operation.lastError?.isRefusal) {
+  if (isRejected(operation)) {
     return 'rejected';
   }
   return operation.attempts >= STALLED_ATTEMPT_COUNT ? 'stalled' : 'pending';

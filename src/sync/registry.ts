@@ -1,13 +1,21 @@
 import type {OperationDefinition, SnapshotDefinition} from './definitions';
+import {
+  dismissReplacedTextOperation,
+  replacedTextsSnapshot,
+} from './replacedTexts/replacedTexts';
 import {savedPlaceOperations} from './savedPlaces/savedPlaceOperations';
 import {savedPlacesSnapshot} from './savedPlaces/savedPlacesSnapshot';
 import {visitOperations} from './savedPlaces/visitOperations';
 
-export const snapshotDefinitions: SnapshotDefinition[] = [savedPlacesSnapshot];
+export const snapshotDefinitions: SnapshotDefinition[] = [
+  savedPlacesSnapshot,
+  replacedTextsSnapshot,
+];
 
 const operationDefinitions: OperationDefinition[] = [
   ...savedPlaceOperations,
   ...visitOperations,
+  dismissReplacedTextOperation,
 ];
 
 const definitionsByType = new Map(

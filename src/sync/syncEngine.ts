@@ -19,6 +19,8 @@ export const UNDO_DURATION_MS = 5000;
 /** Covers the time that the offer takes to appear and disappear. */
 const UNDO_MARGIN_MS = 1000;
 
+const FLUSH_TIMEOUT_MS = 15_000;
+
 export interface Undoable {
   /** Resolves with false if the write was already sent. */
   undo(): Promise<boolean>;
@@ -125,9 +127,18 @@ export class SyncEngine {
     return this.sender.retryNow();
   }
 
-  /** Attempts everything except rejected operations, and returns how many remain. */
+  /**
+   * Attempts everything except rejected operations, and returns how many remain
+   * after that or after `FLUSH_TIMEOUT_MS`.
+   */
   async flush(): Promise<number> {
-    await this.sender.retryNow({includeUndo: true});
+    await new Promise<void>(resolve => {
+      const timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
+      void this.sender.retryNow({includeUndo: true}).then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
     return this.outbox.operations.length;
   }
 

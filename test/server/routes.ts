@@ -1,6 +1,7 @@
 import {registerAccountRoutes} from './accountRoutes';
 import type {InMemoryServer} from './InMemoryServer';
 import {registerPlaceRoutes} from './placeRoutes';
+import {registerReplacedTextRoutes} from './replacedTextRoutes';
 import {registerSavedPlaceRoutes} from './savedPlaceRoutes';
 
 /** The routes of every test. Each snapshot in src/sync/registry.ts needs one. */
@@ -8,4 +9,5 @@ export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
   registerAccountRoutes,
   registerPlaceRoutes,
   registerSavedPlaceRoutes,
+  registerReplacedTextRoutes,
 ];

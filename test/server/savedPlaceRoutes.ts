@@ -11,6 +11,14 @@ import {createErrorResponse, createSnapshotResponse} from './http';
 import type {InMemoryServer} from './InMemoryServer';
 import {getPlace} from './placeRoutes';
 
+function omitBaseTexts<Patch extends SavedPlacePatch | VisitPatch>(
+  patch: Patch,
+): Patch {
+  const fields = {...patch};
+  delete fields.base_texts;
+  return fields;
+}
+
 export function registerSavedPlaceRoutes(server: InMemoryServer): void {
   const {savedPlaces} = server;
 
@@ -66,7 +74,10 @@ export function registerSavedPlaceRoutes(server: InMemoryServer): void {
   server.on<SavedPlacePatch>(
     'PATCH /saved-places/{place_id}',
     ({params, body}) =>
-      storeSavedPlace({...getSavedPlace(params.place_id), ...body}),
+      storeSavedPlace({
+        ...getSavedPlace(params.place_id),
+        ...omitBaseTexts(body),
+      }),
   );
 
   server.on('DELETE /saved-places/{place_id}', ({params}) => {
@@ -88,7 +99,9 @@ export function registerSavedPlaceRoutes(server: InMemoryServer): void {
     return storeVisits(
       savedPlace,
       savedPlace.visits.map(visit =>
-        visit.id === params.visit_id ? {...visit, ...body} : visit,
+        visit.id === params.visit_id
+          ? {...visit, ...omitBaseTexts(body)}
+          : visit,
       ),
     );
   });

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import MISSING, AfterValidator, Field
 
 from forkmark.places.schemas import PlaceResponse
+from forkmark.replaced_texts.schemas import TextPatch
 from forkmark.saved_places.models import RatingScale, SavedPlaceStatus
 from forkmark.schemas import Collection, Note, ResponseModel
 from forkmark.sync.conflicts import TimedWrite
@@ -34,7 +35,7 @@ class SavedPlaceCreate(TimedWrite):
     tag_ids: TagIds = Field(default_factory=list, description="Added to the tags that it has.")
 
 
-class SavedPlacePatch(TimedWrite):
+class SavedPlacePatch(TimedWrite, TextPatch):
     status: SavedPlaceStatus | MISSING = MISSING
     note: Note | None = None
     source_note: Note | None = None
@@ -56,7 +57,7 @@ class VisitCreate(VisitFields):
     visited_on: VisitDate
 
 
-class VisitPatch(VisitFields):
+class VisitPatch(VisitFields, TextPatch):
     visited_on: VisitDate | MISSING = MISSING
 
 

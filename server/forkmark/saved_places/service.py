@@ -10,6 +10,8 @@ from forkmark.errors import ForbiddenError, NotFoundError
 from forkmark.places.visibility import get_visible_place
 from forkmark.realtime.events import SavedPlacesChangedEvent
 from forkmark.realtime.publishing import publish_event
+from forkmark.replaced_texts.models import TextField
+from forkmark.replaced_texts.service import keep_losing_text, keep_unseen_texts
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
 from forkmark.saved_places.schemas import SavedPlaceCreate, SavedPlacePatch
 from forkmark.sync.conflicts import TimedWrite, reject_stale_write
@@ -46,7 +48,7 @@ async def save_place(
     """Return the user's one record of the place, and whether this call created it."""
     mark_saved_places_changed(session, user)
     if existing := await find_saved_place(session, user, body.place_id):
-        _merge_repeated_save(existing, body)
+        _merge_repeated_save(session, existing, body)
         await add_tags(session, user, existing, body.tag_ids)
         return existing, False
 
@@ -63,16 +65,19 @@ async def save_place(
     return saved_place, True
 
 
-def _merge_repeated_save(saved_place: SavedPlace, body: SavedPlaceCreate) -> None:
+def _merge_repeated_save(session: Session, saved_place: SavedPlace, body: SavedPlaceCreate) -> None:
     """Fill blank text and never demote a visited place.
 
     Stored text is replaced only by a save that states a later `updated_at`.
     """
     is_newer = "updated_at" in body.model_fields_set and body.updated_at > saved_place.updated_at
-    if body.note and (is_newer or not saved_place.note):
-        saved_place.note = body.note
-    if body.source_note and (is_newer or not saved_place.source_note):
-        saved_place.source_note = body.source_note
+    for field in TextField:
+        stored_text, sent_text = getattr(saved_place, field), getattr(body, field)
+        if sent_text and (is_newer or not stored_text):
+            keep_losing_text(session, saved_place, field, stored_text, sent_text)
+            setattr(saved_place, field.value, sent_text)
+        else:
+            keep_losing_text(session, saved_place, field, sent_text, stored_text)
     if body.status == SavedPlaceStatus.VISITED:
         saved_place.status = body.status
     if is_newer:
@@ -84,6 +89,7 @@ async def update_saved_place(
 ) -> SavedPlace:
     saved_place = await get_saved_place(session, user, place_id)
     reject_stale_write(patch, saved_place.updated_at)
+    keep_unseen_texts(session, saved_place, patch)
     changes = patch.get_changes()
     if "tag_ids" in changes:
         await replace_tags(session, user, saved_place, changes.pop("tag_ids"))

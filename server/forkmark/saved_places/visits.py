@@ -11,6 +11,7 @@ from sqlmodel import select
 from forkmark.activity.service import update_rating_activity
 from forkmark.database import Session
 from forkmark.errors import ConflictError, NotFoundError
+from forkmark.replaced_texts.service import keep_unseen_texts
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
 from forkmark.saved_places.ratings import resolve_rating_scale, update_current_rating
 from forkmark.saved_places.schemas import VisitCreate, VisitPatch
@@ -44,6 +45,7 @@ async def update_visit(
 ) -> SavedPlace:
     visit, saved_place = await _get_visit(session, user, visit_id)
     reject_stale_write(patch, visit.updated_at)
+    keep_unseen_texts(session, visit, patch)
     changes = patch.get_changes()
     changes["rating_scale"] = (
         resolve_rating_scale(user, patch.rating, patch.rating_scale)

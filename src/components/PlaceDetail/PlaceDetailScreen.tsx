@@ -4,6 +4,7 @@ import {usePlace} from '../../hooks/usePlace';
 import {useSavedPlace} from '../../hooks/useSavedPlaces';
 import {spacing} from '../../theme';
 import {ErrorState, Screen, SkeletonList, StackHeader} from '../shared';
+import {SyncMarker} from '../Sync/SyncMarker';
 import {VisitLog} from '../Visits/VisitLog';
 import {PlaceActions} from './PlaceActions';
 import {PlaceChips} from './PlaceChips';
@@ -38,6 +39,7 @@ export function PlaceDetailScreen({
         <View style={styles.sections}>
           <View style={styles.overview}>
             <PlaceSummary place={place} savedPlace={savedPlace} />
+            <SyncMarker entityId={place.id} />
             {savedPlace && <PlaceChips savedPlace={savedPlace} />}
             <PlaceActions place={place} savedPlace={savedPlace} />
           </View>

@@ -1,16 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {useAuth} from '../../hooks/useAuth';
+import {ActivityIndicator} from 'react-native';
 import {ListRow} from '../shared';
+import {useSignOut} from '../Sync/useSignOut';
 
 export function SignOutRow() {
   const {t} = useTranslation();
-  const {signOut} = useAuth();
+  const {requestSignOut, isSending} = useSignOut();
   return (
     <ListRow
       title={t('profile.signOut')}
       icon="logout"
-      trailing={null}
-      onPress={() => signOut()}
+      subtitle={isSending ? t('sync.signOut.sending') : undefined}
+      trailing={isSending ? <ActivityIndicator /> : null}
+      onPress={isSending ? undefined : requestSignOut}
     />
   );
 }

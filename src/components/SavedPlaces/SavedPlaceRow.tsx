@@ -8,6 +8,7 @@ import {
   type Coordinates,
 } from '../../utils/distance';
 import {AppText, joinDetails, PlaceCard} from '../shared';
+import {SyncMarker} from '../Sync/SyncMarker';
 import {OwnRating} from './OwnRating';
 import {SavedPlaceContext} from './SavedPlaceContext';
 
@@ -38,7 +39,11 @@ export const SavedPlaceRow = memo(function SavedPlaceRowContent({
       place={place}
       rank={rank}
       detail={joinDetails(place.city, isDistanceTrailing ? null : distance)}
-      context={<SavedPlaceContext savedPlace={savedPlace} />}
+      context={
+        <SyncMarker entityId={place.id}>
+          <SavedPlaceContext savedPlace={savedPlace} />
+        </SyncMarker>
+      }
       trailing={
         isRated ? (
           <OwnRating rating={current_rating} scale={rating_scale} />

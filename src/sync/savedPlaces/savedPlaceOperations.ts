@@ -3,12 +3,14 @@ import {
   savePlace,
   updateSavedPlace,
 } from '../../services/savedPlaces';
+import type {BaseTexts} from '../../types/api';
 import type {Place, SavedPlace} from '../../types/models';
 import {
   createWrite,
   type OperationDefinition,
   type Write,
 } from '../definitions';
+import {replacedTextsSnapshot} from '../replacedTexts/replacedTexts';
 import {
   editSavedPlace,
   mergeSavedPlace,
@@ -58,6 +60,7 @@ export const savePlaceOperation: OperationDefinition<
   send: (api, {place, fields}, context) =>
     savePlace(api, {place_id: place.id, ...fields}, context),
   merge: mergeSavedPlace,
+  invalidates: [replacedTextsSnapshot],
   describe: ({place, fields}, t) => ({
     title: place.name,
     action: t('sync.actions.savePlace'),
@@ -77,7 +80,7 @@ export function getSavePrerequisites(
 }
 
 export const editSavedPlaceOperation: OperationDefinition<
-  {place: Place; changes: Partial<SavedPlaceFields>},
+  {place: Place; changes: Partial<SavedPlaceFields>; baseTexts: BaseTexts},
   SavedPlace
 > = {
   type: 'savedPlace.edit',
@@ -87,9 +90,15 @@ export const editSavedPlaceOperation: OperationDefinition<
       ...changes,
       updated_at: updatedAt,
     })),
-  send: (api, {place, changes}, context) =>
-    updateSavedPlace(api, place.id, changes, context),
+  send: (api, {place, changes, baseTexts}, context) =>
+    updateSavedPlace(
+      api,
+      place.id,
+      {...changes, base_texts: baseTexts},
+      context,
+    ),
   merge: mergeSavedPlace,
+  invalidates: [replacedTextsSnapshot],
   describe: ({place, changes}, t) => ({
     title: place.name,
     action: changes.status

@@ -3,6 +3,7 @@ import type {Place, SavedPlace, Visit} from '../../types/models';
 import {formatCalendarDate} from '../../utils/calendarDate';
 import {getCurrentRating, sortVisits} from '../../utils/ratings';
 import {createWrite, type OperationDefinition} from '../definitions';
+import {replacedTextsSnapshot} from '../replacedTexts/replacedTexts';
 import {getSavePrerequisites} from './savedPlaceOperations';
 import {editSavedPlace, mergeSavedPlace} from './savedPlacesSnapshot';
 
@@ -66,8 +67,14 @@ export const editVisitOperation: OperationDefinition<
       ),
     ),
   send: (api, {visit, changes}, context) =>
-    updateVisit(api, visit.id, changes, context),
+    updateVisit(
+      api,
+      visit.id,
+      {...changes, base_texts: {note: visit.note}},
+      context,
+    ),
   merge: mergeSavedPlace,
+  invalidates: [replacedTextsSnapshot],
   describe: ({place, visit, changes}, t) => ({
     title: place.name,
     action: t('sync.actions.editVisit', {

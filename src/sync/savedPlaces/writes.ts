@@ -88,8 +88,10 @@ export function createEditWrites(
     ...getChangedFields(current, input),
   });
   const changes = getChangedFields(current, next);
+  const baseTexts = {note: current.note, source_note: current.source_note};
+  const payload = {place: savedPlace.place, changes, baseTexts};
   return Object.keys(changes).length > 0
-    ? [createWrite(editSavedPlaceOperation, {place: savedPlace.place, changes})]
+    ? [createWrite(editSavedPlaceOperation, payload)]
     : [];
 }
 
