@@ -1,5 +1,6 @@
 from dev.apple_id import StandInAppleId
 from dev.mailer import RecordingMailer
+from dev.store import StandInStore
 from forkmark.adapters import Adapters
 
 
@@ -7,4 +8,6 @@ def create_dev_adapters() -> Adapters:
     return Adapters(
         mailer=RecordingMailer(),
         apple_id=StandInAppleId(),
+        app_store=StandInStore(),
+        play_store=StandInStore(),
     )

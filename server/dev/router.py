@@ -7,6 +7,7 @@ from pydantic import BaseModel
 
 from dev.demo.accounts import DEMO_ACCOUNTS, DemoAccount
 from dev.mailer import RecordedEmail, RecordingMailer
+from dev.subscription_router import router as subscription_router
 from forkmark.auth.dependencies import CurrentUser
 from forkmark.auth.schemas import Email, TokensResponse
 from forkmark.auth.service import sign_in_user
@@ -18,6 +19,7 @@ from forkmark.users.schemas import CurrentUserResponse, Handle
 from forkmark.users.service import get_or_create_user, set_handle
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
+router.include_router(subscription_router)
 
 
 class SignInRequest(BaseModel):

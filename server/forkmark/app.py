@@ -15,6 +15,7 @@ from forkmark.apple_sign_in.router import router as apple_sign_in_router
 from forkmark.auth.router import router as auth_router
 from forkmark.body_limit import MEGABYTE, BodyLimitMessageMiddleware
 from forkmark.config import Settings
+from forkmark.entitlements.router import router as entitlements_router
 from forkmark.error_handlers import add_error_handlers
 from forkmark.errors import ErrorResponse
 from forkmark.health.router import router as health_router
@@ -38,6 +39,7 @@ ROUTERS = [
     saved_places_router,
     replaced_texts_router,
     tags_router,
+    entitlements_router,
 ]
 
 

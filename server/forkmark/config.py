@@ -53,6 +53,14 @@ class Settings(DatabaseSettings):
     apple_sign_in_key_id: str | None = None
     apple_sign_in_private_key: SecretStr | None = None
 
+    app_store_issuer_id: str | None = None
+    app_store_key_id: str | None = None
+    app_store_private_key: SecretStr | None = None
+    app_store_root_certificates: str | None = None
+    play_service_account_key: SecretStr | None = None
+    # App Review, TestFlight and Play's licence testers buy without paying.
+    accept_test_purchases: bool = False
+
 
 def load_settings(settings_class: type[Settings] = Settings) -> Settings:
     """Read the environment, or exit with one line for each missing or invalid variable."""

@@ -20,9 +20,30 @@ MAIN_ACCOUNT = DemoAccount(
     display_name="Alex Moreau",
     description="Free, with a few dozen saves and visits",
 )
+PRO_ACCOUNT = DemoAccount(
+    email="pro@example.com",
+    handle="noor_dines",
+    display_name="Noor Haddad",
+    description="Pro, with tags and ratings from 1 to 10",
+)
+FULL_ACCOUNT = DemoAccount(
+    email="full@example.com",
+    handle="theo_tastes",
+    display_name="Theo Lindqvist",
+    description="Free, at the limit of 50 saves",
+)
+LAPSED_ACCOUNT = DemoAccount(
+    email="lapsed@example.com",
+    handle="ines_out",
+    display_name="Inês Carvalho",
+    description="Pro has lapsed, with 58 saves and tags",
+)
 
 DEMO_ACCOUNTS = [
     MAIN_ACCOUNT,
+    PRO_ACCOUNT,
+    FULL_ACCOUNT,
+    LAPSED_ACCOUNT,
 ]
 
 

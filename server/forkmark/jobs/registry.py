@@ -8,6 +8,7 @@ from arq.connections import RedisSettings
 from forkmark.adapters import Adapters
 from forkmark.apple_sign_in.jobs import revoke_apple_tokens
 from forkmark.config import Settings
+from forkmark.entitlements.jobs import recheck_due_entitlements
 from forkmark.jobs.cleanup import delete_expired_rows
 from forkmark.jobs.context import JobContext
 from forkmark.jobs.serialization import deserialize_job, serialize_job
@@ -31,6 +32,7 @@ def create_worker_settings(settings: Settings, adapters: Adapters) -> dict[str, 
         "cron_jobs": [
             cron(delete_expired_rows, minute=0),
             cron(revoke_apple_tokens),
+            cron(recheck_due_entitlements),
         ],
         "ctx": {"resources": resources},
         "on_startup": _start_logging,
