@@ -1,16 +1,12 @@
 /// <reference lib="dom" />
+import './preview/polyfills';
+
 import {createRoot} from 'react-dom/client';
-import {TextInput} from 'react-native';
 
 import App from '../App';
 import {DevApp} from './DevApp';
 import {createDevApi} from './panel/devApi';
 import {createPreviewPlatform} from './standIns/browser/createPreviewPlatform';
-
-// @gorhom/bottom-sheet calls this on blur, and react-native-web has only its older name.
-Object.assign(TextInput.State, {
-  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
-});
 
 const {apiUrl, showDevPanel} = window.previewSettings;
 const platform = createPreviewPlatform({apiUrl});

@@ -1,5 +1,7 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 
+import {USER_STORAGE_KEY} from '../../src/sync/accountManager';
+import {deviceStorage} from '../../src/sync/deviceStorage';
 import {useDevTools} from './context';
 
 const POLL_INTERVAL_MS = 1000;
@@ -31,8 +33,12 @@ export function useDemoAccounts() {
 export function useDemoSignIn() {
   const {devApi, platform, reloadApp} = useDevTools();
   return useMutation({
-    mutationFn: async (email: string) =>
-      platform.tokenStorage.saveTokens(await devApi.signIn(email)),
+    mutationFn: async (email: string) => {
+      const tokens = await devApi.signIn(email);
+      // The app would otherwise start as the cached user, with the new user's tokens.
+      await deviceStorage.removeItem(USER_STORAGE_KEY);
+      await platform.tokenStorage.saveTokens(tokens);
+    },
     onSuccess: reloadApp,
   });
 }

@@ -3,10 +3,12 @@
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.adapters import create_dev_adapters
+from dev.logs import omit_dev_routes_from_log
 from dev.router import router
 from dev.settings import DevSettings
 from forkmark.app import create_app
 
+omit_dev_routes_from_log()
 app = create_app(DevSettings(), create_dev_adapters())
 app.include_router(router)
 app.add_middleware(

@@ -17,7 +17,7 @@ import {
 import {readCachedValue} from './storage';
 import {SyncEngine} from './syncEngine';
 
-const USER_STORAGE_KEY = 'currentUser';
+export const USER_STORAGE_KEY = 'currentUser';
 
 export interface Account {
   user: CurrentUser;

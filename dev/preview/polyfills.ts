@@ -1,0 +1,10 @@
+// Parts of React Native's API that react-native-web lacks.
+import {BackHandler, TextInput} from 'react-native';
+
+// A browser has no hardware back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({remove: () => {}});
+
+// @gorhom/bottom-sheet calls this on blur, and react-native-web has only its older name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});
