@@ -16,7 +16,7 @@ from forkmark.saved_places.models import SavedPlace, Visit
 from forkmark.sync.snapshots import build_json_object
 
 _DOCUMENT = build_json_object(
-    ReplacedTextResponse, ReplacedText, place_id=col(SavedPlace.place_id).expression
+    ReplacedTextResponse, ReplacedText, place_id=col(SavedPlace.place_id).label("place_id")
 )
 
 
