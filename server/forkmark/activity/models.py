@@ -29,4 +29,7 @@ class Activity(Table, table=True):
     visit_id: UUID | None = Field(
         default=None, foreign_key="visits.id", ondelete="CASCADE", unique=True
     )
+    list_id: UUID | None = Field(
+        default=None, foreign_key="lists.id", ondelete="CASCADE", unique=True
+    )
     created_at: datetime = Field(default_factory=get_current_time)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect
+from sqlalchemy import BindParameter, ColumnElement, CompoundSelect
 from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, exists, func, not_, select, union_all
 
@@ -13,8 +13,8 @@ from forkmark.friends.models import Friendship, FriendshipStatus
 from forkmark.moderation.models import Block
 from forkmark.users.models import User
 
-# A value, or a column of the enclosing query.
-UserId = UUID | Mapped[UUID]
+# A value, a parameter, or a column of the enclosing query.
+UserId = UUID | Mapped[UUID] | BindParameter[UUID]
 
 
 def select_friend_ids(user_id: UUID) -> CompoundSelect[UUID]:

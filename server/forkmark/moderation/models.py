@@ -34,6 +34,10 @@ class Report(Table, table=True):
     # The details are the reporter's text, so a report goes with either user's account.
     reporter_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     reported_user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    # Set if the report is about one of the reported user's lists.
+    list_id: UUID | None = Field(
+        default=None, foreign_key="lists.id", ondelete="SET NULL", index=True
+    )
     reason: ReportReason = Field(sa_type=create_enum_type(ReportReason))
     details: str | None = None
     created_at: datetime = Field(default_factory=get_current_time)

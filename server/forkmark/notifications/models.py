@@ -39,6 +39,9 @@ class Notification(Table, table=True):
     place_id: UUID | None = Field(
         default=None, foreign_key="places.id", ondelete="CASCADE", index=True
     )
+    list_id: UUID | None = Field(
+        default=None, foreign_key="lists.id", ondelete="CASCADE", index=True
+    )
     # The answer to a request or an invitation. One that is withdrawn is deleted instead.
     resolution: Resolution | None = Field(default=None, sa_type=create_enum_type(Resolution))
     read_at: datetime | None = None
@@ -47,4 +50,4 @@ class Notification(Table, table=True):
     @property
     def ref_id(self) -> UUID | None:
         """The id of what a tap opens."""
-        return self.place_id or self.actor_id
+        return self.list_id or self.place_id or self.actor_id

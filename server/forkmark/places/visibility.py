@@ -8,6 +8,8 @@ from sqlmodel import col, exists, not_, or_, select
 from forkmark.database import Session
 from forkmark.errors import NotFoundError
 from forkmark.friends.visibility import are_friends
+from forkmark.lists.access import is_list_visible_to
+from forkmark.lists.models import ListItem, PlaceList
 from forkmark.places.models import Place
 from forkmark.saved_places.models import SavedPlace
 
@@ -21,6 +23,11 @@ def is_place_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
             col(SavedPlace.place_id) == Place.id,
             (col(SavedPlace.user_id) == viewer_id)
             | are_friends(viewer_id, col(SavedPlace.user_id)),
+        ),
+        exists().where(
+            col(ListItem.place_id) == Place.id,
+            col(ListItem.list_id) == PlaceList.id,
+            is_list_visible_to(viewer_id),
         ),
     )
 

@@ -1,0 +1,102 @@
+"""Who may read and change a list. Each condition applies to the enclosing query's `PlaceList`."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import and_, col, exists, not_, or_, select
+
+from forkmark.database import Session
+from forkmark.errors import ForbiddenError, NotFoundError
+from forkmark.friends.visibility import UserId, are_friends, is_blocked
+from forkmark.lists.models import (
+    ListLinkViewer,
+    ListMember,
+    ListVisibility,
+    MemberStatus,
+    PlaceList,
+)
+from forkmark.users.models import User
+
+CURRENT_MEMBER_STATUSES = (MemberStatus.INVITED, MemberStatus.ACTIVE)
+
+
+def has_member(user_id: UserId, *statuses: MemberStatus) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(
+            col(ListMember.list_id) == PlaceList.id,
+            col(ListMember.user_id) == user_id,
+            col(ListMember.status).in_(statuses),
+        )
+        .correlate_except(ListMember)
+    )
+
+
+def is_list_editable_by(user_id: UserId) -> ColumnElement[bool]:
+    return or_(col(PlaceList.owner_id) == user_id, has_member(user_id, MemberStatus.ACTIVE))
+
+
+def is_list_visible_to(viewer_id: UserId) -> ColumnElement[bool]:
+    owner_id = col(PlaceList.owner_id)
+    has_opened_link = (
+        exists()
+        .where(
+            col(ListLinkViewer.list_id) == PlaceList.id, col(ListLinkViewer.user_id) == viewer_id
+        )
+        .correlate_except(ListLinkViewer)
+    )
+    return or_(
+        owner_id == viewer_id,
+        has_member(viewer_id, *CURRENT_MEMBER_STATUSES),
+        and_(PlaceList.visibility != ListVisibility.PRIVATE, are_friends(viewer_id, owner_id)),
+        and_(has_opened_link, not_(is_blocked(viewer_id, owner_id))),
+    )
+
+
+def create_not_found_error() -> NotFoundError:
+    return NotFoundError("list_not_found", "This list was deleted, or isn’t shared with you.")
+
+
+async def get_visible_list(session: Session, viewer_id: UUID, list_id: UUID) -> PlaceList:
+    query = select(PlaceList).where(PlaceList.id == list_id, is_list_visible_to(viewer_id))
+    place_list = (await session.exec(query)).first()
+    if place_list is None:
+        raise create_not_found_error()
+    return place_list
+
+
+async def lock_list(session: Session, list_id: UUID) -> PlaceList | None:
+    """Serialize the writes to one list until the transaction ends."""
+    return await session.get(
+        PlaceList, list_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def lock_visible_list(session: Session, user: User, list_id: UUID) -> PlaceList:
+    await lock_list(session, list_id)
+    # A second statement, so that it sees a removal which committed during the wait for the lock.
+    return await get_visible_list(session, user.id, list_id)
+
+
+async def lock_editable_list(session: Session, user: User, list_id: UUID) -> PlaceList:
+    place_list = await lock_visible_list(session, user, list_id)
+    is_editable = select(is_list_editable_by(user.id)).where(PlaceList.id == list_id)
+    if not (await session.exec(is_editable)).one():
+        raise ForbiddenError("not_list_member", "Only this list’s members can change it.")
+    return place_list
+
+
+async def lock_owned_list(session: Session, user: User, list_id: UUID) -> PlaceList:
+    place_list = await lock_visible_list(session, user, list_id)
+    require_owner(user, place_list)
+    return place_list
+
+
+def require_owner(user: User, place_list: PlaceList) -> None:
+    if place_list.owner_id != user.id:
+        raise ForbiddenError("not_list_owner", "Only the list’s owner can do that.")
+
+
+def require_curated_list(place_list: PlaceList) -> None:
+    if place_list.is_smart:
+        raise ForbiddenError("smart_list", "A Smart List is private, and picks its own places.")

@@ -1,0 +1,47 @@
+"""Tells devices that a list has changed."""
+
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlmodel import col, select, update
+
+from forkmark.database import Session
+from forkmark.lists.access import CURRENT_MEMBER_STATUSES
+from forkmark.lists.models import ListItem, ListMember, PlaceList
+from forkmark.realtime.events import ListItemAddedEvent, ListItemRemovedEvent, ListUpdatedEvent
+from forkmark.realtime.publishing import publish_event
+
+
+async def announce_list_change(
+    session: Session,
+    place_list: PlaceList,
+    event: ListItemAddedEvent | ListItemRemovedEvent | None = None,
+    other_recipient_ids: Iterable[UUID] = (),
+) -> None:
+    """Call after any change to a locked list, its items or its members.
+
+    `event`, which defaults to `list.updated`, goes to those who are members at this moment.
+    """
+    place_list.revision += 1
+    member_ids = await session.exec(
+        select(ListMember.user_id).where(
+            ListMember.list_id == place_list.id, col(ListMember.status).in_(CURRENT_MEMBER_STATUSES)
+        )
+    )
+    publish_event(
+        session,
+        [place_list.owner_id, *member_ids, *other_recipient_ids],
+        event or ListUpdatedEvent(list_id=place_list.id),
+        exclude_origin=True,
+    )
+
+
+async def invalidate_lists_with_places(session: Session, place_ids: Sequence[UUID]) -> None:
+    """Change the ETag of every snapshot whose lists contain one of these places."""
+    list_ids = select(ListItem.list_id).where(col(ListItem.place_id).in_(place_ids))
+    await session.exec(
+        update(PlaceList)
+        .where(col(PlaceList.id).in_(list_ids))
+        .values(revision=PlaceList.revision + 1)
+        .execution_options(synchronize_session=False)
+    )

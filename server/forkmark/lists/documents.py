@@ -1,0 +1,146 @@
+"""Reads lists as JSON documents in the shape of `ListResponse`, as one viewer may see them."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlmodel import (
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    case,
+    cast,
+    col,
+    func,
+    literal_column,
+    not_,
+    select,
+    union_all,
+)
+
+from forkmark.database import Session
+from forkmark.friends.visibility import is_blocked
+from forkmark.lists.access import (
+    CURRENT_MEMBER_STATUSES,
+    create_not_found_error,
+    has_member,
+    is_list_editable_by,
+    is_list_visible_to,
+)
+from forkmark.lists.models import ListItem, ListMember, MemberStatus, PlaceList
+from forkmark.lists.schemas import ListItemResponse, ListMemberResponse, ListResponse, ListRole
+from forkmark.places.models import Place
+from forkmark.places.schemas import PlaceResponse
+from forkmark.sync.snapshots import build_json_object
+from forkmark.users.models import User
+from forkmark.users.schemas import UserSummary
+
+
+def _build_json_array(element: Any, *order: Any) -> ColumnElement[Any]:
+    array = func.json_agg(aggregate_order_by(element, *order))
+    return func.coalesce(array, literal_column("'[]'::json"))
+
+
+_VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+_SHARE_URL = bindparam("public_url", type_=Text) + "/l/" + col(PlaceList.share_token)
+_USER_SUMMARY = build_json_object(UserSummary, User, handle=func.coalesce(User.handle, ""))
+
+_ROLE = case(
+    (col(PlaceList.owner_id) == _VIEWER_ID, ListRole.OWNER),
+    (has_member(_VIEWER_ID, MemberStatus.ACTIVE), ListRole.COLLABORATOR),
+    (has_member(_VIEWER_ID, MemberStatus.INVITED), ListRole.INVITEE),
+    else_=ListRole.VIEWER,
+)
+_OWNER = select(_USER_SUMMARY).where(User.id == PlaceList.owner_id).scalar_subquery()
+_IS_SHOWN_MEMBER = and_(
+    col(ListMember.list_id) == PlaceList.id,
+    col(ListMember.status).in_(CURRENT_MEMBER_STATUSES),
+    not_(is_blocked(_VIEWER_ID, col(ListMember.user_id))),
+)
+_MEMBERS = (
+    select(
+        _build_json_array(
+            build_json_object(ListMemberResponse, ListMember, user=_USER_SUMMARY),
+            ListMember.created_at,
+            ListMember.user_id,
+        )
+    )
+    .select_from(ListMember)
+    .join(User)
+    .where(_IS_SHOWN_MEMBER, _ROLE != ListRole.VIEWER)
+    .scalar_subquery()
+)
+_ADDED_BY = case(
+    (_ROLE == ListRole.VIEWER, None),
+    (col(ListItem.added_by) == PlaceList.owner_id, col(ListItem.added_by)),
+    else_=select(ListMember.user_id)
+    .where(_IS_SHOWN_MEMBER, ListMember.user_id == ListItem.added_by)
+    .correlate_except(ListMember)
+    .scalar_subquery(),
+)
+_ITEM = build_json_object(
+    ListItemResponse, ListItem, place=build_json_object(PlaceResponse, Place), added_by=_ADDED_BY
+)
+_ITEMS = (
+    select(_build_json_array(_ITEM, ListItem.position))
+    .select_from(ListItem)
+    .join(Place)
+    .where(ListItem.list_id == PlaceList.id)
+    .scalar_subquery()
+)
+_DOCUMENT = build_json_object(
+    ListResponse,
+    PlaceList,
+    share_url=case((is_list_editable_by(_VIEWER_ID), _SHARE_URL)),
+    role=_ROLE,
+    owner=_OWNER,
+    members=_MEMBERS,
+    items=_ITEMS,
+)
+_DOCUMENTS = select(cast(_DOCUMENT, Text)).select_from(PlaceList)
+
+# The same lists as `is_list_editable_by`, in a form that is answered from two indexes.
+_IS_IN_SNAPSHOT = col(PlaceList.id).in_(
+    union_all(
+        select(PlaceList.id).where(PlaceList.owner_id == _VIEWER_ID).correlate(None),
+        select(ListMember.list_id).where(
+            ListMember.user_id == _VIEWER_ID, ListMember.status == MemberStatus.ACTIVE
+        ),
+    )
+)
+# `revision` stands for the list's own fields and its items. People are hashed as they are shown,
+# so that a new name, a block or a deleted account needs no invalidation.
+_LIST_STATE = func.json_build_array(PlaceList.id, PlaceList.revision, _SHARE_URL, _OWNER, _MEMBERS)
+
+_SNAPSHOT_REVISION_QUERY = select(
+    func.md5(cast(_build_json_array(_LIST_STATE, PlaceList.id), Text))
+).where(_IS_IN_SNAPSHOT)
+_SNAPSHOT_QUERY = _DOCUMENTS.where(_IS_IN_SNAPSHOT).order_by(col(PlaceList.created_at).desc())
+_DOCUMENT_QUERY = _DOCUMENTS.where(
+    PlaceList.id == bindparam("list_id"), is_list_visible_to(_VIEWER_ID)
+)
+
+
+class ListReader:
+    def __init__(self, session: Session, viewer_id: UUID, public_url: str) -> None:
+        self._session = session
+        self._params = {"viewer_id": viewer_id, "public_url": public_url}
+
+    async def read_snapshot_revision(self) -> str:
+        """Reads no item, so its cost depends only on the numbers of lists and members."""
+        result = await self._session.exec(_SNAPSHOT_REVISION_QUERY, params=self._params)
+        return f"{self._params['viewer_id']}-{result.one()}"
+
+    async def read_snapshot_documents(self) -> Sequence[str]:
+        return (await self._session.exec(_SNAPSHOT_QUERY, params=self._params)).all()
+
+    async def read_document(self, list_id: UUID) -> str:
+        """Raises unless the viewer may see the list."""
+        params = {**self._params, "list_id": list_id}
+        document = (await self._session.exec(_DOCUMENT_QUERY, params=params)).first()
+        if document is None:
+            raise create_not_found_error()
+        return document
