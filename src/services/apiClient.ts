@@ -65,9 +65,8 @@ export class ApiClient {
       }
     }
     await session.refreshTokens(accessToken);
-    return session.expireIfRefused(
-      this.send(config, session.tokens.accessToken),
-    );
+    // A second 401 signs nobody out: the new token can expire while the app is suspended.
+    return this.send(config, session.tokens.accessToken);
   }
 
   /** Sends a request and validates the response body against `schema`. */

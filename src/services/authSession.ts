@@ -8,7 +8,7 @@ interface AuthSessionOptions {
   tokenStorage: TokenStorage;
   /** A client with no session, for the refresh call. */
   publicApi: ApiClient;
-  /** Called once, when the server refuses the session's credentials. */
+  /** Called once, when the server refuses the refresh token. */
   onExpired(): void;
 }
 
@@ -34,32 +34,30 @@ export class AuthSession {
     }
   }
 
-  /** Ends the session if `request` gets the API's 401. A timeout or 5xx never does. */
-  async expireIfRefused<Result>(request: Promise<Result>): Promise<Result> {
-    try {
-      return await request;
-    } catch (error) {
-      if (toApiError(error).status === 401 && !this.isEnded) {
-        this.end();
-        this.options.onExpired();
-      }
-      throw toApiError(error);
-    }
-  }
-
   end(): void {
     this.isEnded = true;
   }
 
+  /** Only the API's refusal of the refresh token ends the session; a timeout or 5xx does not. */
   private async rotateTokens(): Promise<void> {
-    const {publicApi, tokenStorage} = this.options;
-    const tokens = await this.expireIfRefused(
-      exchangeRefreshToken(publicApi, this.tokens.refreshToken),
-    );
-    if (!this.isEnded) {
-      // Stored before use: using the new refresh token invalidates the stored one.
-      await tokenStorage.saveTokens(tokens);
-      this.tokens = tokens;
+    const {publicApi, tokenStorage, onExpired} = this.options;
+    try {
+      const tokens = await exchangeRefreshToken(
+        publicApi,
+        this.tokens.refreshToken,
+      );
+      if (!this.isEnded) {
+        // Stored before use: using the new refresh token invalidates the stored one.
+        await tokenStorage.saveTokens(tokens);
+        this.tokens = tokens;
+      }
+    } catch (cause) {
+      const error = toApiError(cause);
+      if (error.status === 401 && !this.isEnded) {
+        this.end();
+        onExpired();
+      }
+      throw error;
     }
   }
 }

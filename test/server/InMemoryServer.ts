@@ -46,7 +46,8 @@ export class InMemoryServer {
   /** Every request that arrived, in order. */
   readonly requests: FakeRequest[] = [];
   readonly validAccessTokens = new Set<string>();
-  private readonly idempotencyKeys = new Set<string>();
+  /** The keys of the writes that were applied. */
+  readonly idempotencyKeys = new Set<string>();
   private readonly routes: [string, RouteHandler<never>][] = [];
   private readonly interceptors: [string, Interceptor][] = [];
   private tokenCount = 0;

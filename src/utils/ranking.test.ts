@@ -1,0 +1,39 @@
+import {createSavedPlace, createVisit} from '../../test/factories';
+import {rankPlaces} from './ranking';
+
+function createVisited(visit) {
+  return createSavedPlace({visits: [createVisit(visit)]});
+}
+
+function getOrder(savedPlaces) {
+  return rankPlaces(savedPlaces).map(({savedPlace}) => savedPlace);
+}
+
+test('stars count double against ten-point ratings', () => {
+  const seven = createVisited({rating: 7, rating_scale: 'ten'});
+  const fourStars = createVisited({rating: 4});
+
+  expect(getOrder([seven, fourStars])).toEqual([fourStars, seven]);
+});
+
+test('a tie goes to the most recent visit', () => {
+  const older = createVisited({rating: 4, visited_on: '2025-01-01'});
+  const newer = createVisited({rating: 4, visited_on: '2025-02-01'});
+
+  expect(getOrder([older, newer])).toEqual([newer, older]);
+});
+
+test('an unrated place comes last, without a rank', () => {
+  const [unrated, rated] = [createVisited({}), createVisited({rating: 1})];
+
+  expect(rankPlaces([unrated, rated])).toEqual([
+    {savedPlace: rated, rank: 1},
+    {savedPlace: unrated, rank: null},
+  ]);
+});
+
+test('a place moved back to the wishlist is not ranked', () => {
+  const moved = {...createVisited({rating: 5}), status: 'wishlist'};
+
+  expect(rankPlaces([moved])).toEqual([]);
+});

@@ -1,0 +1,44 @@
+import {createPlace, createSavedPlace, createVisit} from '../../test/factories';
+import {filterByText} from './textFilter';
+
+function countMatches(name, text) {
+  return filterByText([createSavedPlace({place: createPlace({name})})], text)
+    .length;
+}
+
+test.each([
+  ['Amélie', 'AMELIE'],
+  ['Amelie', 'amélie'],
+  ['Ame\u0301lie', 'amelie'],
+  ['Ben’s', 'bens'],
+  ['Bens', "ben's"],
+  ['Le Bœuf', 'boeuf'],
+  ['Smørrebrød', 'smorre'],
+  ['Weißes Bräuhaus', 'brau weisses'],
+  ['ガスト', 'ｶﾞｽﾄ'],
+  ['麺屋くも', '屋く'],
+  ['C++ (bar)', 'c++ (b'],
+])('%s matches %s', (name, text) => {
+  expect(countMatches(name, text)).toBe(1);
+});
+
+test.each([
+  ['ガスト', 'カスト'],
+  ['Amélie', 'amelie zetor'],
+  ['Amélie', '.*'],
+  ['Amélie', 'null'],
+])('%s does not match %s', (name, text) => {
+  expect(countMatches(name, text)).toBe(0);
+});
+
+test.each([
+  {note: 'The tiramisù'},
+  {source_note: 'The tiramisù'},
+  {visits: [createVisit({note: 'The tiramisù'})]},
+])('text is found in the user’s notes (%#)', fields => {
+  expect(filterByText([createSavedPlace(fields)], 'tiramisu')).toHaveLength(1);
+});
+
+test('blank text keeps every place', () => {
+  expect(countMatches('Amélie', '  ')).toBe(1);
+});
