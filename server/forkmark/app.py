@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from forkmark.activity.router import router as activity_router
 from forkmark.adapters import Adapters
 from forkmark.app_config.router import router as app_config_router
 from forkmark.app_links.router import router as app_links_router
@@ -18,9 +19,14 @@ from forkmark.config import Settings
 from forkmark.entitlements.router import router as entitlements_router
 from forkmark.error_handlers import add_error_handlers
 from forkmark.errors import ErrorResponse
+from forkmark.friends.router import router as friends_router
+from forkmark.friends.saves_router import router as friend_saves_router
 from forkmark.health.router import router as health_router
 from forkmark.logs import AccessLogMiddleware
+from forkmark.moderation.router import router as moderation_router
+from forkmark.notifications.router import router as notifications_router
 from forkmark.places.router import router as places_router
+from forkmark.realtime.router import router as realtime_router
 from forkmark.replaced_texts.router import router as replaced_texts_router
 from forkmark.resources import create_resources
 from forkmark.saved_places.router import router as saved_places_router
@@ -39,6 +45,12 @@ ROUTERS = [
     saved_places_router,
     replaced_texts_router,
     tags_router,
+    friends_router,
+    friend_saves_router,
+    activity_router,
+    notifications_router,
+    moderation_router,
+    realtime_router,
     entitlements_router,
 ]
 

@@ -4,6 +4,7 @@ The suite creates one database from the migrations and drops it at the end. Test
 and stay independent by creating their own users and places.
 """
 
+from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import httpx
@@ -16,6 +17,8 @@ from dev.settings import DevSettings
 from forkmark.app import create_app
 from tests.factories import Factory
 from tests.friends.factories import create_friend
+from tests.realtime.sockets import open_event_socket
+from tests.servers import serve_app
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -85,3 +88,16 @@ async def pro_user(factory):
 @pytest.fixture
 async def place(factory):
     return await factory.create_place()
+
+
+@pytest.fixture(scope="session")
+async def server_url(app):
+    async with serve_app(app) as url:
+        yield url
+
+
+@pytest.fixture
+async def open_socket(server_url, resources):
+    """`await open_socket(user)` returns an `EventSocket` that closes when the test ends."""
+    async with AsyncExitStack() as stack:
+        yield lambda user: stack.enter_async_context(open_event_socket(server_url, resources, user))

@@ -12,6 +12,7 @@ from forkmark.auth.schemas import TokensResponse
 from forkmark.clock import get_current_time
 from forkmark.config import Settings
 from forkmark.database import Session
+from forkmark.realtime.publishing import close_revoked_sockets
 from forkmark.users.models import User
 
 IDLE_SIGN_IN_LIFETIME = timedelta(days=180)
@@ -45,6 +46,7 @@ async def rotate_tokens(
     now = get_current_time()
     if generation < sign_in.last_used_generation or sign_in.expires_at <= now:
         await session.delete(sign_in)
+        close_revoked_sockets(session, sign_in.user_id)
         return None
     sign_in.last_used_generation = generation
     sign_in.expires_at = now + IDLE_SIGN_IN_LIFETIME
@@ -55,7 +57,13 @@ async def sign_out_device(session: Session, refresh_token: str) -> None:
     sign_in_id = select(RefreshToken.sign_in_session_id).where(
         RefreshToken.token_hash == _hash_token(refresh_token)
     )
-    await session.exec(delete(SignInSession).where(col(SignInSession.id).in_(sign_in_id)))
+    result = await session.exec(
+        delete(SignInSession)
+        .where(col(SignInSession.id).in_(sign_in_id))
+        .returning(col(SignInSession.user_id))
+    )
+    if user_id := result.scalar():
+        close_revoked_sockets(session, user_id)
 
 
 def _issue_tokens(session: Session, settings: Settings, sign_in: SignInSession) -> TokensResponse:

@@ -9,7 +9,7 @@ from typing import Annotated, Any
 
 from fastapi import Header, Response
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, func, literal_column
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal_column
 
 from forkmark.tables import Table
 
@@ -24,10 +24,10 @@ SNAPSHOT_RESPONSES: dict[int | str, dict[str, Any]] = {
 
 
 def build_json_object(
-    schema: type[BaseModel], table: type[Table], **expressions: ColumnElement[Any]
+    schema: type[BaseModel], table: type[Table], **expressions: SQLColumnExpression[Any]
 ) -> ColumnElement[Any]:
     """A JSON object with `schema`'s fields, each from `expressions` or else `table`'s column."""
-    arguments: list[ColumnElement[Any]] = []
+    arguments: list[SQLColumnExpression[Any]] = []
     for name in schema.model_fields:
         value = expressions[name] if name in expressions else getattr(table, name)
         arguments += [literal_column(f"'{name}'"), value]
@@ -36,6 +36,10 @@ def build_json_object(
 
 def create_json_response(document: str, status_code: int = 200) -> Response:
     return Response(document, status_code, media_type="application/json")
+
+
+def create_collection_response(documents: Iterable[str]) -> Response:
+    return create_json_response('{"items":[' + ",".join(documents) + "]}")
 
 
 async def create_snapshot_response(
@@ -49,7 +53,7 @@ async def create_snapshot_response(
     if if_none_match == etag:
         response = Response(status_code=304)
     else:
-        response = create_json_response('{"items":[' + ",".join(await read_items()) + "]}")
+        response = create_collection_response(await read_items())
     # The app stores snapshots itself, per user. The phone's HTTP cache must not keep a copy.
     response.headers.update({"ETag": etag, "Cache-Control": "no-store"})
     return response

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field
+from sqlmodel import CheckConstraint, Field, Index
 
 from forkmark.clock import get_current_time
 from forkmark.tables import Table, create_enum_type
@@ -26,7 +26,10 @@ class ProSource(StrEnum):
 
 class User(Table, table=True):
     __tablename__ = "users"
-    __table_args__ = (CheckConstraint(f"handle ~ '{HANDLE_PATTERN}'", name="handle_format"),)
+    __table_args__ = (
+        CheckConstraint(f"handle ~ '{HANDLE_PATTERN}'", name="handle_format"),
+        Index("ix_users_handle_prefix", "handle", postgresql_ops={"handle": "text_pattern_ops"}),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str | None = Field(default=None, unique=True)

@@ -5,6 +5,7 @@ from forkmark.database import SessionDep
 from forkmark.resources import ResourcesDep
 from forkmark.users import service
 from forkmark.users.schemas import (
+    CurrentUserPatch,
     CurrentUserResponse,
     Handle,
     HandleAvailabilityResponse,
@@ -18,6 +19,12 @@ router = APIRouter(tags=["users"])
 
 @router.get("/me")
 async def get_current_user(user: CurrentUser) -> CurrentUserResponse:
+    return CurrentUserResponse.model_validate(user)
+
+
+@router.patch("/me")
+async def update_current_user(patch: CurrentUserPatch, user: CurrentUser) -> CurrentUserResponse:
+    user.display_name = patch.display_name
     return CurrentUserResponse.model_validate(user)
 
 

@@ -3,10 +3,10 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, BaseModel, Field
+from pydantic import AfterValidator, BaseModel, Field, StringConstraints
 
-from forkmark.schemas import ResponseModel
-from forkmark.users.models import HANDLE_PATTERN, ProSource, Tier
+from forkmark.schemas import Name, ResponseModel
+from forkmark.users.models import HANDLE_PATTERN, MAX_DISPLAY_NAME_LENGTH, ProSource, Tier
 
 
 def _validate_handle(handle: str) -> str:
@@ -22,6 +22,20 @@ Handle = Annotated[
 
 class HandleRequest(BaseModel):
     handle: Handle
+
+
+def _collapse_whitespace(name: str) -> str:
+    if name.isspace():
+        raise ValueError("Display name can’t be empty.")
+    return " ".join(name.split())
+
+
+class CurrentUserPatch(BaseModel):
+    display_name: Annotated[
+        Name,
+        StringConstraints(max_length=MAX_DISPLAY_NAME_LENGTH),
+        AfterValidator(_collapse_whitespace),
+    ]
 
 
 class HandleAvailabilityResponse(ResponseModel):

@@ -1,0 +1,70 @@
+"""Reads the feed. Nothing is copied to friends on write, so visibility is always current."""
+
+from uuid import UUID
+
+from sqlalchemy import Subquery, true
+from sqlmodel import Text, case, cast, col, select
+
+from forkmark.activity.models import Activity
+from forkmark.activity.schemas import ActivityPage, ActivityResponse
+from forkmark.database import Session
+from forkmark.friends.visibility import select_friend_ids
+from forkmark.pagination import PageQuery
+from forkmark.places.models import Place
+from forkmark.places.schemas import PlaceResponse
+from forkmark.saved_places.models import SavedPlace, Visit
+from forkmark.sync.snapshots import build_json_object
+from forkmark.users.models import User
+from forkmark.users.schemas import UserSummary
+
+_NEWEST_FIRST = (col(Activity.created_at).desc(), col(Activity.id).desc())
+
+_DOCUMENT = build_json_object(
+    ActivityResponse,
+    Activity,
+    actor=build_json_object(UserSummary, User),
+    place=case((col(Place.id).is_not(None), build_json_object(PlaceResponse, Place))),
+    status=col(SavedPlace.status),
+    rating=col(Visit.rating),
+    rating_scale=col(Visit.rating_scale),
+)
+_DOCUMENTS = (
+    select(cast(_DOCUMENT, Text))
+    .select_from(Activity)
+    .join(User, col(User.id) == Activity.actor_id)
+    .outerjoin(SavedPlace, col(SavedPlace.id) == Activity.saved_place_id)
+    .outerjoin(Place, col(Place.id) == SavedPlace.place_id)
+    .outerjoin(Visit, col(Visit.id) == Activity.visit_id)
+    .order_by(*_NEWEST_FIRST)
+)
+
+
+async def read_feed_page(session: Session, viewer_id: UUID, page: PageQuery) -> ActivityPage:
+    # A page of N rows can only come from the N friends whose latest rows are newest. Finding those
+    # friends first reads one index entry per friend, instead of N.
+    friends = select_friend_ids(viewer_id).subquery()
+    latest = _select_newest(friends, page, row_count_per_actor=1)
+    entries = _select_newest(latest, page, row_count_per_actor=page.fetch_count)
+    documents = await session.exec(_DOCUMENTS.join(entries, entries.c.id == Activity.id))
+    return ActivityPage.from_items([*map(ActivityResponse.model_validate_json, documents)], page)
+
+
+def _select_newest(actors: Subquery, page: PageQuery, row_count_per_actor: int) -> Subquery:
+    """The newest visible activities after the cursor, of the users in `actors`' first column."""
+    own_rows = (
+        select(Activity.id, Activity.actor_id, Activity.created_at)
+        .where(
+            Activity.actor_id == actors.c[0],
+            page.is_after_cursor(col(Activity.created_at), col(Activity.id)),
+        )
+        .order_by(*_NEWEST_FIRST)
+        .limit(row_count_per_actor)
+        .lateral()
+    )
+    return (
+        select(own_rows.c.actor_id, own_rows.c.id)
+        .select_from(actors.join(own_rows, true()))
+        .order_by(own_rows.c.created_at.desc(), own_rows.c.id.desc())
+        .limit(page.fetch_count)
+        .subquery()
+    )

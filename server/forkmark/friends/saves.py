@@ -1,0 +1,144 @@
+"""Reads friends' saves, as JSON documents that hold only `SharedSaveFields`."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Subquery
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import aliased
+from sqlmodel import Text, and_, case, cast, col, func, or_, select
+
+from forkmark.database import Session
+from forkmark.friends.schemas import (
+    FriendContext,
+    FriendPlace,
+    FriendRating,
+    FriendSavedPlace,
+    MapBounds,
+)
+from forkmark.friends.visibility import select_friend_ids
+from forkmark.places.models import Place
+from forkmark.places.schemas import PlaceResponse
+from forkmark.saved_places.models import RatingScale, SavedPlace, SavedPlaceStatus, Visit
+from forkmark.sync.snapshots import build_json_object
+from forkmark.users.models import User
+from forkmark.users.schemas import UserSummary
+
+MAX_MAP_PLACE_COUNT = 200
+
+_LAST_VISITED_ON = (
+    select(func.max(Visit.visited_on))
+    .where(Visit.saved_place_id == SavedPlace.id)
+    .scalar_subquery()
+)
+_PLACE = build_json_object(PlaceResponse, Place)
+_FRIEND_RATING = build_json_object(
+    FriendRating,
+    SavedPlace,
+    user=build_json_object(UserSummary, User),
+    last_visited_on=_LAST_VISITED_ON,
+)
+_IS_VISITED = col(SavedPlace.status) == SavedPlaceStatus.VISITED
+_TEN_POINT_RATING = col(SavedPlace.current_rating) * case(
+    (col(SavedPlace.rating_scale) == RatingScale.FIVE, 2), else_=1
+)
+_BEST_SAVE_FIRST = (
+    _TEN_POINT_RATING.desc().nulls_last(),
+    _IS_VISITED.desc(),
+    col(SavedPlace.created_at).desc(),
+)
+
+
+async def read_friend_saved_places(session: Session, friend: User) -> Sequence[str]:
+    document = build_json_object(
+        FriendSavedPlace, SavedPlace, place=_PLACE, last_visited_on=_LAST_VISITED_ON
+    )
+    result = await session.exec(
+        select(cast(document, Text))
+        .select_from(SavedPlace)
+        .join(Place)
+        .where(SavedPlace.user_id == friend.id)
+        .order_by(col(SavedPlace.created_at).desc())
+    )
+    return result.all()
+
+
+async def read_friend_ratings(session: Session, viewer_id: UUID, place_id: UUID) -> Sequence[str]:
+    result = await session.exec(
+        select(cast(_FRIEND_RATING, Text))
+        .select_from(SavedPlace)
+        .join(User)
+        .where(SavedPlace.place_id == place_id, _is_saved_by_friend_of(viewer_id))
+        .order_by(*_BEST_SAVE_FIRST)
+    )
+    return result.all()
+
+
+async def read_place_contexts(
+    session: Session, viewer_id: UUID, place_ids: Sequence[UUID]
+) -> Sequence[str]:
+    summaries = _select_summaries(viewer_id, col(SavedPlace.place_id).in_(place_ids))
+    return await _read_contexts(session, FriendContext, summaries.subquery())
+
+
+async def read_wishlist_contexts(session: Session, viewer_id: UUID) -> Sequence[str]:
+    own_save = aliased(SavedPlace)
+    wishlist = select(own_save.place_id).where(
+        own_save.user_id == viewer_id, own_save.status == SavedPlaceStatus.WISHLIST
+    )
+    summaries = _select_summaries(viewer_id, col(SavedPlace.place_id).in_(wishlist))
+    return await _read_contexts(session, FriendContext, summaries.subquery())
+
+
+async def read_map_places(session: Session, viewer_id: UUID, bounds: MapBounds) -> Sequence[str]:
+    """The places within `bounds` that the most friends have saved."""
+    combine_edges = and_ if bounds.west <= bounds.east else or_
+    places_within_bounds = select(Place.id).where(
+        col(Place.lat).between(bounds.south, bounds.north),
+        combine_edges(col(Place.lng) >= bounds.west, col(Place.lng) <= bounds.east),
+    )
+    summaries = (
+        _select_summaries(viewer_id, col(SavedPlace.place_id).in_(places_within_bounds))
+        .order_by(func.count().desc(), col(SavedPlace.place_id))
+        .limit(MAX_MAP_PLACE_COUNT)
+    )
+    return await _read_contexts(session, FriendPlace, summaries.subquery())
+
+
+def _is_saved_by_friend_of(viewer_id: UUID) -> ColumnElement[bool]:
+    return col(SavedPlace.user_id).in_(select_friend_ids(viewer_id))
+
+
+def _select_summaries(viewer_id: UUID, condition: ColumnElement[bool]) -> Select[UUID, int, int]:
+    """One row per place that matches `condition`: its counts and the id of its best save."""
+    ordered_ids = func.array_agg(aggregate_order_by(col(SavedPlace.id), *_BEST_SAVE_FIRST))
+    return (
+        select(
+            ordered_ids[1].label("top_id"),
+            func.count().filter(_IS_VISITED).label("visited_count"),
+            func.count().filter(~_IS_VISITED).label("wishlist_count"),
+        )
+        .where(condition, _is_saved_by_friend_of(viewer_id))
+        .group_by(col(SavedPlace.place_id))
+    )
+
+
+async def _read_contexts(
+    session: Session, schema: type[FriendContext], summaries: Subquery
+) -> Sequence[str]:
+    document = build_json_object(
+        schema,
+        SavedPlace,
+        visited_count=summaries.c.visited_count,
+        wishlist_count=summaries.c.wishlist_count,
+        top_rating=_FRIEND_RATING,
+        place=_PLACE,
+    )
+    result = await session.exec(
+        select(cast(document, Text))
+        .select_from(SavedPlace)
+        .join(summaries, summaries.c.top_id == SavedPlace.id)
+        .join(User, col(User.id) == SavedPlace.user_id)
+        .join(Place, col(Place.id) == SavedPlace.place_id)
+    )
+    return result.all()

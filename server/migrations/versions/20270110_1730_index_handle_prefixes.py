@@ -1,0 +1,12 @@
+"""Index handle prefixes"""
+
+from alembic import op
+
+revision = "5c1e07a9b2d4"
+down_revision = "0f9443839897"
+
+
+def upgrade() -> None:
+    op.create_index(
+        "ix_users_handle_prefix", "users", ["handle"], postgresql_ops={"handle": "text_pattern_ops"}
+    )
