@@ -19,6 +19,7 @@ from forkmark.config import Settings
 from forkmark.entitlements.router import router as entitlements_router
 from forkmark.error_handlers import add_error_handlers
 from forkmark.errors import ErrorResponse
+from forkmark.friends.invitation_page import router as invitation_router
 from forkmark.friends.router import router as friends_router
 from forkmark.friends.saves_router import router as friend_saves_router
 from forkmark.health.router import router as health_router
@@ -47,6 +48,7 @@ ROUTERS = [
     tags_router,
     friends_router,
     friend_saves_router,
+    invitation_router,
     activity_router,
     notifications_router,
     moderation_router,

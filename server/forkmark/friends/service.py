@@ -10,7 +10,7 @@ from forkmark.clock import get_current_time
 from forkmark.database import Session
 from forkmark.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from forkmark.friends.models import Friendship, FriendshipStatus
-from forkmark.friends.visibility import get_visible_user, list_friend_ids
+from forkmark.friends.visibility import get_visible_user, is_friendship_of, list_friend_ids
 from forkmark.notifications.models import Notification, NotificationType, Resolution
 from forkmark.notifications.service import (
     create_notification,
@@ -26,10 +26,7 @@ RESEND_DELAY = timedelta(days=7)
 
 
 async def find_friendship(session: Session, user_id: UUID, other_id: UUID) -> Friendship | None:
-    ids = [user_id, other_id]
-    query = select(Friendship).where(
-        col(Friendship.requester_id).in_(ids), col(Friendship.addressee_id).in_(ids)
-    )
+    query = select(Friendship).where(is_friendship_of(user_id, other_id))
     return (await session.exec(query)).first()
 
 

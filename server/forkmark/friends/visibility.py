@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, CompoundSelect
 from sqlalchemy.orm import Mapped
-from sqlmodel import and_, col, exists, func, not_, select, union_all
+from sqlmodel import Uuid, and_, cast, col, exists, func, not_, select, union_all
 
 from forkmark.database import Session
 from forkmark.errors import NotFoundError
@@ -30,10 +30,11 @@ def select_friend_ids(user_id: UUID) -> CompoundSelect[UUID]:
 
 def is_friendship_of(first_id: UserId, second_id: UserId) -> ColumnElement[bool]:
     """Matches the two users' `Friendship` row, in any status and either direction."""
-    ids = (Friendship.requester_id, Friendship.addressee_id)
+    row_ids = (Friendship.requester_id, Friendship.addressee_id)
+    ids = (cast(first_id, Uuid), cast(second_id, Uuid))
     return and_(
-        func.least(*ids) == func.least(first_id, second_id),
-        func.greatest(*ids) == func.greatest(first_id, second_id),
+        func.least(*row_ids) == func.least(*ids),
+        func.greatest(*row_ids) == func.greatest(*ids),
     )
 
 

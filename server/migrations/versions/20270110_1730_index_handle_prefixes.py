@@ -3,7 +3,7 @@
 from alembic import op
 
 revision = "5c1e07a9b2d4"
-down_revision = "0f9443839897"
+down_revision = "30aec2f120ce"
 
 
 def upgrade() -> None:
