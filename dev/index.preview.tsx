@@ -8,8 +8,9 @@ import {DevApp} from './DevApp';
 import {createDevApi} from './panel/devApi';
 import {createPreviewPlatform} from './standIns/browser/createPreviewPlatform';
 
-const {apiUrl, showDevPanel} = window.previewSettings;
+const {apiUrl, showDevPanel, appVersion} = window.previewSettings;
 const platform = createPreviewPlatform({apiUrl});
+platform.appVersion = appVersion ?? platform.appVersion;
 const devTools = {
   platform,
   devApi: createDevApi(apiUrl),

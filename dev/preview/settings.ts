@@ -1,6 +1,8 @@
 export interface PreviewSettings {
   apiUrl: string;
   showDevPanel: boolean;
+  /** Replaces the version in package.json. */
+  appVersion?: string;
 }
 
 declare global {

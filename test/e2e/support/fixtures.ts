@@ -9,6 +9,7 @@ interface OpenOptions {
   path?: string;
   apiUrl?: string;
   showDevPanel?: boolean;
+  appVersion?: string;
 }
 
 interface Fixtures {
@@ -79,6 +80,7 @@ export const test = base.extend<Fixtures>({
           path = '/',
           apiUrl = process.env.E2E_API_URL,
           showDevPanel = false,
+          appVersion,
         } = {},
       ) => {
         const context = await browser.newContext({
@@ -91,7 +93,7 @@ export const test = base.extend<Fixtures>({
           settings => {
             window.previewSettings = settings;
           },
-          {apiUrl, showDevPanel},
+          {apiUrl, showDevPanel, appVersion},
         );
         const page = await context.newPage();
         collectErrors(page, errorMessages);
