@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {MapScreen} from '../components/Map/MapScreen';
+import {PlanSync} from '../components/Pro/PlanSync';
 import {ProfileScreen} from '../components/Profile/ProfileScreen';
 import {SheetHost} from '../components/shared';
 import {SocialScreen} from '../components/Social/SocialScreen';
@@ -32,6 +33,7 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   return (
     <SheetHost>
+      <PlanSync />
       <SyncBannerLayout
         onReview={() => navigationRef.navigate('UnsentChanges')}>
         <Tabs.Navigator

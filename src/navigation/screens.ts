@@ -1,4 +1,6 @@
+import {PrivacyScreen, TermsScreen} from '../components/Legal/LegalScreens';
 import {PlaceDetailScreen} from '../components/PlaceDetail/PlaceDetailScreen';
+import {PaywallScreen} from '../components/Pro/PaywallScreen';
 import {SearchScreen} from '../components/Search/SearchScreen';
 import {UnsentChangesScreen} from '../components/Sync/UnsentChangesScreen';
 
@@ -13,7 +15,12 @@ export const stackScreens = {
 };
 
 /** Cover the tab bar and any open sheet, which keeps its input. Need a signed-in user. */
-export const fullScreens = {};
+export const fullScreens = {
+  Paywall: PaywallScreen,
+};
 
 /** Full screens that also open before sign-in. */
-export const publicScreens = {};
+export const publicScreens = {
+  Privacy: PrivacyScreen,
+  Terms: TermsScreen,
+};

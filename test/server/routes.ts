@@ -1,4 +1,5 @@
 import {registerAccountRoutes} from './accountRoutes';
+import {registerEntitlementRoutes} from './entitlementRoutes';
 import type {InMemoryServer} from './InMemoryServer';
 import {registerPlaceRoutes} from './placeRoutes';
 import {registerReplacedTextRoutes} from './replacedTextRoutes';
@@ -7,6 +8,7 @@ import {registerSavedPlaceRoutes} from './savedPlaceRoutes';
 /** The routes of every test. Each snapshot in src/sync/registry.ts needs one. */
 export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
   registerAccountRoutes,
+  registerEntitlementRoutes,
   registerPlaceRoutes,
   registerSavedPlaceRoutes,
   registerReplacedTextRoutes,

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {spacing} from '../../theme';
+import {PlanCard} from '../Pro/PlanCard';
 import {Screen, ScrollContent, TabHeader} from '../shared';
 import {ProfileIdentity} from './ProfileIdentity';
 import {ProfileStats} from './ProfileStats';
@@ -19,6 +20,7 @@ export function ProfileScreen() {
         <View style={styles.cards}>
           <ProfileIdentity />
           <ProfileStats />
+          <PlanCard />
           <TopPlaces />
         </View>
         <SignOutRow />

@@ -1,6 +1,7 @@
 import {Controller, FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Place} from '../../types/models';
+import {SaveLimitCaption} from '../Pro/SaveLimitCaption';
 import {
   CategoryTile,
   FormTextField,
@@ -39,11 +40,14 @@ function SavePlaceSheet({place, defaults}: SavePlaceSheetProps) {
         leading={<CategoryTile category={place.category} size={42} />}
         isDirty={Boolean(note || sourceNote || rating)}
         footer={
-          <SubmitButton
-            label={savedPlace ? t('savePlace.saveChanges') : t('common.save')}
-            formState={formState}
-            onPress={submitForm}
-          />
+          <>
+            <SubmitButton
+              label={savedPlace ? t('savePlace.saveChanges') : t('common.save')}
+              formState={formState}
+              onPress={submitForm}
+            />
+            {!savedPlace && <SaveLimitCaption />}
+          </>
         }>
         <Controller
           control={control}

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useCurrentUser} from '../../hooks/useAuth';
+import {useSaveLimit} from '../../hooks/useProAccess';
 import {useSavedPlace} from '../../hooks/useSavedPlaces';
 import {useEditSavedPlace, useSavePlace} from '../../hooks/useSavedPlaceWrites';
 import type {Place, SavedPlaceStatus} from '../../types/models';
@@ -21,6 +22,7 @@ export interface SaveDefaults {
 export function useSaveForm(place: Place, defaults: SaveDefaults) {
   const {t} = useTranslation();
   const scale = getTierScale(useCurrentUser().tier);
+  const {requireCapacity} = useSaveLimit();
   const savePlace = useSavePlace();
   const editSavedPlace = useEditSavedPlace();
   // Fixed when the sheet opens, so that only the user's own edits count as changes.
@@ -35,10 +37,11 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
       note: savedPlace?.note ?? '',
       visitedOn: getToday(),
       rating: null,
+      ratingScale: scale,
     },
   });
 
-  const submitForm = useSheetSubmit(form, async values => {
+  const submitValues = useSheetSubmit(form, async values => {
     const fields = {
       status: values.status,
       note: values.note || null,
@@ -50,11 +53,14 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
     }
     const visit =
       values.status === 'visited'
-        ? toVisitInput({...values, note: ''}, scale)
+        ? toVisitInput({...values, note: ''})
         : undefined;
     await savePlace({place, ...fields, visit});
     showToast({message: t(`savePlace.savedTo.${values.status}`)});
   });
+
+  const submitForm = () =>
+    savedPlace ? submitValues() : requireCapacity(submitValues);
 
   return {form, savedPlace, submitForm};
 }

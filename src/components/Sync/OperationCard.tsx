@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSyncEngine} from '../../hooks/useAuth';
 import {getOperationStatus, type Operation} from '../../sync/operation';
 import {getOperationDefinition} from '../../sync/registry';
+import {UpgradeButton} from '../Pro/UpgradeButton';
 import {Button, ContextLine, askConfirmation} from '../shared';
 import {ChangeCard, TypedText} from './ChangeCard';
 import {showStorageError} from './showStorageError';
@@ -47,6 +48,7 @@ export function OperationCard({operation, isBlocked}: OperationCardProps) {
       subtitle={description.action}
       actions={
         <>
+          <UpgradeButton operation={operation} />
           {!isBlocked && (
             <Button
               label={t('common.retry')}

@@ -1,23 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../context/PlatformProvider';
-import {useCurrentUser} from '../../hooks/useAuth';
 import {spacing} from '../../theme';
-import {getTierScale, toTenPoint} from '../../utils/ratings';
+import type {RatingScale} from '../../types/models';
+import {toTenPoint} from '../../utils/ratings';
 import {AppText, Icon, STAR_VALUES, Touchable} from '../shared';
 import {RatingSlider} from './RatingSlider';
 
 interface RatingInputProps {
-  /** In the scale of the user's tier. */
+  scale: RatingScale;
   value: number | null;
   onChange: (rating: number | null) => void;
 }
 
-/** Stars for a free user, and the 1-10 slider for Pro. */
-export function RatingInput({value, onChange}: RatingInputProps) {
+/** Stars on the five-point scale, and a slider on the ten-point scale. */
+export function RatingInput({scale, value, onChange}: RatingInputProps) {
   const {t} = useTranslation();
   const {haptics} = usePlatform();
-  const scale = getTierScale(useCurrentUser().tier);
   const ratingWords = t('visits.ratingWords', {returnObjects: true});
 
   function changeRating(rating: number | null) {

@@ -19,6 +19,7 @@ function getInitialValues(
       visit?.rating && visit.rating_scale
         ? convertRating(visit.rating, visit.rating_scale, scale)
         : null,
+    ratingScale: scale,
     note: visit?.note ?? '',
   };
 }
@@ -36,7 +37,7 @@ export function useVisitForm(place: Place, visit: Visit | undefined) {
   const {dirtyFields} = form.formState;
 
   const submitForm = useSheetSubmit(form, async values => {
-    const input = toVisitInput(values, scale);
+    const input = toVisitInput(values);
     if (visit) {
       // The form holds a converted rating: sending it back would replace a 9 with 5 stars.
       await editVisit(

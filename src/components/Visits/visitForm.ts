@@ -1,8 +1,7 @@
 import {z} from 'zod';
 import type {VisitInput} from '../../hooks/useSavedPlaceWrites';
 import {i18n} from '../../i18n';
-import {zVisitCreate} from '../../types/api/zod.gen';
-import type {RatingScale} from '../../types/models';
+import {zRatingScale, zVisitCreate} from '../../types/api/zod.gen';
 import {isFutureDate} from '../../utils/calendarDate';
 
 export const NOTE_LIMIT =
@@ -19,19 +18,23 @@ export const visitFormSchema = z.object({
     i18n.t('visits.futureDate'),
   ),
   rating: zVisitCreate.shape.rating.unwrap(),
+  // Fixed when the form opens: an upgrade must not turn 4 stars into 4 out of 10.
+  ratingScale: zRatingScale,
   note: noteSchema,
 });
 
 export type VisitFormValues = z.infer<typeof visitFormSchema>;
 
-export function toVisitInput(
-  {visitedOn, rating, note}: VisitFormValues,
-  scale: RatingScale,
-): VisitInput {
+export function toVisitInput({
+  visitedOn,
+  rating,
+  ratingScale,
+  note,
+}: VisitFormValues): VisitInput {
   return {
     visited_on: visitedOn,
     rating,
-    rating_scale: rating === null ? null : scale,
+    rating_scale: rating === null ? null : ratingScale,
     note: note || null,
   };
 }

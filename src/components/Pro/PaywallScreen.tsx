@@ -1,0 +1,79 @@
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useCurrentUser} from '../../hooks/useAuth';
+import {useProAccess} from '../../hooks/useProAccess';
+import {takeInterruptedAction, type ProFeature} from '../../navigation/paywall';
+import {spacing} from '../../theme';
+import {
+  ALL_EDGES,
+  AppText,
+  Badge,
+  IconButton,
+  Screen,
+  ScrollContent,
+  showToast,
+} from '../shared';
+import {ActivePlan} from './ActivePlan';
+import {BenefitList} from './BenefitList';
+import {PurchaseOptions} from './PurchaseOptions';
+
+type PaywallScreenProps = StaticScreenProps<{feature?: ProFeature}>;
+
+/** Open it with `openPaywall` or `useProAccess`. */
+export function PaywallScreen({route}: PaywallScreenProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isPro} = useProAccess();
+  const limit = useCurrentUser().saved_place_limit;
+  const feature = route.params.feature ?? 'none';
+
+  useEffect(() => {
+    const action = isPro ? takeInterruptedAction() : undefined;
+    if (action) {
+      // Also closes Terms or Privacy, if the purchase was approved while one was open.
+      navigation.navigate('Tabs', undefined, {pop: true});
+      showToast({message: t('pro.welcome')});
+      action();
+    }
+  }, [isPro, navigation, t]);
+
+  return (
+    <Screen edges={ALL_EDGES}>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        variant="plain"
+        color="textSecondary"
+        onPress={() => navigation.goBack()}
+        style={styles.close}
+      />
+      <ScrollContent contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <Badge label={t('pro.badge')} style={styles.badge} />
+          <AppText
+            role="heading"
+            variant="tabTitle"
+            maxFontSizeMultiplier={1.4}>
+            {isPro ? t('pro.active.title') : t('pro.title')}
+          </AppText>
+          <AppText color="textSecondary">
+            {isPro
+              ? t('pro.active.subtitle')
+              : t(`pro.subtitle.${feature}`, {limit})}
+          </AppText>
+        </View>
+        <BenefitList />
+        {isPro ? <ActivePlan /> : <PurchaseOptions />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  close: {alignSelf: 'flex-end', marginRight: spacing.sm},
+  content: {gap: spacing.gutter, paddingTop: 0},
+  heading: {gap: spacing.xs},
+  badge: {alignSelf: 'flex-start', marginBottom: spacing.xs},
+});
