@@ -23,6 +23,7 @@ from forkmark.friends.invitation_page import router as invitation_router
 from forkmark.friends.router import router as friends_router
 from forkmark.friends.saves_router import router as friend_saves_router
 from forkmark.health.router import router as health_router
+from forkmark.lists.router import router as lists_router
 from forkmark.logs import AccessLogMiddleware
 from forkmark.moderation.router import router as moderation_router
 from forkmark.notifications.router import router as notifications_router
@@ -46,6 +47,7 @@ ROUTERS = [
     saved_places_router,
     replaced_texts_router,
     tags_router,
+    lists_router,
     friends_router,
     friend_saves_router,
     invitation_router,

@@ -3,12 +3,15 @@
 from uuid import UUID
 
 from sqlalchemy import Subquery, true
-from sqlmodel import Text, case, cast, col, select
+from sqlalchemy.orm import aliased
+from sqlmodel import Text, case, cast, col, or_, select
 
-from forkmark.activity.models import Activity
+from forkmark.activity.models import Activity, ActivityType
 from forkmark.activity.schemas import ActivityPage, ActivityResponse
 from forkmark.database import Session
 from forkmark.friends.visibility import select_friend_ids
+from forkmark.lists.models import ListVisibility, PlaceList
+from forkmark.lists.previews import OPTIONAL_LIST_PREVIEW
 from forkmark.pagination import PageQuery
 from forkmark.places.models import Place
 from forkmark.places.schemas import PlaceResponse
@@ -27,6 +30,7 @@ _DOCUMENT = build_json_object(
     status=col(SavedPlace.status),
     rating=col(Visit.rating),
     rating_scale=col(Visit.rating_scale),
+    list=OPTIONAL_LIST_PREVIEW,
 )
 _DOCUMENTS = (
     select(cast(_DOCUMENT, Text))
@@ -35,7 +39,21 @@ _DOCUMENTS = (
     .outerjoin(SavedPlace, col(SavedPlace.id) == Activity.saved_place_id)
     .outerjoin(Place, col(Place.id) == SavedPlace.place_id)
     .outerjoin(Visit, col(Visit.id) == Activity.visit_id)
+    .outerjoin(PlaceList, col(PlaceList.id) == Activity.list_id)
     .order_by(*_NEWEST_FIRST)
+)
+
+# Reads `list_id` through an alias, so that other types of activity need only the actor's index.
+_LIST_ACTIVITY = aliased(Activity)
+_LIST_VISIBILITY = (
+    select(PlaceList.visibility)
+    .join(_LIST_ACTIVITY, col(_LIST_ACTIVITY.list_id) == PlaceList.id)
+    .where(_LIST_ACTIVITY.id == Activity.id)
+    .correlate(Activity)
+    .scalar_subquery()
+)
+_IS_VISIBLE_TO_FRIENDS = or_(
+    Activity.type != ActivityType.LIST_CREATED, _LIST_VISIBILITY != ListVisibility.PRIVATE
 )
 
 
@@ -55,6 +73,7 @@ def _select_newest(actors: Subquery, page: PageQuery, row_count_per_actor: int) 
         select(Activity.id, Activity.actor_id, Activity.created_at)
         .where(
             Activity.actor_id == actors.c[0],
+            _IS_VISIBLE_TO_FRIENDS,
             page.is_after_cursor(col(Activity.created_at), col(Activity.id)),
         )
         .order_by(*_NEWEST_FIRST)

@@ -1,6 +1,7 @@
 from pydantic import Field
 
 from forkmark.activity.models import ActivityType
+from forkmark.lists.schemas import ListPreview
 from forkmark.pagination import Page, PageItem
 from forkmark.places.schemas import PlaceResponse
 from forkmark.saved_places.models import RatingScale, SavedPlaceStatus
@@ -14,6 +15,7 @@ class ActivityResponse(PageItem):
     status: SavedPlaceStatus | None = Field(description="Of the actor's save, as it is now.")
     rating: int | None
     rating_scale: RatingScale | None
+    list: ListPreview | None
 
 
 class ActivityPage(Page[ActivityResponse]):

@@ -11,6 +11,7 @@ from forkmark.database import Session
 from forkmark.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from forkmark.friends.models import Friendship, FriendshipStatus
 from forkmark.friends.visibility import get_visible_user, is_friendship_of, list_friend_ids
+from forkmark.lists.members import end_collaboration
 from forkmark.notifications.models import Notification, NotificationType, Resolution
 from forkmark.notifications.service import (
     create_notification,
@@ -95,6 +96,7 @@ async def remove_friend(session: Session, user_id: UUID, friend_id: UUID) -> Non
 
 async def end_friendship(session: Session, friendship: Friendship) -> None:
     """Delete a pending or accepted friendship. Cancelling, removing and blocking all end here."""
+    await end_collaboration(session, friendship.requester_id, friendship.addressee_id)
     await delete_notifications(session, _is_open_notification_of(friendship))
     await session.delete(friendship)
     publish_friendship_change(session, friendship.requester_id, friendship.addressee_id)

@@ -17,10 +17,13 @@ def print_reports(
     if not rows:
         typer.echo("No reports.")
     # Users' text is printed as a literal, so that it cannot carry terminal control sequences.
-    for report, reporter, reported_user in rows:
+    for report, reporter, reported_user, place_list in rows:
         typer.echo(f"{report.created_at:%Y-%m-%d %H:%M} UTC  {report.reason}")
         typer.echo(f"  user:     @{reported_user.handle} {reported_user.display_name!r}")
         typer.echo(f"  user id:  {reported_user.id}")
+        if place_list:
+            typer.echo(f"  list:     {place_list.name!r} {place_list.description or ''!r}")
+            typer.echo(f"  list id:  {place_list.id}")
         typer.echo(f"  reporter: @{reporter.handle}")
         if report.details:
             typer.echo(f"  details:  {report.details!r}")

@@ -5,6 +5,9 @@ from uuid import UUID
 from sqlmodel import col, func, select
 
 from forkmark.database import Session
+from forkmark.lists.access import is_list_visible_to
+from forkmark.lists.models import PlaceList
+from forkmark.lists.previews import OPTIONAL_LIST_PREVIEW
 from forkmark.notifications.models import Notification
 from forkmark.notifications.schemas import NotificationPage, NotificationResponse
 from forkmark.pagination import PageQuery
@@ -16,9 +19,12 @@ async def read_notification_page(
     session: Session, user_id: UUID, page: PageQuery
 ) -> NotificationPage:
     rows = await session.exec(
-        select(Notification, User, Place)
+        select(Notification, User, Place, OPTIONAL_LIST_PREVIEW)
         .outerjoin(User, col(User.id) == Notification.actor_id)
         .outerjoin(Place, col(Place.id) == Notification.place_id)
+        .outerjoin(
+            PlaceList, (col(PlaceList.id) == Notification.list_id) & is_list_visible_to(user_id)
+        )
         .where(
             Notification.user_id == user_id,
             page.is_after_cursor(col(Notification.created_at), col(Notification.id)),
@@ -28,9 +34,9 @@ async def read_notification_page(
     )
     items = [
         NotificationResponse.model_validate(
-            dict(notification, ref_id=notification.ref_id, actor=actor, place=place)
+            dict(notification, ref_id=notification.ref_id, actor=actor, place=place, list=preview)
         )
-        for notification, actor, place in rows
+        for notification, actor, place, preview in rows
     ]
     return NotificationPage.from_items(items, page)
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from forkmark.lists.schemas import ListPreview
 from forkmark.notifications.models import NotificationType, Resolution
 from forkmark.pagination import Page, PageItem
 from forkmark.places.schemas import PlaceResponse
@@ -15,6 +16,7 @@ class NotificationResponse(PageItem):
     ref_id: UUID = Field(description="The user, list or place that a tap opens.")
     actor: UserSummary | None
     place: PlaceResponse | None
+    list: ListPreview | None = Field(description="Null once the user can no longer see it.")
     resolution: Resolution | None = Field(
         description="The answer to a request or an invitation. Null while it is open."
     )
