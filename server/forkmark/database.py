@@ -7,10 +7,10 @@ from uuid import UUID
 
 import structlog
 from fastapi import Depends
-from redis import RedisError
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from forkmark.redis_errors import REDIS_ERRORS
 from forkmark.resources import Resources, ResourcesDep
 
 logger = structlog.get_logger()
@@ -38,7 +38,7 @@ async def open_transaction(resources: Resources) -> AsyncIterator[Session]:
     try:
         for callback in session.after_commit_callbacks:
             await callback(resources)
-    except RedisError as error:
+    except REDIS_ERRORS as error:
         logger.warning("after_commit_callbacks_dropped", error=str(error))
 
 

@@ -8,10 +8,10 @@ import limits
 import structlog
 from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
-from redis import RedisError
 from redis.asyncio import ConnectionPool
 
 from forkmark.errors import RateLimitedError
+from forkmark.redis_errors import REDIS_ERRORS
 
 logger = structlog.get_logger()
 
@@ -37,7 +37,7 @@ class RateLimiter:
         key = (action, hashlib.sha256(str(subject).encode()).hexdigest())
         try:
             await _count_request(self._shared_limiter, rates, key)
-        except RedisError as error:
+        except REDIS_ERRORS as error:
             logger.warning("shared_rate_limiter_unavailable", error=str(error))
             await _count_request(self._process_limiter, rates, key)
 

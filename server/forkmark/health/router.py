@@ -1,8 +1,8 @@
 from fastapi import APIRouter
-from redis import RedisError
 from sqlmodel import select
 
 from forkmark.database import SessionDep
+from forkmark.redis_errors import REDIS_ERRORS
 from forkmark.resources import ResourcesDep
 from forkmark.schemas import ResponseModel
 
@@ -24,6 +24,6 @@ async def check_readiness(session: SessionDep, resources: ResourcesDep) -> Readi
     await session.exec(select(1))
     try:
         await resources.redis.ping()
-    except RedisError:
+    except REDIS_ERRORS:
         return ReadinessResponse(is_redis_available=False)
     return ReadinessResponse(is_redis_available=True)

@@ -12,6 +12,7 @@ from redis import RedisError
 from redis.asyncio.client import PubSub
 
 from forkmark.realtime.publishing import Envelope, SocketMessage, get_channel_name
+from forkmark.redis_errors import REDIS_ERRORS
 from forkmark.resources import REDIS_TIMEOUT_SECONDS, Resources
 
 logger = structlog.get_logger()
@@ -70,7 +71,7 @@ class SocketHub:
             try:
                 async with self._resources.redis.pubsub() as pubsub:
                     await self._listen(pubsub)
-            except RedisError as error:
+            except REDIS_ERRORS as error:
                 if self.is_listening.is_set():
                     logger.warning("event_subscription_lost", error=str(error))
                 self.is_listening.clear()
