@@ -1,10 +1,8 @@
-import {useQuery} from '@tanstack/react-query';
-import {useCallback, useMemo, useState} from 'react';
-import {useStore} from 'zustand';
+import {useCallback, useMemo, useState, useSyncExternalStore} from 'react';
 
 import type {ApiError} from '../services/apiError';
 import type {SnapshotDefinition} from '../sync/definitions';
-import {applyPendingOperations, type Snapshot} from '../sync/snapshot';
+import type {SyncEngine} from '../sync/syncEngine';
 import {useSyncEngine} from './useAuth';
 
 export interface SnapshotState<Item> {
@@ -19,41 +17,12 @@ export interface SnapshotState<Item> {
   refresh(): Promise<void>;
 }
 
-/** With `key`, derives that item alone. */
-function useDerivedSnapshot<Item>(
-  definition: SnapshotDefinition<Item>,
-  key?: string,
-) {
+/** Renders again only when `select` returns another value, by identity. */
+export function useSyncSelector<Value>(
+  select: (engine: SyncEngine) => Value,
+): Value {
   const engine = useSyncEngine();
-  const operations = useStore(engine.outbox.store);
-  const select = useCallback(
-    ({items, isComplete}: Snapshot<Item>): Snapshot<Item> => ({
-      items: pickItem(
-        applyPendingOperations(definition, pickItem(items, key), operations),
-        key,
-      ),
-      etag: null,
-      isComplete,
-    }),
-    [definition, key, operations],
-  );
-  return useQuery({
-    ...engine.snapshots.getQueryOptions(definition),
-    select,
-    // The engine's own observer does the fetching.
-    enabled: false,
-  });
-}
-
-function pickItem<Item>(
-  items: ReadonlyMap<string, Item>,
-  key: string | undefined,
-): ReadonlyMap<string, Item> {
-  if (key === undefined) {
-    return items;
-  }
-  const item = items.get(key);
-  return new Map(item === undefined ? [] : [[key, item]]);
+  return useSyncExternalStore(engine.derived.subscribe, () => select(engine));
 }
 
 /** Returns the confirmed items with the pending operations applied. */
@@ -61,19 +30,26 @@ export function useSnapshot<Item>(
   definition: SnapshotDefinition<Item>,
 ): SnapshotState<Item> {
   const engine = useSyncEngine();
-  const {data, error, refetch} = useDerivedSnapshot(definition);
-  const itemsByKey = data?.items;
-  const items = useMemo(() => [...(itemsByKey?.values() ?? [])], [itemsByKey]);
+  const itemsByKey = useSyncSelector(({derived}) =>
+    derived.getItems(definition),
+  );
+  const items = useMemo(() => [...itemsByKey.values()], [itemsByKey]);
+  const isComplete = useSyncSelector(
+    ({snapshots}) => snapshots.getSnapshot(definition).isComplete,
+  );
+  const error = useSyncSelector(({snapshots}) =>
+    snapshots.getError(definition),
+  );
 
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = useCallback(async () => {
     setIsRefreshing(true);
     void engine.retryNow();
-    await refetch();
+    await engine.snapshots.refetch(definition);
     setIsRefreshing(false);
-  }, [engine, refetch]);
+  }, [engine, definition]);
 
-  const hasContent = data?.isComplete || items.length > 0;
+  const hasContent = isComplete || items.length > 0;
   return {
     items,
     isLoading: !hasContent && (error === null || isRefreshing),
@@ -83,10 +59,10 @@ export function useSnapshot<Item>(
   };
 }
 
-/** Like `useSnapshot` for one item, and cheap enough to call in every row. */
+/** Like `useSnapshot` for one item. Renders again only when that item changes. */
 export function useSnapshotItem<Item>(
   definition: SnapshotDefinition<Item>,
   key: string,
 ): Item | undefined {
-  return useDerivedSnapshot(definition, key).data?.items.get(key);
+  return useSyncSelector(({derived}) => derived.getItems(definition).get(key));
 }

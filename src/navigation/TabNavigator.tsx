@@ -10,7 +10,6 @@ import {SocialScreen} from '../components/Social/SocialScreen';
 import {SyncBannerLayout} from '../components/Sync/SyncBanner';
 import {VisitedScreen} from '../components/Visited/VisitedScreen';
 import {WishlistScreen} from '../components/Wishlist/WishlistScreen';
-import {navigationRef} from './navigationRef';
 import {stackScreens} from './screens';
 import {renderScreens, Stack, STACK_OPTIONS} from './stack';
 import {TabBar} from './TabBar';
@@ -34,8 +33,7 @@ export function TabNavigator() {
   return (
     <SheetHost>
       <PlanSync />
-      <SyncBannerLayout
-        onReview={() => navigationRef.navigate('UnsentChanges')}>
+      <SyncBannerLayout>
         <Tabs.Navigator
           tabBar={renderTabBar}
           screenOptions={{headerShown: false}}>

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import type {ApiClient} from '../services/apiClient';
+import type {ApiError} from '../services/apiError';
 import {fetchSnapshot} from '../services/snapshots';
 import type {SnapshotDefinition, SnapshotEditor} from './definitions';
 import {snapshotDefinitions} from './registry';
@@ -22,7 +23,7 @@ export function getSnapshotQueryKey(definition: SnapshotDefinition): string[] {
   return ['snapshots', definition.name];
 }
 
-export function shareSnapshot(previous: unknown, next: unknown): Snapshot {
+function shareSnapshot(previous: unknown, next: unknown): Snapshot {
   const previousSnapshot = (previous ?? EMPTY_SNAPSHOT) as Snapshot;
   const {items, etag, isComplete} = next as Snapshot;
   const sharedItems = shareEqualItems(previousSnapshot.items, items);
@@ -65,18 +66,32 @@ export class SnapshotCache {
     );
   }
 
-  getQueryOptions<Item>(definition: SnapshotDefinition<Item>) {
-    return queryOptions<Snapshot<Item>>({
-      queryKey: [...getSnapshotQueryKey(definition), this.keyPrefix],
-      queryFn: ({signal}) => this.download(definition, signal),
-      structuralSharing: shareSnapshot,
-      gcTime: Infinity,
+  getSnapshot<Item>(definition: SnapshotDefinition<Item>): Snapshot<Item> {
+    const queryKey = this.getQueryKey(definition);
+    return (
+      this.queryClient.getQueryData<Snapshot<Item>>(queryKey) ?? EMPTY_SNAPSHOT
+    );
+  }
+
+  /** Returns the failure of the latest read, or null. */
+  getError(definition: SnapshotDefinition): ApiError | null {
+    const queryKey = this.getQueryKey(definition);
+    return this.queryClient.getQueryState(queryKey)?.error ?? null;
+  }
+
+  /** Calls `listener` whenever a snapshot or its error may have changed. */
+  subscribe(listener: () => void): () => void {
+    return this.queryClient.getQueryCache().subscribe(({type, query}) => {
+      if (type === 'updated' && query.queryKey.includes(this.keyPrefix)) {
+        listener();
+      }
     });
   }
 
-  getSnapshot<Item>(definition: SnapshotDefinition<Item>): Snapshot<Item> {
-    const {queryKey} = this.getQueryOptions(definition);
-    return this.queryClient.getQueryData(queryKey) ?? EMPTY_SNAPSHOT;
+  /** Never rejects; `getError` has the outcome. */
+  refetch(definition: SnapshotDefinition): Promise<void> {
+    const queryKey = this.getQueryKey(definition);
+    return this.queryClient.invalidateQueries({queryKey});
   }
 
   async load(): Promise<void> {
@@ -138,15 +153,27 @@ export class SnapshotCache {
   /** Refetches, in the background, what `markStale` has collected. */
   refetchStale(): void {
     for (const definition of this.staleDefinitions) {
-      const {queryKey} = this.getQueryOptions(definition);
-      void this.queryClient.invalidateQueries({queryKey});
+      void this.refetch(definition);
     }
     this.staleDefinitions.clear();
   }
 
+  private getQueryKey(definition: SnapshotDefinition): string[] {
+    return [...getSnapshotQueryKey(definition), this.keyPrefix];
+  }
+
+  private getQueryOptions<Item>(definition: SnapshotDefinition<Item>) {
+    return queryOptions<Snapshot<Item>>({
+      queryKey: this.getQueryKey(definition),
+      queryFn: ({signal}) => this.download(definition, signal),
+      structuralSharing: shareSnapshot,
+      gcTime: Infinity,
+    });
+  }
+
   private replace(definition: SnapshotDefinition, snapshot: Snapshot): void {
     this.assertRunning();
-    const {queryKey} = this.getQueryOptions(definition);
+    const queryKey = this.getQueryKey(definition);
     // A read that began before the write committed would undo it.
     if (this.queryClient.isFetching({queryKey}) > 0) {
       void this.queryClient.cancelQueries({queryKey});

@@ -8,6 +8,7 @@ import {nanoid} from 'nanoid';
 
 import type {ApiClient} from '../services/apiClient';
 import type {Write} from './definitions';
+import {DerivedState} from './derivedState';
 import {Outbox} from './outbox';
 import {OutboxSender} from './outboxSender';
 import {SnapshotCache} from './snapshotCache';
@@ -39,6 +40,7 @@ export interface SyncEngineOptions {
 export class SyncEngine {
   readonly outbox: Outbox;
   readonly snapshots: SnapshotCache;
+  readonly derived: DerivedState;
   private readonly sender: OutboxSender;
   private readonly storage: AsyncStorage;
   private readonly keyPrefix: string;
@@ -56,6 +58,7 @@ export class SyncEngine {
       storage,
       `${keyPrefix}snapshots/`,
     );
+    this.derived = new DerivedState(this.snapshots, this.outbox);
     this.sender = new OutboxSender(api, this.outbox, this.snapshots);
   }
 

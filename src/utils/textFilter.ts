@@ -13,7 +13,7 @@ const REPLACEMENTS: Record<string, string> = {
   ı: 'i',
 };
 
-// Only Latin combining marks are dropped: without its mark, ガ would match カ.
+// Only Latin combining marks are dropped: without its mark, ガスト would match カスト.
 const FOLDED_CHARACTERS = /[\u0300-\u036f'‘’ßæœøłđðþı]/g;
 
 /** Removes differences of case, accents, character width and apostrophes. */
@@ -21,20 +21,16 @@ export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(FOLDED_CHARACTERS, character => REPLACEMENTS[character] ?? '')
-    .normalize('NFC');
+    .replace(FOLDED_CHARACTERS, character => REPLACEMENTS[character] ?? '');
 }
 
 function getSearchableText(savedPlace: SavedPlace): string {
   const {place, note, source_note: sourceNote, visits} = savedPlace;
-  return [
-    place.name,
-    place.city,
-    place.category.replaceAll('_', ' '),
-    note,
-    sourceNote,
-    visits.map(visit => visit.note).join(' '),
-  ].join(' ');
+  let text = `${place.name} ${place.city} ${place.category} ${note ?? ''} ${sourceNote ?? ''}`;
+  for (const visit of visits) {
+    text += ` ${visit.note ?? ''}`;
+  }
+  return text;
 }
 
 /** Keeps the places whose name, city, category and notes contain every word of `text`. */

@@ -15,6 +15,7 @@ import {
   fetchSavedPlaces,
   submitWrites,
   test,
+  waitUntilAnswered,
   waitUntilSynced,
 } from './support/headlessFixtures';
 import {startApi} from './support/servers';
@@ -206,7 +207,7 @@ for (const [direction, skewMs] of [
       );
 
       network.reconnect();
-      await app.engine.flush();
+      await waitUntilAnswered(app);
 
       expect(await fetchSavedPlaces(account)).toMatchObject([{note: 'Later'}]);
     });
@@ -221,7 +222,7 @@ for (const [direction, skewMs] of [
       await account.api.patch(`/saved-places/${place.id}`, {note: 'Later'});
 
       network.reconnect();
-      await app.engine.flush();
+      await waitUntilAnswered(app);
 
       expect(await fetchSavedPlaces(account)).toMatchObject([{note: 'Later'}]);
     });

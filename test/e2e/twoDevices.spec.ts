@@ -9,6 +9,7 @@ import {
   fetchSavedPlaces,
   submitWrites,
   test,
+  waitUntilAnswered,
   waitUntilSynced,
 } from './support/headlessFixtures';
 
@@ -25,7 +26,7 @@ async function writeOnTwoDevices(startDevice, createWrites) {
 
 async function reconnect({app, network}) {
   network.reconnect();
-  await app.engine.flush();
+  await waitUntilAnswered(app);
 }
 
 function expectReplacedText({app}, text) {
@@ -86,7 +87,6 @@ test('text that a later edit replaces is offered back, even if the response is l
   later.network.dropNextResponse('PATCH');
 
   await reconnect(later);
-  await waitUntilSynced(later.app);
 
   await expectReplacedText(later, 'Earlier');
 });

@@ -5,7 +5,6 @@ import {createQueryClient} from '../../src/services/queryClient';
 import {AccountManager} from '../../src/sync/accountManager';
 import {getOperationStatus} from '../../src/sync/operation';
 import {savedPlacesSnapshot} from '../../src/sync/savedPlaces/savedPlacesSnapshot';
-import {applyPendingOperations} from '../../src/sync/snapshot';
 import {createFakeTokenStorage} from '../fakes/tokenStorage';
 
 /** The app's real data layer on a device of its own, with no React tree. */
@@ -43,10 +42,7 @@ export class HeadlessApp {
   }
 
   getItems(definition) {
-    const {items} = this.engine.snapshots.getSnapshot(definition);
-    return [
-      ...applyPendingOperations(definition, items, this.operations).values(),
-    ];
+    return [...this.engine.derived.getItems(definition).values()];
   }
 
   /** A cold start: only the storage and the tokens remain from an earlier run. */

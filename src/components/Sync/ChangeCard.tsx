@@ -62,6 +62,7 @@ export function TypedText({text, label}: {text: string; label?: string}) {
         icon="content-copy"
         label={t('sync.unsent.copy')}
         variant="plain"
+        color="textSecondary"
         onPress={copyText}
       />
     </View>

@@ -130,7 +130,7 @@ describe('a rejected change', () => {
 });
 
 test.each([
-  ['Use earlier', NOTE],
+  ['Use other', NOTE],
   ['Keep current', saved.note],
 ])('%s resolves a conflict', async (choice, expectedNote) => {
   const {server} = await renderConflict();

@@ -1,4 +1,8 @@
-import type {ComponentProps, PropsWithChildren} from 'react';
+import {
+  useSyncExternalStore,
+  type ComponentProps,
+  type PropsWithChildren,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
@@ -6,27 +10,47 @@ import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOperations} from '../../hooks/useSyncStatus';
 import {useTextConflicts} from '../../hooks/useTextConflicts';
+import {navigationRef} from '../../navigation/navigationRef';
 import {getOperationStatus, isRejected} from '../../sync/operation';
 import {createStyles} from '../../theme';
 import {Banner} from '../shared';
 
+function subscribeToNavigation(listener: () => void): () => void {
+  return navigationRef.addListener('state', listener);
+}
+
+function isUnsentChangesOpen(): boolean {
+  return (
+    navigationRef.isReady() &&
+    navigationRef.getCurrentRoute()?.name === 'UnsentChanges'
+  );
+}
+
 /** Returns the banner for the most relevant problem, or null if there is none. */
-function useBannerProps(
-  onReview: () => void,
-): ComponentProps<typeof Banner> | null {
+function useBannerProps(): ComponentProps<typeof Banner> | null {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const operations = useOperations();
   const reviewCount =
     operations.filter(isRejected).length + useTextConflicts().length;
-  const action = {label: t('sync.review'), onPress: onReview};
+  const isReviewing = useSyncExternalStore(
+    subscribeToNavigation,
+    isUnsentChangesOpen,
+  );
+  const action = {
+    label: t('sync.review'),
+    onPress: () => navigationRef.navigate('UnsentChanges'),
+  };
 
   if (!isOnline) {
-    return {
-      icon: 'cloud-off-outline',
-      message: t('sync.banner.offline'),
-      action: operations.length + reviewCount > 0 ? action : undefined,
-    };
+    const icon = 'cloud-off-outline';
+    const count = operations.length;
+    return count === 0 || isReviewing
+      ? {icon, message: t('sync.banner.offline')}
+      : {icon, message: t('sync.banner.offlineWaiting', {count}), action};
+  }
+  if (isReviewing) {
+    return null;
   }
   if (reviewCount > 0) {
     return {message: t('sync.banner.review', {count: reviewCount}), action};
@@ -41,8 +65,8 @@ function useBannerProps(
   return null;
 }
 
-function SyncBanner({onReview}: {onReview: () => void}) {
-  const bannerProps = useBannerProps(onReview);
+function SyncBanner() {
+  const bannerProps = useBannerProps();
   return (
     bannerProps && (
       <SafeAreaView edges={['top', 'left', 'right']}>
@@ -53,14 +77,11 @@ function SyncBanner({onReview}: {onReview: () => void}) {
 }
 
 /** Shows the offline and sync banner above `children`. */
-export function SyncBannerLayout({
-  onReview,
-  children,
-}: PropsWithChildren<{onReview: () => void}>) {
+export function SyncBannerLayout({children}: PropsWithChildren) {
   const styles = useStyles();
   return (
     <View style={styles.layout}>
-      <SyncBanner onReview={onReview} />
+      <SyncBanner />
       {/* Measures anew, so that a screen below the banner gets no top inset. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>
     </View>

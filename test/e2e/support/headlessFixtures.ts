@@ -51,6 +51,16 @@ export async function waitUntilSynced(app: HeadlessApp) {
   await expect.poll(() => app.engine.flush(), {timeout: 60_000}).toBe(0);
 }
 
+/** Retries until each operation is either sent or rejected. */
+export async function waitUntilAnswered(app: HeadlessApp) {
+  await expect
+    .poll(async () => {
+      await app.engine.flush();
+      return app.operationStatuses.filter(status => status !== 'rejected');
+    })
+    .toEqual([]);
+}
+
 export function createVisitInput(fields = {}) {
   return {
     visited_on: '2025-06-15',

@@ -1,5 +1,4 @@
 import {execFile} from 'node:child_process';
-import path from 'node:path';
 import {promisify} from 'node:util';
 
 import {SERVER_DIRECTORY} from '../../../dev/python';
@@ -10,8 +9,8 @@ export const OUTDATED_VERSION = '0.9.0';
 /** Raises the minimum version, to one that still admits the app of every other test. */
 export async function requireUpdate() {
   await promisify(execFile)(
-    path.join(path.dirname(process.env.E2E_PYTHON), 'forkmark'),
-    ['config', 'set-min-version', '0.10.0'],
+    'poetry',
+    ['run', 'forkmark', 'config', 'set-min-version', '0.10.0'],
     {cwd: SERVER_DIRECTORY},
   );
 }
