@@ -5,6 +5,7 @@ import {createEmitter} from '../../src/platform/emitter';
 import {createNativePlatform} from '../../src/platform/native';
 import {createBillingStandIn} from './billing';
 import {createDevConfig} from './config';
+import {MapStandIn} from './map/MapStandIn';
 
 /** Keeps the device's local notifications, and lets the dev panel deliver the remote ones. */
 function replaceRemotePush(nativePush: PushService) {
@@ -26,7 +27,7 @@ function replaceRemotePush(nativePush: PushService) {
 
 export type PhoneDevPlatform = ReturnType<typeof createPhoneDevPlatform>;
 
-/** The native adapters, with stand-ins for the capabilities that need a store account. */
+/** The native adapters, with stand-ins for the capabilities that need an account. */
 export function createPhoneDevPlatform({apiUrl}: {apiUrl: string}) {
   const nativePlatform = createNativePlatform({
     ...createDevConfig(apiUrl),
@@ -35,6 +36,9 @@ export function createPhoneDevPlatform({apiUrl}: {apiUrl: string}) {
   return {
     ...nativePlatform,
     billing: createBillingStandIn(),
+    MapView: nativePlatform.config.mapboxToken
+      ? nativePlatform.MapView
+      : MapStandIn,
     push: replaceRemotePush(nativePlatform.push),
   } satisfies AppPlatform;
 }

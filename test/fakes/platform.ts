@@ -9,6 +9,7 @@ import type {
   PickedDocument,
 } from '../../src/platform';
 import {FakeDatePicker} from './FakeDatePicker';
+import {FakeMapView} from './FakeMapView';
 import {createFakeTokenStorage} from './tokenStorage';
 
 function createDefaultFakes() {
@@ -39,6 +40,7 @@ function createDefaultFakes() {
       openStoreSubscriptions: jest.fn(async () => {}),
     },
     location: createLocationStandIn(),
+    MapView: FakeMapView,
     push: createPushStandIn(),
     share: {
       shareLink: jest.fn().mockResolvedValue(undefined),

@@ -5,6 +5,7 @@ import {createBillingStandIn} from '../billing';
 import {createDevConfig} from '../config';
 import {createGeofencingStandIn} from '../geofencing';
 import {createLocationStandIn} from '../location';
+import {MapStandIn} from '../map/MapStandIn';
 import {createPushStandIn} from '../push';
 import {BrowserDatePicker} from './DatePicker';
 import {browserFiles, browserShare} from './files';
@@ -33,6 +34,7 @@ export function createPreviewPlatform({apiUrl}: {apiUrl: string}) {
     haptics: {trigger: () => {}},
     links: browserLinks,
     location,
+    MapView: MapStandIn,
     push: createPushStandIn(),
     share: browserShare,
     tokenStorage: browserTokenStorage,

@@ -12,6 +12,7 @@ import {createNativeGeofencing} from './geofencing';
 import {nativeHaptics} from './haptics';
 import {createNativeLinks} from './links';
 import {createNativeLocation} from './location';
+import {createMapboxView} from './MapboxView';
 import {createNativePush} from './push';
 import {nativeShare} from './share';
 import {nativeTokenStorage} from './tokenStorage';
@@ -30,6 +31,7 @@ export function createNativePlatform(config: AppConfig): AppPlatform {
     haptics: nativeHaptics,
     links: createNativeLinks(Config.APP_STORE_ID),
     location: createNativeLocation(),
+    MapView: createMapboxView(config.mapboxToken),
     push: createNativePush(),
     share: nativeShare,
     tokenStorage: nativeTokenStorage,
