@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, exists, not_, or_, select
+from sqlmodel import and_, col, exists, not_, or_, select, union_all
 
 from forkmark.database import Session
 from forkmark.errors import ForbiddenError, NotFoundError
@@ -34,6 +34,18 @@ def has_member(user_id: UserId, *statuses: MemberStatus) -> ColumnElement[bool]:
 
 def is_list_editable_by(user_id: UserId) -> ColumnElement[bool]:
     return or_(col(PlaceList.owner_id) == user_id, has_member(user_id, MemberStatus.ACTIVE))
+
+
+def is_in_lists_of(user_id: UserId) -> ColumnElement[bool]:
+    """The same lists as `is_list_editable_by`, in a form that is answered from two indexes."""
+    return col(PlaceList.id).in_(
+        union_all(
+            select(PlaceList.id).where(PlaceList.owner_id == user_id).correlate(None),
+            select(ListMember.list_id).where(
+                ListMember.user_id == user_id, ListMember.status == MemberStatus.ACTIVE
+            ),
+        )
+    )
 
 
 def is_list_visible_to(viewer_id: UserId) -> ColumnElement[bool]:

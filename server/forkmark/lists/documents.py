@@ -1,11 +1,8 @@
 """Reads lists as JSON documents in the shape of `ListResponse`, as one viewer may see them."""
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import (
     Text,
     Uuid,
@@ -15,10 +12,8 @@ from sqlmodel import (
     cast,
     col,
     func,
-    literal_column,
     not_,
     select,
-    union_all,
 )
 
 from forkmark.database import Session
@@ -27,6 +22,7 @@ from forkmark.lists.access import (
     CURRENT_MEMBER_STATUSES,
     create_not_found_error,
     has_member,
+    is_in_lists_of,
     is_list_editable_by,
     is_list_visible_to,
 )
@@ -34,15 +30,9 @@ from forkmark.lists.models import ListItem, ListMember, MemberStatus, PlaceList
 from forkmark.lists.schemas import ListItemResponse, ListMemberResponse, ListResponse, ListRole
 from forkmark.places.models import Place
 from forkmark.places.schemas import PlaceResponse
-from forkmark.sync.snapshots import build_json_object
+from forkmark.sync.snapshots import build_json_array, build_json_object
 from forkmark.users.models import User
 from forkmark.users.schemas import UserSummary
-
-
-def _build_json_array(element: Any, *order: Any) -> ColumnElement[Any]:
-    array = func.json_agg(aggregate_order_by(element, *order))
-    return func.coalesce(array, literal_column("'[]'::json"))
-
 
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 _SHARE_URL = bindparam("public_url", type_=Text) + "/l/" + col(PlaceList.share_token)
@@ -62,7 +52,7 @@ _IS_SHOWN_MEMBER = and_(
 )
 _MEMBERS = (
     select(
-        _build_json_array(
+        build_json_array(
             build_json_object(ListMemberResponse, ListMember, user=_USER_SUMMARY),
             ListMember.created_at,
             ListMember.user_id,
@@ -85,7 +75,7 @@ _ITEM = build_json_object(
     ListItemResponse, ListItem, place=build_json_object(PlaceResponse, Place), added_by=_ADDED_BY
 )
 _ITEMS = (
-    select(_build_json_array(_ITEM, ListItem.position))
+    select(build_json_array(_ITEM, ListItem.position))
     .select_from(ListItem)
     .join(Place)
     .where(ListItem.list_id == PlaceList.id)
@@ -102,21 +92,13 @@ _DOCUMENT = build_json_object(
 )
 _DOCUMENTS = select(cast(_DOCUMENT, Text)).select_from(PlaceList)
 
-# The same lists as `is_list_editable_by`, in a form that is answered from two indexes.
-_IS_IN_SNAPSHOT = col(PlaceList.id).in_(
-    union_all(
-        select(PlaceList.id).where(PlaceList.owner_id == _VIEWER_ID).correlate(None),
-        select(ListMember.list_id).where(
-            ListMember.user_id == _VIEWER_ID, ListMember.status == MemberStatus.ACTIVE
-        ),
-    )
-)
+_IS_IN_SNAPSHOT = is_in_lists_of(_VIEWER_ID)
 # `revision` stands for the list's own fields and its items. People are hashed as they are shown,
 # so that a new name, a block or a deleted account needs no invalidation.
 _LIST_STATE = func.json_build_array(PlaceList.id, PlaceList.revision, _SHARE_URL, _OWNER, _MEMBERS)
 
 _SNAPSHOT_REVISION_QUERY = select(
-    func.md5(cast(_build_json_array(_LIST_STATE, PlaceList.id), Text))
+    func.md5(cast(build_json_array(_LIST_STATE, PlaceList.id), Text))
 ).where(_IS_IN_SNAPSHOT)
 _SNAPSHOT_QUERY = _DOCUMENTS.where(_IS_IN_SNAPSHOT).order_by(col(PlaceList.created_at).desc())
 _DOCUMENT_QUERY = _DOCUMENTS.where(

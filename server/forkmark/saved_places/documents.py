@@ -1,10 +1,12 @@
 """Reads saved places as JSON documents in the shape of `SavedPlaceResponse`."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlmodel import Text, cast, col, func, literal_column, select
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement
+from sqlmodel import Text, cast, col, func, select
 
 from forkmark.database import Session
 from forkmark.places.models import Place
@@ -12,30 +14,29 @@ from forkmark.places.schemas import PlaceResponse
 from forkmark.saved_places.models import SavedPlace, Visit
 from forkmark.saved_places.ratings import NEWEST_VISIT_FIRST
 from forkmark.saved_places.schemas import SavedPlaceResponse, VisitResponse
-from forkmark.sync.snapshots import build_json_object
+from forkmark.sync.snapshots import build_json_array, build_json_object
 from forkmark.tags.models import SavedPlaceTag
 
-_VISITS = (
-    select(
-        func.json_agg(
-            aggregate_order_by(build_json_object(VisitResponse, Visit), *NEWEST_VISIT_FIRST)
-        )
-    )
-    .where(Visit.saved_place_id == SavedPlace.id)
-    .scalar_subquery()
-)
-_TAG_IDS = (
+TAG_IDS = func.array(
     select(SavedPlaceTag.tag_id)
     .where(SavedPlaceTag.saved_place_id == SavedPlace.id)
     .order_by(col(SavedPlaceTag.tag_id))
     .scalar_subquery()
 )
+
+
+def build_visits_array(schema: type[BaseModel]) -> ColumnElement[Any]:
+    """The visits of the enclosing query's `SavedPlace`, newest first, with `schema`'s fields."""
+    visits = build_json_array(build_json_object(schema, Visit), *NEWEST_VISIT_FIRST)
+    return select(visits).where(Visit.saved_place_id == SavedPlace.id).scalar_subquery()
+
+
 _DOCUMENT = build_json_object(
     SavedPlaceResponse,
     SavedPlace,
     place=build_json_object(PlaceResponse, Place),
-    visits=func.coalesce(_VISITS, literal_column("'[]'::json")),
-    tag_ids=func.array(_TAG_IDS),
+    visits=build_visits_array(VisitResponse),
+    tag_ids=TAG_IDS,
 )
 _DOCUMENTS = select(cast(_DOCUMENT, Text)).select_from(SavedPlace).join(Place)
 

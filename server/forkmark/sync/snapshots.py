@@ -10,6 +10,7 @@ from typing import Annotated, Any
 from fastapi import Header, Response
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal_column
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from forkmark.tables import Table
 
@@ -32,6 +33,12 @@ def build_json_object(
         value = expressions[name] if name in expressions else getattr(table, name)
         arguments += [literal_column(f"'{name}'"), value]
     return func.json_build_object(*arguments)
+
+
+def build_json_array(element: Any, *order: Any) -> ColumnElement[Any]:
+    """An aggregate of `element` sorted by `order`, which is `[]` where there are no rows."""
+    array = func.json_agg(aggregate_order_by(element, *order))
+    return func.coalesce(array, literal_column("'[]'::json"))
 
 
 def create_json_response(document: str, status_code: int = 200) -> Response:
