@@ -1,9 +1,7 @@
+import {pressControl} from '../e2e/support/actions';
 import {createIdentity, getDevApi} from '../e2e/support/account';
 import {expect, test} from '../e2e/support/fixtures';
 import {captureScreen} from './support/captureScreen';
-
-const press = (page, name, role = 'button') =>
-  page.getByRole(role, {name, exact: typeof name === 'string'}).click();
 
 async function openRatedPlace(openApp, account, scale) {
   const place = await account.savePlace('karl fazer', {
@@ -33,22 +31,22 @@ test('sign-in', async ({openApp}) => {
   await expect(page.getByText('Every place worth')).toBeVisible();
   await captureScreen(page, 'welcome');
 
-  await press(page, 'Continue with e-mail');
+  await pressControl(page, 'Continue with e-mail');
   await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
   await captureScreen(page, 'email');
 
-  await press(page, 'Send code');
+  await pressControl(page, 'Send code');
   await page.getByLabel('Six-digit code').fill('042');
   await captureScreen(page, 'code');
 
-  const emails = await getDevApi().listEmails();
-  const {subject} = emails.find(({recipient}) => recipient === email);
-  await page.getByLabel('Six-digit code').fill(subject.match(/\d{6}/)[0]);
+  const codes = await getDevApi().listSignInCodes();
+  const {code} = codes.find(({recipient}) => recipient === email);
+  await page.getByLabel('Six-digit code').fill(code);
   await page.getByRole('textbox', {name: 'Handle'}).fill(handle);
   await expect(page.getByText(/is available/)).toBeVisible();
   await captureScreen(page, 'handle');
 
-  await press(page, 'Start saving places');
+  await pressControl(page, 'Start saving places');
   await expect(page.getByText('Save your first place')).toBeVisible();
   await captureScreen(page, 'wishlist-empty');
 });
@@ -58,26 +56,29 @@ test('tabs', async ({openApp, demoAccount}) => {
   await expect(page.getByText(/places to try/)).toBeVisible();
   await captureScreen(page, 'wishlist');
 
-  await press(page, /^Sort by/);
+  await pressControl(page, /^Sort by/);
   await captureScreen(page, 'sort-menu');
-  await press(page, 'Close');
+  await page.getByRole('heading', {name: 'Sort by'}).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 800, {steps: 8});
+  await page.mouse.up();
 
   await page.getByRole('searchbox').fill('durian');
   await captureScreen(page, 'no-matches');
 
-  await press(page, 'Visited', 'tab');
+  await pressControl(page, 'Visited', 'tab');
   await captureScreen(page, 'visited');
-  await press(page, 'Ranked', 'radio');
+  await pressControl(page, 'Ranked', 'radio');
   await captureScreen(page, 'ranked');
 
-  await press(page, 'Profile', 'tab');
+  await pressControl(page, 'Profile', 'tab');
   await captureScreen(page, 'profile');
 });
 
 test('search and save', async ({openApp, account}) => {
   await account.savePlace('karl fazer');
   const page = await openApp(account);
-  await press(page, 'Search for a place');
+  await pressControl(page, 'Search for a place');
   await page.getByRole('searchbox', {name: 'Search places'}).fill('ka');
   const saveButton = page.getByRole('button', {name: /^Save /}).first();
   await expect(saveButton).toBeVisible();
@@ -87,11 +88,11 @@ test('search and save', async ({openApp, account}) => {
   await page.getByLabel('Who or where').fill('Priya, at the climbing gym');
   await captureScreen(page, 'save-sheet');
 
-  await press(page, 'Visited', 'radio');
-  await press(page, '4 stars', 'radio');
+  await pressControl(page, 'Visited', 'radio');
+  await pressControl(page, '4 stars', 'radio');
   await captureScreen(page, 'save-sheet-visited');
 
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
   await captureScreen(page, 'discard-dialog');
 });
 
@@ -99,16 +100,16 @@ test('place detail', async ({openApp, account}) => {
   const page = await openRatedPlace(openApp, account, 'five');
   await captureScreen(page, 'place-detail');
 
-  await press(page, 'Log visit');
-  await press(page, '4 stars', 'radio');
+  await pressControl(page, 'Log visit');
+  await pressControl(page, '4 stars', 'radio');
   await page
     .getByRole('textbox', {name: 'Note'})
     .fill('Soup again. Skip the sandwich.');
   await captureScreen(page, 'log-visit');
-  await press(page, 'Save visit');
+  await pressControl(page, 'Save visit');
 
-  await press(page, 'More actions');
-  await press(page, 'Remove');
+  await pressControl(page, 'More actions');
+  await pressControl(page, 'Remove');
   await captureScreen(page, 'removed');
 });
 
@@ -117,15 +118,15 @@ test('place detail for Pro', async ({openApp, createAccount}) => {
   const page = await openRatedPlace(openApp, account, 'ten');
   await captureScreen(page, 'place-detail-pro');
 
-  await press(page, /Even better/);
+  await pressControl(page, /Even better/);
   await captureScreen(page, 'edit-visit-pro');
 });
 
 test('loading and error states', async ({openApp, account}) => {
   const page = await openApp(account);
   await expect(page.getByText('Save your first place')).toBeVisible();
-  await page.route('**/places/*', route => route.abort());
-  await press(page, 'Search');
+  await page.route('**/places/search*', route => route.abort());
+  await pressControl(page, 'Search');
   await captureScreen(page, 'search-prompt');
 
   await page.getByRole('searchbox').fill('ramen');

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useRequestSignInCode, useVerifySignInCode} from '../../hooks/useSignIn';
 import {i18n} from '../../i18n';
-import {Button, showToast} from '../shared';
+import {AppText, Button, showToast} from '../shared';
 import {CODE_LENGTH, CodeField} from './CodeField';
 import {SignInStep} from './SignInStep';
 
@@ -98,18 +98,19 @@ export function EnterCodeScreen({route}: StaticScreenProps<{email: string}>) {
         isLoading={verifyCode.isPending}
         onPress={() => submitCode()}
       />
-      <Button
-        label={
-          remainingSeconds > 0
-            ? t('signIn.code.resendIn', {seconds: remainingSeconds})
-            : t('signIn.code.resend')
-        }
-        variant="text"
-        size="medium"
-        disabled={remainingSeconds > 0}
-        isLoading={requestCode.isPending}
-        onPress={resendCode}
-      />
+      {remainingSeconds > 0 ? (
+        <AppText color="textSecondary" align="center">
+          {t('signIn.code.resendIn', {seconds: remainingSeconds})}
+        </AppText>
+      ) : (
+        <Button
+          label={t('signIn.code.resend')}
+          variant="text"
+          size="small"
+          isLoading={requestCode.isPending}
+          onPress={resendCode}
+        />
+      )}
     </SignInStep>
   );
 }

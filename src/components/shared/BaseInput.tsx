@@ -1,18 +1,12 @@
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useContext} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {useTheme} from '../../theme';
-import {SheetIdContext} from './sheetStore';
 
 /** The themed text input inside TextField and SearchField. */
 export function BaseInput({style, ...inputProps}: TextInputProps) {
   const {colors, scheme} = useTheme();
-  // A sheet moves above the keyboard only for its own input component.
-  const isInSheet = useContext(SheetIdContext) !== null;
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
 
   return (
-    <Input
+    <TextInput
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}

@@ -44,7 +44,7 @@ export function IconButton({
       hitSlop={getHitSlop(SIZE)}
       style={[styles.button, variant === 'outlined' && styles.outlined, style]}
       {...touchableProps}>
-      <Icon name={icon} size={variant === 'plain' ? 24 : 21} color={color} />
+      <Icon name={icon} size={variant === 'plain' ? 26 : 21} color={color} />
       {hasBadge && (
         <View style={styles.badge}>
           <AppText variant="tabLabel" color="onBadge" allowFontScaling={false}>

@@ -1,10 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {radii, tones, useTheme, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
+
+// Below this window width, in units of the text size, five stars crowd out a row's text.
+const MIN_WIDTH_FOR_FIVE_STARS = 350;
 
 /** Returns the tone of a rating on the ten-point scale. */
 export function getRatingTone(rating: number): Tone {
@@ -56,20 +59,30 @@ export function RatingBadge({
 
 export function Stars({rating, size = 14}: {rating: number; size?: number}) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_FIVE_STARS;
+
   return (
     <View
       accessible
       role="img"
       aria-label={t('common.ratingInStars', {count: rating})}
       style={styles.stars}>
-      {STAR_VALUES.map(value => (
-        <Icon
-          key={value}
-          name={value <= rating ? 'star' : 'star-outline'}
-          size={size}
-          color="star"
-        />
-      ))}
+      {isCompact ? (
+        <>
+          <AppText variant="rowTitle">{rating}</AppText>
+          <Icon name="star" size={size + 2} color="star" />
+        </>
+      ) : (
+        STAR_VALUES.map(value => (
+          <Icon
+            key={value}
+            name={value <= rating ? 'star' : 'star-outline'}
+            size={size}
+            color="star"
+          />
+        ))
+      )}
     </View>
   );
 }
@@ -83,5 +96,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   largeCircle: {width: 54, height: 54},
-  stars: {flexDirection: 'row'},
+  stars: {flexDirection: 'row', alignItems: 'center'},
 });

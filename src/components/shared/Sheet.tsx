@@ -1,21 +1,25 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {BackHandler, Pressable, StyleSheet} from 'react-native';
-import Animated, {FadeIn, FadeOut, SlideOutDown} from 'react-native-reanimated';
+import type {ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, radii, spacing} from '../../theme';
-import {askConfirmation} from './ConfirmationDialog';
-import {
-  SheetFooter,
-  SheetHeader,
-  SheetPartsContext,
-  type SheetParts,
-} from './SheetParts';
-import {useCloseSheet} from './sheetStore';
+import {SheetContent} from './SheetContent';
+import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
+import {useSheetDismissal} from './useSheetDismissal';
 
-interface SheetProps extends Omit<SheetParts, 'onDismiss'> {
+const ENTERING_ANIMATION = SlideInDown.easing(Easing.bezier(0.2, 0.9, 0.3, 1));
+
+interface SheetProps extends Omit<SheetHeaderProps, 'onDismiss'> {
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
   /** When true, dismissing the sheet asks before it discards the input. */
   isDirty?: boolean;
   /** Removes the content's gutter and gaps, for full-width ListRows. */
@@ -23,41 +27,21 @@ interface SheetProps extends Omit<SheetParts, 'onDismiss'> {
   children: ReactNode;
 }
 
-/** The frame of every bottom sheet. Show its owner with `openSheet`. */
+/** The frame of every bottom sheet, as tall as its content. Show its owner with `openSheet`. */
 export function Sheet({
+  footer,
   isDirty = false,
   isFullBleed = false,
   children,
-  ...parts
+  ...headerProps
 }: SheetProps) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const closeSheet = useCloseSheet();
-  const bottomSheetRef = useRef<BottomSheet>(null);
-
-  async function dismissSheet() {
-    const shouldClose =
-      !isDirty ||
-      (await askConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (shouldClose) {
-      closeSheet();
-    } else {
-      // A drag has already moved the sheet off screen.
-      bottomSheetRef.current?.expand();
-    }
-  }
-
-  useHardwareBack(dismissSheet);
+  const {dismissSheet, dragGesture, dragStyle} = useSheetDismissal(isDirty);
+  const paddingBottom = Math.max(insets.bottom, spacing.gutter);
 
   return (
-    <SheetPartsContext value={{...parts, onDismiss: dismissSheet}}>
+    <>
       <Animated.View
         entering={FadeIn}
         exiting={FadeOut}
@@ -65,74 +49,45 @@ export function Sheet({
         <Pressable aria-hidden onPress={dismissSheet} style={styles.backdrop} />
       </Animated.View>
       <Animated.View
-        role="dialog"
-        aria-label={parts.title}
-        onAccessibilityEscape={dismissSheet}
+        entering={ENTERING_ANIMATION}
         exiting={SlideOutDown}
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          ref={bottomSheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableContentPanningGesture={false}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + spacing.md}
-          backgroundComponent={null}
-          handleComponent={SheetHeader}
-          footerComponent={parts.footer ? SheetFooter : undefined}
-          style={styles.sheet}
-          onClose={dismissSheet}>
-          <BottomSheetScrollView
-            enableFooterMarginAdjustment={!!parts.footer}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={StyleSheet.flatten([
-              !isFullBleed && styles.content,
-              {
-                paddingBottom: parts.footer
-                  ? spacing.xs
-                  : insets.bottom + spacing.gutter,
-              },
-            ])}>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard covers the home indicator, so that inset is not kept above it.
+          keyboardVerticalOffset={spacing.gutter - paddingBottom}
+          pointerEvents="box-none"
+          style={[styles.container, {paddingTop: insets.top + spacing.md}]}>
+          <Animated.View
+            role="dialog"
+            aria-label={headerProps.title}
+            onAccessibilityEscape={dismissSheet}
+            style={[styles.sheet, {paddingBottom}, dragStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <SheetHeader {...headerProps} onDismiss={dismissSheet} />
+            </GestureDetector>
+            <SheetContent isFullBleed={isFullBleed}>{children}</SheetContent>
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
       </Animated.View>
-    </SheetPartsContext>
-  );
-}
-
-/** Subscribes once per focus, so that the newest sheet's listener runs first. */
-function useHardwareBack(onBack: () => void): void {
-  const onBackRef = useRef(onBack);
-  onBackRef.current = onBack;
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onBackRef.current();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, []),
+    </>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
   backdrop: {flex: 1, backgroundColor: colors.backdrop},
+  container: {flex: 1, justifyContent: 'flex-end'},
   sheet: {
+    flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: {
-    gap: spacing.gutter,
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
   },
 }));

@@ -1,39 +1,30 @@
-import {
-  BottomSheetFooter,
-  type BottomSheetFooterProps,
-} from '@gorhom/bottom-sheet';
-import {createContext, useContext, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, radii, spacing} from '../../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
-export interface SheetParts {
+export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
   /** Shown before the title, such as a CategoryTile. */
   leading?: ReactNode;
-  /** Stays visible below the scrolling content and above the keyboard. */
-  footer?: ReactNode;
   onDismiss: () => void;
 }
 
-// BottomSheet takes its header and footer as component types and remounts them
-// when the type changes, so their content reaches them through context.
-export const SheetPartsContext = createContext<SheetParts>({
-  title: '',
-  onDismiss: () => {},
-});
-
-export function SheetHeader() {
+export function SheetHeader({
+  title,
+  subtitle,
+  leading,
+  onDismiss,
+}: SheetHeaderProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {title, subtitle, leading, onDismiss} = useContext(SheetPartsContext);
 
   return (
-    <View>
+    // The drag gesture needs a native view to attach to.
+    <View collapsable={false}>
       <View style={styles.handle} />
       <View style={styles.header}>
         {leading}
@@ -62,24 +53,6 @@ export function SheetHeader() {
   );
 }
 
-export function SheetFooter(footerProps: BottomSheetFooterProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const {footer} = useContext(SheetPartsContext);
-
-  return (
-    <BottomSheetFooter {...footerProps}>
-      <View
-        style={[
-          styles.footer,
-          {paddingBottom: Math.max(insets.bottom, spacing.gutter)},
-        ]}>
-        {footer}
-      </View>
-    </BottomSheetFooter>
-  );
-}
-
 const useStyles = createStyles(({colors}) => ({
   handle: {
     alignSelf: 'center',
@@ -98,10 +71,4 @@ const useStyles = createStyles(({colors}) => ({
     paddingRight: spacing.sm,
   },
   titles: {flex: 1},
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    backgroundColor: colors.surface,
-  },
 }));
