@@ -32,13 +32,13 @@ async def _connect_to_server(settings: DatabaseSettings) -> AsyncIterator[asyncp
         await connection.close()
 
 
-async def create_database(settings: DatabaseSettings) -> None:
-    """Create the database unless it exists, and migrate it."""
+async def create_database(settings: DatabaseSettings, template: str = "template0") -> None:
+    """Create the database from `template` unless it exists, and migrate it."""
     name = _get_database_name(settings)
     async with _connect_to_server(settings) as connection:
         if not await connection.fetchval("SELECT 1 FROM pg_database WHERE datname = $1", name):
             await connection.execute(
-                f"CREATE DATABASE \"{name}\" TEMPLATE template0 ENCODING 'UTF8'"
+                f'CREATE DATABASE "{name}" TEMPLATE "{template}" ENCODING \'UTF8\''
             )
     config = Config(ALEMBIC_CONFIG_PATH, attributes={"settings": settings})
     # Alembic's environment script starts an event loop of its own.

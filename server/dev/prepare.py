@@ -20,14 +20,14 @@ from forkmark.places.models import Place
 from forkmark.resources import Resources, create_resources
 
 
-async def prepare_services(resources: Resources) -> str | None:
+async def prepare_services(resources: Resources, database_template: str) -> str | None:
     """Return a one-line description of the missing prerequisite, if there is one."""
     try:
         await resources.redis.ping()
     except RedisError as error:
         return f"Cannot use Redis: start it, or set REDIS_URL. ({error})"
     try:
-        await create_database(resources.settings)
+        await create_database(resources.settings, database_template)
     except (OSError, asyncpg.PostgresError) as error:
         return f"Cannot use PostgreSQL: start it, or set DATABASE_URL. ({error})"
     return None
@@ -42,7 +42,7 @@ async def load_starter_places(session: Session) -> None:
 async def prepare_database(settings: DevSettings) -> str | None:
     resources = create_resources(settings, create_dev_adapters())
     try:
-        if failure := await prepare_services(resources):
+        if failure := await prepare_services(resources, settings.database_template):
             return failure
         async with open_transaction(resources) as session:
             await load_starter_places(session)
