@@ -6,6 +6,7 @@ import {type DevTools, DevToolsContext} from './context';
 import {useStoredTokens} from './hooks';
 import {PANEL_COLOR, PanelButton} from './parts';
 import {AccountSection} from './sections/AccountSection';
+import {BillingSection} from './sections/BillingSection';
 import {SignInCodeSection} from './sections/SignInCodeSection';
 import {TierSection} from './sections/TierSection';
 import {SignInShortcuts} from './SignInShortcuts';
@@ -49,6 +50,7 @@ function PanelOverlay() {
           <AccountSection />
           <SignInCodeSection />
           <TierSection />
+          <BillingSection />
           <PanelButton label="Close dev panel" onPress={closePanel} />
         </ScrollView>
       </Modal>

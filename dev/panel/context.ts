@@ -1,10 +1,11 @@
 import {createContext, useContext} from 'react';
 
 import type {AppPlatform} from '../../src/platform';
+import type {BillingStandIn} from '../standIns/billing';
 import type {DevApi} from './devApi';
 
 export interface DevTools {
-  platform: AppPlatform;
+  platform: AppPlatform & {billing: BillingStandIn};
   devApi: DevApi;
   /** Restarts the app, so that it reads its tokens and its account again. */
   reloadApp(): void;

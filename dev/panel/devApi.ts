@@ -22,6 +22,8 @@ interface TokenResponse {
   refresh_token: string;
 }
 
+export type SubscriptionChange = 'lapse' | 'renew' | 'renew?store_only=true';
+
 export type DevApi = ReturnType<typeof createDevApi>;
 
 /** The routes of server/dev/, which are not in the OpenAPI file. */
@@ -47,6 +49,14 @@ export function createDevApi(apiUrl: string) {
         handle,
       });
       return {accessToken: data.access_token, refreshToken: data.refresh_token};
+    },
+    async changeSubscription(
+      accessToken: string,
+      change: SubscriptionChange,
+    ): Promise<void> {
+      await client.post(`/subscription/${change}`, undefined, {
+        headers: {Authorization: `Bearer ${accessToken}`},
+      });
     },
     async setTier(accessToken: string, tier: 'free' | 'pro'): Promise<void> {
       await client.put(

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useStore} from 'zustand';
 
 import {useAccountManager} from '../context/AuthProvider';
+import {usePlatform} from '../context/PlatformProvider';
 import type {AuthTokens} from '../platform';
 import type {ApiClient} from '../services/apiClient';
 import type {Account, AccountState} from '../sync/accountManager';
@@ -31,6 +32,7 @@ function getAuthStatus({phase, account}: AccountState): AuthStatus {
 
 export function useAuth(): Auth {
   const manager = useAccountManager();
+  const {files} = usePlatform();
   const status = useStore(manager.store, getAuthStatus);
   const phase = useStore(manager.store, state => state.phase);
   return useMemo(
@@ -41,10 +43,12 @@ export function useAuth(): Auth {
       signOut: async () => {
         await manager.signOut();
         clearUserPosition();
+        // Exported files hold private notes.
+        await files.clearCacheFiles();
       },
       updateUser: user => manager.updateUser(user),
     }),
-    [manager, phase, status],
+    [files, manager, phase, status],
   );
 }
 

@@ -37,6 +37,7 @@ export function useRedeemTransaction(): (
       const user = await verifyTransaction(api, transaction);
       // A read that began earlier would bring back the previous tier.
       await queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
+      queryClient.setQueryData([...CURRENT_USER_QUERY_KEY, user.id], user);
       updateUser(user);
       // The purchase is granted. If this fails, a repeated verification changes nothing.
       await billing.finishTransaction(transaction).catch(() => {});
