@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from forkmark.account_deletion.router import router as account_deletion_router
 from forkmark.activity.router import router as activity_router
 from forkmark.adapters import Adapters
 from forkmark.app_config.router import router as app_config_router
@@ -44,6 +45,7 @@ ROUTERS = [
     app_links_router,
     health_router,
     users_router,
+    account_deletion_router,
     saved_places_router,
     replaced_texts_router,
     tags_router,
