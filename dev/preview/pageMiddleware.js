@@ -16,7 +16,8 @@ function createPageMiddleware(settings) {
     .replace('PREVIEW_BUNDLE_PATH', PREVIEW_BUNDLE_PATH);
 
   return (request, response, next) => {
-    if (!request.headers.accept?.includes('text/html')) {
+    // NetInfo tests reachability with a request for / that accepts any type.
+    if (request.url !== '/' && !request.headers.accept?.includes('text/html')) {
       next();
       return;
     }
