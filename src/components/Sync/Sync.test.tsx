@@ -1,10 +1,10 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
+import {reopenApp} from '../../../test/device';
 import {createId, createSavedPlace} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server';
 import {registerReplacedTextRoutes} from '../../../test/server/replacedTextRoutes';
-import {reopenApp} from '../../../test/device';
 
 const EDIT = 'PATCH /saved-places/{place_id}';
 const NOTE = 'Order the salmon soup';
@@ -90,6 +90,21 @@ describe('offline', () => {
 
     await waitFor(() => expect(getServerNote(server)).toBe(NOTE));
   });
+});
+
+test('an unsent change survives a required update', async () => {
+  const {server, platform, restartApp} = await renderOfflineEdit();
+  server.minSupportedVersion = '2.0.0';
+  server.isReachable = true;
+  server.refuseNext(EDIT, 503, 'unavailable', 'Try later.');
+  await reopenApp();
+  await screen.findByText('Time for an update');
+  expect(getServerNote(server)).toBe(saved.note);
+
+  platform.appVersion = '2.0.0';
+  await restartApp();
+
+  await waitFor(() => expect(getServerNote(server)).toBe(NOTE));
 });
 
 describe('a rejected change', () => {

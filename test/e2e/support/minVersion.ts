@@ -1,7 +1,7 @@
 import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
 
-import {SERVER_DIRECTORY} from '../../../dev/python';
+import {SERVER_DIRECTORY} from '../../../dev/script';
 
 /** Below the minimum that `requireUpdate` sets. */
 export const OUTDATED_VERSION = '0.9.0';
