@@ -10,6 +10,7 @@ import {
 import {AppThemeProvider} from './src/context/AppThemeProvider';
 import {DataProvider} from './src/context/DataProvider';
 import {PlatformProvider} from './src/context/PlatformProvider';
+import {RealtimeProvider} from './src/context/RealtimeProvider';
 import './src/i18n';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import type {AppPlatform} from './src/platform';
@@ -23,7 +24,9 @@ export default function App({platform}: {platform: AppPlatform}) {
             <AppThemeProvider>
               <ErrorBoundary>
                 <DataProvider>
-                  <RootNavigator />
+                  <RealtimeProvider>
+                    <RootNavigator />
+                  </RealtimeProvider>
                 </DataProvider>
                 <ToastHost />
                 <ConfirmationHost />

@@ -1,7 +1,13 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {CURRENT_USER_QUERY_KEY} from '../context/AuthProvider';
-import {checkHandleAvailability, setHandle} from '../services/users';
+import type {ApiClient} from '../services/apiClient';
+import {
+  checkHandleAvailability,
+  setDisplayName,
+  setHandle,
+} from '../services/users';
+import type {CurrentUser} from '../types/models';
 import {useApi, useAuth} from './useAuth';
 import {useDebouncedValue} from './useDebouncedValue';
 
@@ -30,16 +36,27 @@ export function useHandleAvailability(handle: string): HandleAvailability {
   return isAvailable ? 'available' : 'taken';
 }
 
-export function useSetHandle() {
+/** `update` resolves to the signed-in user's new record. */
+function useUserMutation(
+  update: (api: ApiClient, value: string) => Promise<CurrentUser>,
+) {
   const api = useApi();
   const {updateUser} = useAuth();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (handle: string) => setHandle(api, handle),
+    mutationFn: (value: string) => update(api, value),
     onSuccess: async user => {
-      // A read that began earlier would bring back the user without a handle.
+      // A read that began earlier would bring back the old value.
       await queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
       updateUser(user);
     },
   });
+}
+
+export function useSetHandle() {
+  return useUserMutation(setHandle);
+}
+
+export function useSetDisplayName() {
+  return useUserMutation(setDisplayName);
 }

@@ -24,7 +24,11 @@ export function createLinking(
             MapTab: {initialRouteName: 'Map', screens: {Map: 'map'}},
             SocialTab: {
               initialRouteName: 'Social',
-              screens: {Social: 'social'},
+              screens: {
+                Social: 'social',
+                AddFriend: 'u/:handle',
+                Notifications: 'notifications',
+              },
             },
             ProfileTab: {
               initialRouteName: 'Profile',

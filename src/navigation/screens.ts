@@ -1,4 +1,10 @@
+import {AddFriendScreen} from '../components/Friends/AddFriendScreen';
+import {FriendProfileScreen} from '../components/Friends/FriendProfileScreen';
+import {FriendRequestsScreen} from '../components/Friends/FriendRequestsScreen';
+import {FriendsScreen} from '../components/Friends/FriendsScreen';
 import {PrivacyScreen, TermsScreen} from '../components/Legal/LegalScreens';
+import {BlockedUsersScreen} from '../components/Moderation/BlockedUsersScreen';
+import {NotificationsScreen} from '../components/Notifications/NotificationsScreen';
 import {PlaceDetailScreen} from '../components/PlaceDetail/PlaceDetailScreen';
 import {PaywallScreen} from '../components/Pro/PaywallScreen';
 import {SearchScreen} from '../components/Search/SearchScreen';
@@ -9,6 +15,12 @@ import {UnsentChangesScreen} from '../components/Sync/UnsentChangesScreen';
 
 /** Pushed inside whichever tab is active, so that Back stays in that tab. */
 export const stackScreens = {
+  AddFriend: AddFriendScreen,
+  BlockedUsers: BlockedUsersScreen,
+  FriendProfile: FriendProfileScreen,
+  FriendRequests: FriendRequestsScreen,
+  Friends: FriendsScreen,
+  Notifications: NotificationsScreen,
   PlaceDetail: PlaceDetailScreen,
   Search: SearchScreen,
   UnsentChanges: UnsentChangesScreen,

@@ -14,6 +14,7 @@ import type {LocationProvider} from './location';
 import type {MapViewProps} from './map';
 import type {PushService} from './push';
 import type {Share} from './share';
+import type {Socket} from './socket';
 import type {TokenStorage} from './tokenStorage';
 
 export type * from './appleSignIn';
@@ -29,6 +30,7 @@ export type * from './location';
 export type * from './map';
 export type * from './push';
 export type * from './share';
+export type * from './socket';
 export type * from './tokenStorage';
 
 /** The device capabilities that an entry point passes to `App`. */
@@ -48,5 +50,6 @@ export interface AppPlatform {
   MapView: ComponentType<MapViewProps>;
   push: PushService;
   share: Share;
+  socket: Socket;
   tokenStorage: TokenStorage;
 }

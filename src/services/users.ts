@@ -20,6 +20,17 @@ export function setHandle(
   });
 }
 
+export function setDisplayName(
+  api: ApiClient,
+  displayName: string,
+): Promise<CurrentUser> {
+  return api.fetchJson(zCurrentUserResponse, {
+    method: 'PATCH',
+    url: '/me',
+    data: {display_name: displayName},
+  });
+}
+
 export async function checkHandleAvailability(
   api: ApiClient,
   handle: string,

@@ -10,6 +10,7 @@ import type {
 } from '../../src/platform';
 import {FakeDatePicker} from './FakeDatePicker';
 import {FakeMapView} from './FakeMapView';
+import {createFakeSocket} from './socket';
 import {createFakeTokenStorage} from './tokenStorage';
 
 function createDefaultFakes() {
@@ -46,6 +47,7 @@ function createDefaultFakes() {
       shareLink: jest.fn().mockResolvedValue(undefined),
       shareFiles: jest.fn().mockResolvedValue(undefined),
     },
+    socket: createFakeSocket(),
     tokenStorage: createFakeTokenStorage(),
   } satisfies AppPlatform;
 }

@@ -4,6 +4,7 @@ import type {InMemoryServer} from './InMemoryServer';
 import {registerPlaceRoutes} from './placeRoutes';
 import {registerReplacedTextRoutes} from './replacedTextRoutes';
 import {registerSavedPlaceRoutes} from './savedPlaceRoutes';
+import {registerSocialRoutes} from './socialRoutes';
 
 /** The routes of every test. Each snapshot in src/sync/registry.ts needs one. */
 export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
@@ -12,4 +13,5 @@ export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
   registerPlaceRoutes,
   registerSavedPlaceRoutes,
   registerReplacedTextRoutes,
+  registerSocialRoutes,
 ];

@@ -10,6 +10,7 @@ import {createPushStandIn} from '../push';
 import {BrowserDatePicker} from './DatePicker';
 import {browserFiles, browserShare} from './files';
 import {browserLinks} from './links';
+import {browserSocket} from './socket';
 import {browserTokenStorage} from './tokenStorage';
 
 export type PreviewPlatform = ReturnType<typeof createPreviewPlatform>;
@@ -37,6 +38,7 @@ export function createPreviewPlatform({apiUrl}: {apiUrl: string}) {
     MapView: MapStandIn,
     push: createPushStandIn(),
     share: browserShare,
+    socket: browserSocket,
     tokenStorage: browserTokenStorage,
   } satisfies AppPlatform;
 }

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Subquery
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.orm import aliased
 from sqlmodel import Text, and_, case, cast, col, func, or_, select
 
 from forkmark.database import Session
@@ -78,15 +77,6 @@ async def read_place_contexts(
     session: Session, viewer_id: UUID, place_ids: Sequence[UUID]
 ) -> Sequence[str]:
     summaries = _select_summaries(viewer_id, col(SavedPlace.place_id).in_(place_ids))
-    return await _read_contexts(session, FriendContext, summaries.subquery())
-
-
-async def read_wishlist_contexts(session: Session, viewer_id: UUID) -> Sequence[str]:
-    own_save = aliased(SavedPlace)
-    wishlist = select(own_save.place_id).where(
-        own_save.user_id == viewer_id, own_save.status == SavedPlaceStatus.WISHLIST
-    )
-    summaries = _select_summaries(viewer_id, col(SavedPlace.place_id).in_(wishlist))
     return await _read_contexts(session, FriendContext, summaries.subquery())
 
 

@@ -33,12 +33,6 @@ async def list_place_contexts(
     return create_collection_response(await saves.read_place_contexts(session, user.id, place_ids))
 
 
-@router.get("/context/wishlist", response_model=FriendContextCollection)
-async def list_wishlist_contexts(session: SessionDep, user: SocialUser) -> Response:
-    """One item for each place on the caller's wishlist that a friend has saved."""
-    return create_collection_response(await saves.read_wishlist_contexts(session, user.id))
-
-
 @router.get("/places", response_model=FriendPlaceCollection)
 async def list_friend_places(
     bounds: Annotated[MapBounds, Query()], session: SessionDep, user: SocialUser

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePlace} from '../../hooks/usePlace';
 import {useSavedPlace} from '../../hooks/useSavedPlaces';
 import {spacing} from '../../theme';
+import {FriendRatings} from '../Friends/FriendRatings';
 import {ErrorState, Screen, SkeletonList, StackHeader} from '../shared';
 import {SyncMarker} from '../Sync/SyncMarker';
 import {VisitLog} from '../Visits/VisitLog';
@@ -44,6 +45,7 @@ export function PlaceDetailScreen({
             <PlaceActions place={place} savedPlace={savedPlace} />
           </View>
           {savedPlace && <PlaceNotes savedPlace={savedPlace} />}
+          <FriendRatings placeId={place.id} />
           {savedPlace && <VisitLog savedPlace={savedPlace} />}
         </View>
       </ScrollView>

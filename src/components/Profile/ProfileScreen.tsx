@@ -2,8 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {spacing} from '../../theme';
+import {BlockedUsersRow} from '../Moderation/BlockedUsersRow';
 import {PlanCard} from '../Pro/PlanCard';
 import {Screen, ScrollContent, TabHeader} from '../shared';
+import {InviteFriendRow} from '../Social/InviteFriendRow';
 import {ProfileIdentity} from './ProfileIdentity';
 import {ProfileStats} from './ProfileStats';
 import {SignOutRow} from './SignOutRow';
@@ -23,6 +25,8 @@ export function ProfileScreen() {
           <PlanCard />
           <TopPlaces />
         </View>
+        <InviteFriendRow />
+        <BlockedUsersRow />
         <SignOutRow />
       </ScrollContent>
     </Screen>

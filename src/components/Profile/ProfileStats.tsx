@@ -2,12 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import type {SavedPlaceStatus} from '../../types/models';
+import {useFriendsStat} from '../Friends/useFriendsStat';
 import {StatsCard} from '../shared';
 
 export function ProfileStats() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {savedPlaces, isLoading, error} = useSavedPlaces();
+  const friendsStat = useFriendsStat();
 
   function countPlaces(status: SavedPlaceStatus) {
     return isLoading || error
@@ -30,6 +32,7 @@ export function ProfileStats() {
           onPress: () =>
             navigation.navigate('VisitedTab', {screen: 'Visited', pop: true}),
         },
+        friendsStat,
       ]}
     />
   );

@@ -6,12 +6,12 @@ import {openSaveSheet} from './SavePlaceSheet';
 
 interface SaveButtonProps {
   place: Place;
-  /** Prefills "Who or where recommended". */
-  sourceNote?: string;
+  /** Defaults to opening the Save sheet. */
+  onPress?: () => void;
 }
 
 /** A row's Save button, or the place's status once it is saved. */
-export function SaveButton({place, sourceNote}: SaveButtonProps) {
+export function SaveButton({place, onPress}: SaveButtonProps) {
   const {t} = useTranslation();
   const status = useSavedPlace(place.id)?.status;
 
@@ -34,7 +34,7 @@ export function SaveButton({place, sourceNote}: SaveButtonProps) {
       icon="bookmark-plus-outline"
       variant="tinted"
       size="small"
-      onPress={() => openSaveSheet(place, {sourceNote})}
+      onPress={onPress ?? (() => openSaveSheet(place))}
     />
   );
 }

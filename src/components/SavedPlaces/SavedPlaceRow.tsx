@@ -7,6 +7,7 @@ import {
   getPlaceDistance,
   type Coordinates,
 } from '../../utils/distance';
+import {FriendContextLine} from '../Friends/FriendContextLine';
 import {AppText, joinDetails, PlaceCard} from '../shared';
 import {SyncMarker} from '../Sync/SyncMarker';
 import {OwnRating} from './OwnRating';
@@ -33,6 +34,7 @@ export const SavedPlaceRow = memo(function SavedPlaceRowContent({
     distanceMeters === null ? null : formatDistance(distanceMeters);
   const isRated = current_rating !== null;
   const isDistanceTrailing = status === 'wishlist' && !isRated;
+  const ownContext = <SavedPlaceContext savedPlace={savedPlace} />;
 
   return (
     <PlaceCard
@@ -41,7 +43,13 @@ export const SavedPlaceRow = memo(function SavedPlaceRowContent({
       detail={joinDetails(place.city, isDistanceTrailing ? null : distance)}
       context={
         <SyncMarker entityId={place.id}>
-          <SavedPlaceContext savedPlace={savedPlace} />
+          {status === 'wishlist' ? (
+            <FriendContextLine placeId={place.id}>
+              {ownContext}
+            </FriendContextLine>
+          ) : (
+            ownContext
+          )}
         </SyncMarker>
       }
       trailing={

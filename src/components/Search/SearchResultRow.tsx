@@ -5,6 +5,7 @@ import {
   getPlaceDistance,
   type Coordinates,
 } from '../../utils/distance';
+import {FriendContextLine} from '../Friends/FriendContextLine';
 import {SaveButton} from '../SavePlace/SaveButton';
 import {joinDetails, PlaceCard} from '../shared';
 
@@ -31,6 +32,7 @@ export function SearchResultRow({place, position}: SearchResultRowProps) {
         isNearby ? null : place.city,
         place.address,
       )}
+      context={<FriendContextLine placeId={place.id} />}
       action={<SaveButton place={place} />}
       onPress={() => navigation.navigate('PlaceDetail', {placeId: place.id})}
     />

@@ -1,11 +1,59 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, TabHeader} from '../shared';
+import {useActivityFeed} from '../../hooks/useFriendActivity';
+import {useFriendRequests, useFriends} from '../../hooks/useFriends';
+import {collapseActivity} from '../../utils/friends';
+import {AddFriendButton} from '../Friends/AddFriendButton';
+import {useSaveFromFriend} from '../Friends/useSaveFromFriend';
+import {EmptyState, ItemList, Screen, TabHeader} from '../shared';
+import {ActivityRow} from './ActivityRow';
+import {getPagingProps, QueryContent, refreshQueries} from './QueryContent';
+import {SocialOverview} from './SocialOverview';
+import {useInviteFriend} from './useInviteFriend';
 
 export function SocialScreen() {
   const {t} = useTranslation();
+  const feed = useActivityFeed();
+  const friends = useFriends();
+  const requests = useFriendRequests();
+  const saveFromFriend = useSaveFromFriend();
+  const inviteAction = useInviteFriend();
+  const entries = useMemo(() => collapseActivity(feed.data ?? []), [feed.data]);
+  const emptyCause = friends.data?.length ? 'quiet' : 'noFriends';
+  const refetchAll = () => refreshQueries(feed, friends, requests);
+
   return (
     <Screen>
-      <TabHeader title={t('tabs.social')} />
+      <TabHeader
+        title={t('tabs.social')}
+        subtitle={t('social.subtitle')}
+        actions={<AddFriendButton />}
+      />
+      <ItemList
+        isFullBleed
+        data={entries}
+        keyExtractor={entry => entry.id}
+        renderItem={({item}) => (
+          <ActivityRow entry={item} onSave={saveFromFriend} />
+        )}
+        ListHeaderComponent={SocialOverview}
+        ListEmptyComponent={
+          <QueryContent
+            skeleton="card"
+            query={{data: feed.data, error: feed.error, refetch: refetchAll}}>
+            {() => (
+              <EmptyState
+                icon="account-multiple-outline"
+                title={t(`social.empty.${emptyCause}Title`)}
+                message={t(`social.empty.${emptyCause}Message`)}
+                action={inviteAction}
+              />
+            )}
+          </QueryContent>
+        }
+        onRefresh={refetchAll}
+        {...getPagingProps(feed)}
+      />
     </Screen>
   );
 }

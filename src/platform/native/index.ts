@@ -15,6 +15,7 @@ import {createNativeLocation} from './location';
 import {createMapboxView} from './MapboxView';
 import {createNativePush} from './push';
 import {nativeShare} from './share';
+import {nativeSocket} from './socket';
 import {nativeTokenStorage} from './tokenStorage';
 
 /** Call it once, from an entry point: some adapters register process-wide handlers. */
@@ -34,6 +35,7 @@ export function createNativePlatform(config: AppConfig): AppPlatform {
     MapView: createMapboxView(config.mapboxToken),
     push: createNativePush(),
     share: nativeShare,
+    socket: nativeSocket,
     tokenStorage: nativeTokenStorage,
   };
 }

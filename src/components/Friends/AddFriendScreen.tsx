@@ -1,0 +1,85 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCurrentUser} from '../../hooks/useAuth';
+import {useUserSearch} from '../../hooks/useFriends';
+import {
+  EmptyState,
+  ItemList,
+  Screen,
+  SearchField,
+  SkeletonList,
+  StackHeader,
+} from '../shared';
+import {QueryContent} from '../Social/QueryContent';
+import {useInviteFriend} from '../Social/useInviteFriend';
+import {RelationshipRow} from './RelationshipRow';
+
+const MAX_TEXT_LENGTH = 30;
+
+/** An invitation link opens it with the inviter's `handle`. */
+export function AddFriendScreen({route}: StaticScreenProps<{handle?: string}>) {
+  const {t} = useTranslation();
+  const {handle} = route.params;
+  const [text, setText] = useState(handle ?? '');
+
+  // A second link reuses the open screen.
+  useEffect(() => setText(handle ?? ''), [handle]);
+
+  return (
+    <Screen>
+      <StackHeader>
+        <SearchField
+          icon="at"
+          value={text}
+          onChangeText={setText}
+          placeholder={t('friends.add.placeholder')}
+          maxLength={MAX_TEXT_LENGTH}
+          autoFocus={!handle}
+        />
+      </StackHeader>
+      <UserResults prefix={text.trim().replace(/^@/, '').toLowerCase()} />
+    </Screen>
+  );
+}
+
+function UserResults({prefix}: {prefix: string}) {
+  const {t} = useTranslation();
+  const {handle} = useCurrentUser();
+  const query = useUserSearch(prefix);
+  const inviteAction = useInviteFriend();
+
+  function renderInvitation(cause: 'intro' | 'noResults' | 'ownHandle') {
+    return (
+      <EmptyState
+        icon="account-search-outline"
+        title={t(`friends.add.${cause}Title`)}
+        message={t(`friends.add.${cause}Message`, {handle, text: prefix})}
+        action={inviteAction}
+      />
+    );
+  }
+
+  if (prefix === '') {
+    return renderInvitation('intro');
+  }
+  if (query.data?.length === 0) {
+    return query.isPlaceholderData ? (
+      <SkeletonList variant="row" />
+    ) : (
+      renderInvitation(prefix === handle ? 'ownHandle' : 'noResults')
+    );
+  }
+  return (
+    <QueryContent query={query}>
+      {users => (
+        <ItemList
+          isFullBleed
+          data={users}
+          keyExtractor={user => user.id}
+          renderItem={({item}) => <RelationshipRow user={item} />}
+        />
+      )}
+    </QueryContent>
+  );
+}

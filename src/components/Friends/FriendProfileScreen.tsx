@@ -1,0 +1,79 @@
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useUserProfile} from '../../hooks/useFriends';
+import {spacing} from '../../theme';
+import {getFirstName} from '../../utils/friends';
+import {
+  AppText,
+  EmptyState,
+  Screen,
+  ScrollContent,
+  StackHeader,
+} from '../shared';
+import {QueryContent} from '../Social/QueryContent';
+import {FriendPlaces} from './FriendPlaces';
+import {RelationshipButtons} from './RelationshipButtons';
+import {UserIdentity} from './UserIdentity';
+import {UserMenuButton} from './UserMenuButton';
+
+/** A friend's places, or for any other user the way to become friends. */
+export function FriendProfileScreen({
+  route,
+}: StaticScreenProps<{userId: string}>) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const query = useUserProfile(route.params.userId);
+
+  // Checked before the cached profile, which a block or a deletion has made invalid.
+  if (query.error?.status === 404) {
+    return (
+      <Screen>
+        <StackHeader hasDivider={false} />
+        <EmptyState
+          icon="account-off-outline"
+          tone="neutral"
+          title={t('friends.profile.unavailableTitle')}
+          action={{
+            label: t('friends.profile.goBack'),
+            variant: 'secondary',
+            onPress: navigation.goBack,
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <StackHeader
+        hasDivider={false}
+        actions={query.data && <UserMenuButton user={query.data} />}
+      />
+      <QueryContent query={query} skeleton="card">
+        {user =>
+          user.relationship === 'friend' ? (
+            <FriendPlaces friend={user} />
+          ) : (
+            <ScrollContent contentContainerStyle={styles.stranger}>
+              <UserIdentity user={user} />
+              <AppText color="textSecondary" align="center">
+                {t(`friends.profile.${user.relationship}`, {
+                  name: getFirstName(user),
+                })}
+              </AppText>
+              <RelationshipButtons
+                user={user}
+                relationship={user.relationship}
+                size="medium"
+              />
+            </ScrollContent>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stranger: {alignItems: 'center', gap: spacing.gutter},
+});

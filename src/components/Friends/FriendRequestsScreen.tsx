@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useFriendRequests} from '../../hooks/useFriends';
+import {
+  EmptyState,
+  ItemList,
+  Screen,
+  SectionLabel,
+  StackHeader,
+} from '../shared';
+import {QueryContent, refreshQueries} from '../Social/QueryContent';
+import {RelationshipRow} from './RelationshipRow';
+
+export function FriendRequestsScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const query = useFriendRequests();
+
+  return (
+    <Screen>
+      <StackHeader title={t('friends.requests.title')} />
+      <QueryContent query={query}>
+        {({received, sent}) =>
+          received.length + sent.length === 0 ? (
+            <EmptyState
+              icon="account-clock-outline"
+              title={t('friends.requests.emptyTitle')}
+              message={t('friends.requests.emptyMessage')}
+              action={{
+                label: t('friends.add.title'),
+                icon: 'account-plus-outline',
+                onPress: () => navigation.navigate('AddFriend', {}),
+              }}
+            />
+          ) : (
+            <ItemList
+              isFullBleed
+              data={[...received, ...sent]}
+              keyExtractor={request => request.user.id}
+              renderItem={({item}) => (
+                <>
+                  {item === received[0] && (
+                    <SectionLabel
+                      isInset
+                      label={t('friends.requests.received')}
+                    />
+                  )}
+                  {item === sent[0] && (
+                    <SectionLabel isInset label={t('friends.requests.sent')} />
+                  )}
+                  <RelationshipRow user={item.user} />
+                </>
+              )}
+              onRefresh={() => refreshQueries(query)}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

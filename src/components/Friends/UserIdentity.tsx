@@ -1,0 +1,24 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import type {UserSummary} from '../../types/api';
+import {AppText, Avatar} from '../shared';
+
+export function UserIdentity({user}: {user: UserSummary}) {
+  return (
+    <View style={styles.identity}>
+      <Avatar name={user.display_name} size={80} />
+      <View>
+        <AppText role="heading" variant="heading" align="center">
+          {user.display_name}
+        </AppText>
+        <AppText variant="label" color="textSecondary" align="center">
+          @{user.handle}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {alignItems: 'center', gap: spacing.sm},
+});

@@ -1,0 +1,84 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useBlockedUsers} from '../../hooks/useModeration';
+import {spacing} from '../../theme';
+import type {UserSummary} from '../../types/api';
+import {useRelationshipActions} from '../Friends/useRelationshipActions';
+import {
+  AppText,
+  Avatar,
+  Button,
+  EmptyState,
+  ItemList,
+  ListRow,
+  Screen,
+  StackHeader,
+} from '../shared';
+import {QueryContent, refreshQueries} from '../Social/QueryContent';
+
+export function BlockedUsersScreen() {
+  const {t} = useTranslation();
+  const query = useBlockedUsers();
+
+  return (
+    <Screen>
+      <StackHeader title={t('moderation.blocked.title')} />
+      <QueryContent query={query}>
+        {users =>
+          users.length === 0 ? (
+            <EmptyState
+              icon="shield-check-outline"
+              title={t('moderation.blocked.emptyTitle')}
+              message={t('moderation.blocked.emptyMessage')}
+            />
+          ) : (
+            <ItemList
+              isFullBleed
+              data={users}
+              keyExtractor={user => user.id}
+              renderItem={({item}) => <BlockedUserRow user={item} />}
+              ListFooterComponent={
+                <AppText
+                  variant="secondary"
+                  color="textSecondary"
+                  style={styles.explanation}>
+                  {t('moderation.blocked.explanation')}
+                </AppText>
+              }
+              onRefresh={() => refreshQueries(query)}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function BlockedUserRow({user}: {user: UserSummary}) {
+  const {t} = useTranslation();
+  const {changeRelationship, pendingChange} = useRelationshipActions(user);
+  const action = t('moderation.unblock');
+
+  return (
+    <ListRow
+      title={user.display_name}
+      subtitle={`@${user.handle}`}
+      leading={<Avatar name={user.display_name} />}
+      action={
+        <Button
+          label={action}
+          aria-label={t('friends.actions.named', {
+            action,
+            name: user.display_name,
+          })}
+          variant="secondary"
+          size="small"
+          isLoading={pendingChange !== null}
+          onPress={() => changeRelationship('unblock')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({explanation: {padding: spacing.gutter}});

@@ -1,0 +1,113 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useMarkNotificationRead} from '../../hooks/useNotifications';
+import {createStyles, radii, spacing} from '../../theme';
+import type {NotificationResponse} from '../../types/api';
+import {RelationshipButtons} from '../Friends/RelationshipButtons';
+import {Avatar, ContextLine, IconTile, Touchable} from '../shared';
+import {EmphasizedText} from '../Social/EmphasizedText';
+import {RelativeTime} from '../Social/RelativeTime';
+import {openNotificationTarget} from './openNotificationTarget';
+
+const LEADING_SIZE = 42;
+
+interface NotificationProps {
+  notification: NotificationResponse;
+}
+
+export function NotificationRow({notification}: NotificationProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {mutate: markRead} = useMarkNotificationRead();
+  const {type, actor, place, resolution} = notification;
+  const isUnread = notification.read_at === null;
+
+  function openNotification() {
+    if (isUnread) {
+      markRead(notification.id);
+    }
+    openNotificationTarget(notification);
+  }
+
+  return (
+    <View style={[styles.row, isUnread && styles.unread]}>
+      <Touchable onPress={openNotification} style={styles.main}>
+        <NotificationIcon notification={notification} />
+        <View style={styles.lines}>
+          <EmphasizedText
+            i18nKey={`notifications.message.${type}`}
+            values={{name: actor?.display_name, place: place?.name}}
+          />
+          {resolution && (
+            <ContextLine
+              icon={resolution === 'accepted' ? 'check' : 'close'}
+              text={t(`notifications.resolution.${resolution}`)}
+            />
+          )}
+        </View>
+        <RelativeTime timestamp={notification.created_at} />
+        {isUnread && (
+          <View
+            role="img"
+            aria-label={t('notifications.unread')}
+            style={styles.dot}
+          />
+        )}
+      </Touchable>
+      {resolution === null && <AnswerButtons notification={notification} />}
+    </View>
+  );
+}
+
+function NotificationIcon({notification: {type, actor}}: NotificationProps) {
+  if (actor) {
+    return <Avatar name={actor.display_name} size={LEADING_SIZE} />;
+  }
+  return type === 'nearby' ? (
+    <IconTile
+      icon="map-marker-radius-outline"
+      tone="wishlist"
+      size={LEADING_SIZE}
+    />
+  ) : (
+    <IconTile icon="star-outline" tone="warning" size={LEADING_SIZE} />
+  );
+}
+
+function AnswerButtons({notification: {type, actor}}: NotificationProps) {
+  const styles = useStyles();
+
+  if (type !== 'friend_request' || actor === null) {
+    return null;
+  }
+  return (
+    <View style={styles.buttons}>
+      <RelationshipButtons user={actor} relationship="request_received" />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  row: {borderBottomWidth: 1, borderBottomColor: colors.border},
+  unread: {backgroundColor: colors.primaryTint},
+  main: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  lines: {flex: 1, gap: 2},
+  dot: {
+    width: spacing.sm,
+    height: spacing.sm,
+    marginLeft: -spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  buttons: {
+    marginTop: -spacing.sm,
+    paddingLeft: spacing.gutter + LEADING_SIZE + spacing.md,
+    paddingBottom: spacing.md,
+  },
+}));

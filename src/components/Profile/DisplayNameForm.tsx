@@ -1,0 +1,53 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {useCurrentUser} from '../../hooks/useAuth';
+import {useSetDisplayName} from '../../hooks/useHandle';
+import {i18n} from '../../i18n';
+import {FormTextField, Sheet, SubmitButton, useSheetSubmit} from '../shared';
+
+const MAX_NAME_LENGTH = 50;
+
+const nameFormSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, i18n.t('social.displayName.required'))
+    .max(MAX_NAME_LENGTH, i18n.t('common.tooLong', {limit: MAX_NAME_LENGTH})),
+});
+
+export function DisplayNameForm() {
+  const {t} = useTranslation();
+  const {mutateAsync: setDisplayName} = useSetDisplayName();
+  const form = useForm({
+    resolver: zodResolver(nameFormSchema),
+    defaultValues: {name: useCurrentUser().display_name},
+  });
+  const submitForm = useSheetSubmit(form, ({name}) => setDisplayName(name));
+
+  return (
+    <Sheet
+      title={t('social.displayName.edit')}
+      isDirty={form.formState.isDirty}
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          formState={form.formState}
+          onPress={submitForm}
+        />
+      }>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('social.displayName.label')}
+        hint={t('social.displayName.hint')}
+        characterLimit={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+    </Sheet>
+  );
+}

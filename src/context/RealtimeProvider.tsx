@@ -1,0 +1,67 @@
+import {
+  focusManager,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import {useEffect, useSyncExternalStore, type PropsWithChildren} from 'react';
+
+import {
+  FRIEND_ACTIVITY_QUERY_KEY,
+  NOTIFICATIONS_QUERY_KEY,
+  SOCIAL_QUERY_KEY,
+} from '../hooks/socialQueryKeys';
+import {useApi, useAuth} from '../hooks/useAuth';
+import {useIsOnline} from '../hooks/useIsOnline';
+import {connectRealtime} from '../services/realtime';
+import {createRefetchQueue} from '../services/refetchQueue';
+import {savedPlacesSnapshot} from '../sync/savedPlaces/savedPlacesSnapshot';
+import {getSnapshotQueryKey} from '../sync/snapshotCache';
+import type {RealtimeEvent} from '../types/api';
+import {usePlatform} from './PlatformProvider';
+
+/** What each event makes stale. A new connection refetches all of it. */
+const STALE_QUERY_KEYS: Partial<Record<RealtimeEvent['type'], QueryKey[]>> = {
+  'notification.created': [NOTIFICATIONS_QUERY_KEY],
+  'notification.read': [NOTIFICATIONS_QUERY_KEY],
+  'friendship.changed': [SOCIAL_QUERY_KEY],
+  'activity.created': [FRIEND_ACTIVITY_QUERY_KEY],
+  'saved_places.changed': [getSnapshotQueryKey(savedPlacesSnapshot)],
+};
+
+function RealtimeConnection() {
+  const api = useApi();
+  const {config, socket} = usePlatform();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+
+  useEffect(() => {
+    if (!isOnline || !isForeground) {
+      return;
+    }
+    const refetchQueries = createRefetchQueue(queryClient);
+    return connectRealtime({
+      api,
+      apiUrl: config.apiUrl,
+      socket,
+      onConnect: () =>
+        Object.values(STALE_QUERY_KEYS).flat().forEach(refetchQueries),
+      onEvent: ({type}) => STALE_QUERY_KEYS[type]?.forEach(refetchQueries),
+    });
+  }, [api, config.apiUrl, isForeground, isOnline, queryClient, socket]);
+
+  return null;
+}
+
+/** Keeps queries current while a user is signed in and the app is open and online. */
+export function RealtimeProvider({children}: PropsWithChildren) {
+  const {status} = useAuth();
+  return (
+    <>
+      {status === 'signedIn' && <RealtimeConnection />}
+      {children}
+    </>
+  );
+}
