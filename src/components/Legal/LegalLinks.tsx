@@ -1,37 +1,56 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
-import {Trans} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {spacing} from '../../theme';
-import {AppText} from '../shared';
+import {Trans, useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme';
+import {AppText, Touchable} from '../shared';
 
-interface LegalLinksProps {
-  textKey: 'legal.links' | 'legal.consent';
+const LEGAL_SCREENS = ['Terms', 'Privacy'] as const;
+
+/** Links to Terms and Privacy, side by side. */
+export function LegalLinks() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      {LEGAL_SCREENS.map(screen => (
+        <Touchable
+          key={screen}
+          role="link"
+          onPress={() => navigation.navigate(screen)}
+          style={styles.target}>
+          <AppText variant="caption" color="textSecondary" style={styles.link}>
+            {t(`legal.links.${screen}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
 }
 
-/** A line of small print that links to Terms and Privacy. */
-export function LegalLinks({textKey}: LegalLinksProps) {
+/** The sentence below the sign-in buttons. */
+export function LegalConsent() {
   return (
     <AppText
       variant="caption"
       color="textSecondary"
       align="center"
-      style={styles.line}>
+      style={styles.consent}>
       <Trans
-        i18nKey={textKey}
+        i18nKey="legal.consent"
         components={{
-          terms: <LegalLink screen="Terms" />,
-          privacy: <LegalLink screen="Privacy" />,
+          terms: <InlineLink screen="Terms" />,
+          privacy: <InlineLink screen="Privacy" />,
         }}
       />
     </AppText>
   );
 }
 
-function LegalLink({
+function InlineLink({
   screen,
   children,
-}: PropsWithChildren<{screen: 'Terms' | 'Privacy'}>) {
+}: PropsWithChildren<{screen: (typeof LEGAL_SCREENS)[number]}>) {
   const navigation = useNavigation();
   return (
     <AppText
@@ -46,6 +65,8 @@ function LegalLink({
 }
 
 const styles = StyleSheet.create({
-  line: {paddingTop: spacing.xs},
+  row: {flexDirection: 'row', justifyContent: 'center'},
+  target: {minHeight: MIN_TOUCH_SIZE, padding: spacing.sm},
+  consent: {paddingTop: spacing.xs},
   link: {textDecorationLine: 'underline'},
 });

@@ -29,7 +29,7 @@ export function ActivePlan() {
       <View>
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
         <ManageSubscription />
-        <LegalLinks textKey="legal.links" />
+        <LegalLinks />
       </View>
     </View>
   );

@@ -80,7 +80,7 @@ export function PurchaseOptions() {
             })}
           </AppText>
         )}
-        <LegalLinks textKey="legal.links" />
+        <LegalLinks />
       </View>
     </View>
   );

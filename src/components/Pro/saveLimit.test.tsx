@@ -138,7 +138,7 @@ describe('a save that the server refuses', () => {
 
 test.each([
   [1, '1 of 2 free places'],
-  [3, '3 places, all kept'],
+  [3, '3 saved places'],
 ])('Profile describes a free plan with %i saves', async (count, title) => {
   await renderWithSaves(count);
 

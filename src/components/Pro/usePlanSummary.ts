@@ -15,7 +15,7 @@ export function usePlanSummary(): {title: string; detail: string} {
     return savedCount > limit
       ? {
           title: t('pro.summary.overLimit', {savedCount}),
-          detail: t('pro.summary.overLimitDetail', {limit}),
+          detail: t('pro.summary.overLimitDetail'),
         }
       : {
           title: t('pro.summary.free', {savedCount, limit}),

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
-import {LegalLinks} from '../Legal/LegalLinks';
+import {LegalConsent} from '../Legal/LegalLinks';
 import {Button} from '../shared';
 
 export function SignInOptions() {
@@ -16,7 +16,7 @@ export function SignInOptions() {
         icon="email-outline"
         onPress={() => navigation.navigate('EnterEmail')}
       />
-      <LegalLinks textKey="legal.consent" />
+      <LegalConsent />
     </View>
   );
 }
