@@ -3,7 +3,6 @@ const transformedPackages = [
   'react-native',
   '@react-native',
   '@react-navigation',
-  '@gorhom',
   '@shopify/flash-list',
   '@rnmapbox',
   '@invertase',
@@ -24,11 +23,6 @@ module.exports = {
     '<rootDir>/test/setup/nativeModules.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/hooks.ts'],
-  moduleNameMapper: {
-    // The package's CommonJS build does not load under Jest.
-    '^@gorhom/bottom-sheet$':
-      '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
-  },
   transform: {
     '\\.mjs$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

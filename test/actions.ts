@@ -57,5 +57,7 @@ export function mockHardwareBack() {
       return {remove: () => listeners.delete(listener)};
     });
   return () =>
-    act(async () => void [...listeners].reverse().some(listener => listener()));
+    act(async () => {
+      [...listeners].reverse().some(listener => listener());
+    });
 }

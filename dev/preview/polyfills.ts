@@ -4,7 +4,7 @@ import {BackHandler, TextInput} from 'react-native';
 // A browser has no hardware back button, and react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({remove: () => {}});
 
-// @gorhom/bottom-sheet calls this on blur, and react-native-web has only its older name.
+// SheetContent calls this, and react-native-web has only its older name.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });

@@ -1,15 +1,9 @@
 import {format} from 'node:util';
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
-import {
-  configureReanimatedLogger,
-  ReanimatedLogLevel,
-  setUpTests,
-} from 'react-native-reanimated';
+import {setUpTests} from 'react-native-reanimated';
 import {clearUserPosition} from '../../src/hooks/userPositionStore';
 
 setUpTests();
-// @gorhom/bottom-sheet passes dependency arrays, and Reanimated warns about each one.
-configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
 let errorMessages: string[] = [];
 

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {spacing} from '../../theme';
+import {createStyles, spacing} from '../../theme';
 import type {SavedPlace} from '../../types/models';
 import {IconButton} from '../shared';
 import {usePlaceMenu} from './usePlaceMenu';
@@ -11,30 +11,43 @@ import {usePlaceMenu} from './usePlaceMenu';
 export function PlaceToolbar({savedPlace}: {savedPlace?: SavedPlace}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const openPlaceMenu = usePlaceMenu();
 
   return (
-    <View
-      pointerEvents="box-none"
-      style={[styles.toolbar, {top: insets.top + spacing.md}]}>
-      <IconButton
-        icon="chevron-left"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-      {savedPlace && (
+    <>
+      <View style={[styles.statusBarScrim, {height: insets.top}]} />
+      <View
+        pointerEvents="box-none"
+        style={[styles.toolbar, {top: insets.top + spacing.md}]}>
         <IconButton
-          icon="dots-horizontal"
-          label={t('common.more')}
-          onPress={() => openPlaceMenu(savedPlace)}
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
         />
-      )}
-    </View>
+        {savedPlace && (
+          <IconButton
+            icon="dots-horizontal"
+            label={t('common.more')}
+            onPress={() => openPlaceMenu(savedPlace)}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors}) => ({
+  // Keeps the status bar legible over the content that scrolls under it.
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+    opacity: 0.7,
+  },
   toolbar: {
     position: 'absolute',
     left: spacing.gutter,
@@ -42,4 +55,4 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
-});
+}));
