@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Subquery
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlmodel import Text, and_, case, cast, col, func, or_, select
+from sqlmodel import Text, and_, cast, col, func, or_, select
 
 from forkmark.database import Session
 from forkmark.friends.schemas import (
@@ -18,7 +18,8 @@ from forkmark.friends.schemas import (
 from forkmark.friends.visibility import select_friend_ids
 from forkmark.places.models import Place
 from forkmark.places.schemas import PlaceResponse
-from forkmark.saved_places.models import RatingScale, SavedPlace, SavedPlaceStatus, Visit
+from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
+from forkmark.saved_places.ratings import TEN_POINT_RATING
 from forkmark.sync.snapshots import build_json_object
 from forkmark.users.models import User
 from forkmark.users.schemas import UserSummary
@@ -38,11 +39,8 @@ _FRIEND_RATING = build_json_object(
     last_visited_on=_LAST_VISITED_ON,
 )
 _IS_VISITED = col(SavedPlace.status) == SavedPlaceStatus.VISITED
-_TEN_POINT_RATING = col(SavedPlace.current_rating) * case(
-    (col(SavedPlace.rating_scale) == RatingScale.FIVE, 2), else_=1
-)
 _BEST_SAVE_FIRST = (
-    _TEN_POINT_RATING.desc().nulls_last(),
+    TEN_POINT_RATING.desc().nulls_last(),
     _IS_VISITED.desc(),
     col(SavedPlace.created_at).desc(),
 )

@@ -1,6 +1,6 @@
 """The rating rules."""
 
-from sqlmodel import col, select
+from sqlmodel import case, col, select
 
 from forkmark.database import Session
 from forkmark.errors import InvalidInputError
@@ -10,6 +10,10 @@ from forkmark.users.service import require_pro
 
 MAX_STAR_COUNT = 5
 NEWEST_VISIT_FIRST = (col(Visit.visited_on).desc(), col(Visit.created_at).desc(), col(Visit.id))
+# Ratings are compared on the ten-point scale.
+TEN_POINT_RATING = col(SavedPlace.current_rating) * case(
+    (col(SavedPlace.rating_scale) == RatingScale.FIVE, 2), else_=1
+)
 
 
 def resolve_rating_scale(
