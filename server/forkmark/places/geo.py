@@ -21,6 +21,10 @@ class Position(NamedTuple):
     lng: float
 
 
+def create_position(lat: float | None, lng: float | None) -> Position | None:
+    return None if lat is None or lng is None else Position(lat, lng)
+
+
 def get_distance_m(start: Position, end: Position) -> float:
     haversine = (
         math.sin(math.radians(end.lat - start.lat) / 2) ** 2

@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import product
 
 from forkmark.places.geo import EARTH_RADIUS_M, METERS_PER_DEGREE, Position
@@ -14,20 +15,23 @@ class Grid:
     # Must divide 360, so that the columns wrap around at the 180th meridian.
     cell_degrees: float
 
-    @property
+    @cached_property
     def column_count(self) -> int:
         return round(360 / self.cell_degrees)
 
     def get_cell(self, position: Position) -> Cell:
         return self._get_index(position.lat), self._get_index(position.lng) % self.column_count
 
-    def count_cells(self, center: Position, radius_m: float) -> int:
-        rows, columns = self._get_extent(center, radius_m)
-        return len(rows) * len(columns)
+    def list_cells(
+        self, center: Position, radius_m: float, max_count: float = math.inf
+    ) -> list[Cell]:
+        """The cells that cover every point within `radius_m` of `center`.
 
-    def list_cells(self, center: Position, radius_m: float) -> list[Cell]:
-        """The cells that cover every point within `radius_m` of `center`."""
+        The list is empty if that takes more than `max_count` cells.
+        """
         rows, columns = self._get_extent(center, radius_m)
+        if len(rows) * len(columns) > max_count:
+            return []
         return [(row, column % self.column_count) for row, column in product(rows, columns)]
 
     def _get_index(self, degrees: float) -> int:

@@ -6,10 +6,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import event
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import deferred
-from sqlmodel import CheckConstraint, Column, Field, Index, text
+from sqlmodel import CheckConstraint, Column, Field, Index, String, text
 
 from forkmark.places.city_naming import CityEntry
-from forkmark.places.geo import Position
+from forkmark.places.geo import Position, create_position
 from forkmark.places.search.folding import fold_text
 from forkmark.places.search.terms import build_search_vector
 from forkmark.tables import Table, create_enum_type
@@ -109,7 +109,7 @@ class Place(Table, table=True):
 
     @property
     def position(self) -> Position | None:
-        return None if self.lat is None or self.lng is None else Position(self.lat, self.lng)
+        return create_position(self.lat, self.lng)
 
 
 @event.listens_for(Place, "before_insert")
@@ -126,7 +126,8 @@ class SearchWord(Table, table=True):
 
     __tablename__ = "search_words"
 
-    word: str = Field(primary_key=True)
+    # Byte order makes the hundreds of look-ups for one typo cheap.
+    word: str = Field(sa_column=Column(String(collation="C"), primary_key=True))
 
 
 class City(Table, table=True):

@@ -5,9 +5,11 @@ from fastapi import APIRouter, Query
 
 from forkmark.auth.dependencies import CurrentUser
 from forkmark.database import SessionDep
+from forkmark.errors import InvalidInputError
 from forkmark.places import cities, nearby, user_places
-from forkmark.places.geo import MAX_DISTANCE_M, Position
+from forkmark.places.geo import MAX_DISTANCE_M, Position, create_position
 from forkmark.places.schemas import (
+    INCOMPLETE_POSITION_MESSAGE,
     AreaResponse,
     CityCollection,
     CityResponse,
@@ -17,7 +19,6 @@ from forkmark.places.schemas import (
     PlaceCreate,
     PlacePatch,
     PlaceResponse,
-    PlaceSearch,
     QueryText,
 )
 from forkmark.places.search import service as search
@@ -29,12 +30,18 @@ router = APIRouter(prefix="/places", tags=["places"])
 
 @router.get("/search")
 async def search_places(
-    query: Annotated[PlaceSearch, Query()], session: SessionDep, user: CurrentUser
+    q: QueryText,
+    session: SessionDep,
+    user: CurrentUser,
+    lat: Latitude | None = None,
+    lng: Longitude | None = None,
+    limit: Annotated[int, Query(ge=1, le=50)] = search.DEFAULT_LIMIT,
 ) -> PlaceCollection:
     """The dataset's places and the caller's own, best first. A position favours nearby ones."""
-    places = await search.search_places(
-        session, user.id, query.q, origin=query.position, limit=query.limit
-    )
+    if (lat is None) != (lng is None):
+        raise InvalidInputError("invalid_input", INCOMPLETE_POSITION_MESSAGE)
+    origin = create_position(lat, lng)
+    places = await search.search_places(session, user.id, q, origin=origin, limit=limit)
     return PlaceCollection(items=places)
 
 

@@ -3,12 +3,12 @@ from uuid import UUID
 
 from pydantic import MISSING, BaseModel, Field, StringConstraints, model_validator
 
-from forkmark.places.geo import Position
 from forkmark.places.models import Category
 from forkmark.schemas import Collection, Name, ResponseModel, Text
 from forkmark.sync.conflicts import TimedWrite
 
 MAX_QUERY_LENGTH = 200
+INCOMPLETE_POSITION_MESSAGE = "A position needs both a latitude and a longitude."
 
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
@@ -25,17 +25,8 @@ class OptionalPosition(BaseModel):
     def require_both_coordinates(self) -> Self:
         is_supplied = ("lat" in self.model_fields_set, "lng" in self.model_fields_set)
         if (self.lat is None) != (self.lng is None) or is_supplied[0] != is_supplied[1]:
-            raise ValueError("A position needs both a latitude and a longitude.")
+            raise ValueError(INCOMPLETE_POSITION_MESSAGE)
         return self
-
-    @property
-    def position(self) -> Position | None:
-        return None if self.lat is None or self.lng is None else Position(self.lat, self.lng)
-
-
-class PlaceSearch(OptionalPosition):
-    q: QueryText
-    limit: int = Field(default=20, ge=1, le=50)
 
 
 class PlaceCreate(TimedWrite, OptionalPosition):

@@ -29,7 +29,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "search_words",
-        sa.Column("word", sqlmodel.AutoString(), nullable=False),
+        sa.Column("word", sa.String(collation="C"), nullable=False),
         sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
     )
     op.add_column("places", sa.Column("updated_at", sqlmodel.UTCDateTime(), nullable=True))

@@ -18,7 +18,7 @@ from forkmark.places.grid import Cell, Grid
 MIN_POPULATION = 5_000
 # How far a place may be from the centre of the city that its source names.
 MAX_NAMED_CITY_DISTANCE_M = 50_000
-COUNTRY_SEARCH_RADII_M = (MAX_CITY_DISTANCE_M, 300_000, MAX_DISTANCE_M)
+REMOTE_RADII_M = (300_000, MAX_DISTANCE_M)
 GRID = Grid(1 / 4)
 # "City", "ward", "town" and "village", which Japanese and Chinese addresses append to a name.
 _MUNICIPALITY_SUFFIXES = "市区町村"
@@ -51,8 +51,9 @@ class Gazetteer:
             self._geonames_by_cell[GRID.get_cell(geoname.entry.position)].append(geoname)
         self._country_codes = {geoname.entry.country_code for geoname in self}
         # Neighbouring places repeat the same look-ups.
-        self._get_name_index = lru_cache(maxsize=5_000)(self._build_name_index)
+        self._get_name_index = cache(self._build_name_index)
         self._get_named_city = lru_cache(maxsize=100_000)(self._find_named_city)
+        self._get_remote_country_code = cache(self._find_remote_country_code)
 
     def __iter__(self) -> Iterator[GeoName]:
         for geonames in self._geonames_by_cell.values():
@@ -65,7 +66,11 @@ class Gazetteer:
         if city := self._get_named_city(rounded_position, source.city, country_code):
             return Locality(city.name, city.country_code)
 
-        country_code = country_code or self._find_country_code(position)
+        country_code = (
+            country_code
+            or self._find_nearest_country_code(position, MAX_CITY_DISTANCE_M)
+            or self._get_remote_country_code(rounded_position)
+        )
         city = choose_city(position, self._list_neighbors(position, country_code))
         is_inside_city = city and get_distance_m(position, city.position) <= city.radius_m
         if _has_letter(source.city) and not is_inside_city:
@@ -74,11 +79,10 @@ class Gazetteer:
         return Locality(city.name if city else "", country_code)
 
     def _list_cells(self, center: Position, radius_m: float) -> list[Cell]:
-        if GRID.count_cells(center, radius_m) > len(self._geonames_by_cell):
-            return list(self._geonames_by_cell)
-        return [
-            cell for cell in GRID.list_cells(center, radius_m) if cell in self._geonames_by_cell
-        ]
+        """The cells around `center` that contain a city."""
+        occupied_cells = self._geonames_by_cell.keys()
+        cells = GRID.list_cells(center, radius_m, max_count=len(occupied_cells))
+        return [cell for cell in cells or occupied_cells if cell in occupied_cells]
 
     def _list_entries(self, center: Position, radius_m: float) -> list[CityEntry]:
         cells = self._list_cells(center, radius_m)
@@ -119,12 +123,15 @@ class Gazetteer:
         )
         return find_parent_city(city, self._list_neighbors(city.position, city.country_code))
 
-    def _find_country_code(self, position: Position) -> str:
-        for radius_m in COUNTRY_SEARCH_RADII_M:
-            if entries := self._list_entries(position, radius_m):
-                nearest = min(entries, key=lambda entry: get_distance_m(position, entry.position))
-                return nearest.country_code
-        return ""
+    def _find_nearest_country_code(self, position: Position, radius_m: float) -> str:
+        entries = self._list_entries(position, radius_m)
+        if not entries:
+            return ""
+        return min(entries, key=lambda entry: get_distance_m(position, entry.position)).country_code
+
+    def _find_remote_country_code(self, position: Position) -> str:
+        codes = (self._find_nearest_country_code(position, radius) for radius in REMOTE_RADII_M)
+        return next(filter(None, codes), "")
 
 
 @cache

@@ -1,7 +1,7 @@
 """Translates a query into `tsquery` literals over the terms of `terms.py`."""
 
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from forkmark.places.geo import Position
 from forkmark.places.search import terms
@@ -11,8 +11,9 @@ MAX_CITY_WORD_COUNT = 4
 MAX_CELL_COUNT = 9
 
 
-@dataclass(frozen=True)
-class TextFilters:
+class TextFilters(NamedTuple):
+    # The folded query, for ranking.
+    phrase: str
     # Every word is in the name, the city or the category.
     any_field: str
     # Every word is in the name.
@@ -70,22 +71,26 @@ def build_word_filters(
             for word, description in zip(required_words, descriptions, strict=True)
         ]
     return TextFilters(
+        phrase=" ".join(words),
         any_field=_match_any([_match_all(conditions), terms.create_exact_name_term(words)]),
         name=_match_all(map(_match_in_name, spellings)),
         exact_name=_match_exact_name(words),
     )
 
 
-def build_symbol_filters(symbols: Sequence[str]) -> TextFilters:
-    name = _match_all(map(terms.create_symbol_term, symbols))
-    return TextFilters(name, name, _match_all([name, terms.create_exact_name_term([])]))
+def build_symbol_filters(symbols: Sequence[str]) -> TextFilters | None:
+    """Filters for a query without words, such as "%" or an emoji. None if it is blank."""
+    if not symbols:
+        return None
+    name = _match_all(map(terms.create_symbol_term, set(symbols)))
+    exact_name = _match_all([name, terms.create_exact_name_term([])])
+    return TextFilters("".join(symbols), any_field=name, name=name, exact_name=exact_name)
 
 
 def restrict_to_circle(text_filter: str, center: Position, radius_m: float) -> str:
     """Add the cells of the finest grid that covers the circle with few of them, if there is one."""
     for index, grid in enumerate(terms.GRIDS):
-        if grid.count_cells(center, radius_m) <= MAX_CELL_COUNT:
-            cells = grid.list_cells(center, radius_m)
+        if cells := grid.list_cells(center, radius_m, max_count=MAX_CELL_COUNT):
             cell_filter = _match_any(terms.create_cell_term(index, cell) for cell in cells)
             return _match_all([text_filter, cell_filter])
     return text_filter

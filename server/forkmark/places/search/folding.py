@@ -2,7 +2,6 @@
 
 import re
 import unicodedata
-from functools import lru_cache
 
 from anyascii import anyascii
 
@@ -22,7 +21,6 @@ _TRADEMARK = re.compile("[™℠]")
 _OPTIONAL_MARK = re.compile("[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\ufe00-\ufe0f]")
 
 
-@lru_cache(maxsize=20_000)
 def _fold_character(character: str) -> str:
     if unicodedata.category(character)[0] not in "LMN":
         return " "
@@ -32,9 +30,20 @@ def _fold_character(character: str) -> str:
     return unicodedata.normalize("NFC", unmarked).casefold()
 
 
+class _FoldingTable(dict[int, str]):
+    """A table for `str.translate` that works out each character on first use."""
+
+    def __missing__(self, code_point: int) -> str:
+        self[code_point] = _fold_character(chr(code_point))
+        return self[code_point]
+
+
+_FOLDING_TABLE = _FoldingTable()
+
+
 def _split_folded(text: str) -> list[str]:
     normalized = unicodedata.normalize("NFKC", _TRADEMARK.sub(" ", text))
-    return _WORD.findall("".join(map(_fold_character, normalized)))
+    return _WORD.findall(normalized.translate(_FOLDING_TABLE))
 
 
 def split_words(text: str) -> list[str]:

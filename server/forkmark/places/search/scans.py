@@ -5,15 +5,15 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import Boolean, Float, String, TextualSelect, text
 
 from forkmark.database import Session
 from forkmark.places.geo import DISTANCE_SQL, Position
 from forkmark.places.models import IS_LISTED_SQL
-from forkmark.places.schemas import PLACE_COLUMNS_SQL, PlaceResponse
+from forkmark.places.schemas import PLACE_COLUMNS_SQL
 from forkmark.places.search.filters import TextFilters, restrict_to_circle
 
-# How many rows a scan without a grid cell scores. More matches than this are all far away.
+# How many rows a scan without a grid cell scores. Any more matches than this are all far away.
 MAX_GLOBAL_CANDIDATE_COUNT = 500
 MAX_NAMESAKE_COUNT = 20
 
@@ -26,8 +26,9 @@ class Ring(NamedTuple):
 
 
 class Match(NamedTuple):
-    place: PlaceResponse
-    # Lower is better. An exact name costs ln(1 + kilometres), and each weaker match adds to that.
+    # The JSON of a `PlaceResponse`, which is parsed only if the match is among the results.
+    document: str
+    # Lower is better: ln(1 + kilometres), plus a penalty that grows as the match gets weaker.
     cost: float
     is_exact: bool
 
@@ -41,19 +42,20 @@ class Scope:
 
 
 def _select_best(condition: str, candidate_limit: str, distance_range: str) -> str:
+    # The distance counts as 0 if the query or a user's place has no position.
     return f"""
-        SELECT {PLACE_COLUMNS_SQL}, is_exact, ln(1 + distance_m / 1000) + penalty AS cost
+        SELECT {PLACE_COLUMNS_SQL}, is_exact, ln(1 + distance_m / 1000) + CASE
+            WHEN is_exact THEN 0
+            WHEN strpos(' ' || search_name || ' ', ' ' || :phrase || ' ') > 0 THEN 0.2
+            WHEN starts_with(search_name, :phrase) THEN 0.3
+            WHEN strpos(search_name, :phrase) > 0 THEN 0.6
+            WHEN search_terms @@ CAST(:name AS tsquery) THEN 1.2
+            ELSE 1.8
+        END AS cost
         FROM (
-            SELECT {PLACE_COLUMNS_SQL},
-                CASE WHEN lat + :lat IS NULL THEN 0 ELSE {DISTANCE_SQL} END AS distance_m,
+            SELECT {PLACE_COLUMNS_SQL}, search_name, search_terms,
                 search_terms @@ CAST(:exact_name AS tsquery) AS is_exact,
-                CASE
-                    WHEN search_terms @@ CAST(:exact_name AS tsquery) THEN 0
-                    WHEN starts_with(search_name, :phrase) THEN 0.3
-                    WHEN strpos(search_name, :phrase) > 0 THEN 0.6
-                    WHEN search_terms @@ CAST(:name AS tsquery) THEN 1.2
-                    ELSE 1.8
-                END AS penalty
+                CASE WHEN lat + :lat IS NULL THEN 0 ELSE {DISTANCE_SQL} END AS distance_m
             FROM places WHERE {condition} LIMIT {candidate_limit}
         ) AS candidate
         WHERE {distance_range}
@@ -61,11 +63,29 @@ def _select_best(condition: str, candidate_limit: str, distance_range: str) -> s
     """
 
 
+def _select_matches(*selects: str) -> TextualSelect:
+    return text(f"""
+        SELECT CAST((SELECT to_json(place) FROM (SELECT {PLACE_COLUMNS_SQL}) AS place) AS text)
+            AS document, cost, is_exact
+        FROM (({") UNION ALL (".join(selects)})) AS match
+    """).columns(document=String, cost=Float, is_exact=Boolean)
+
+
 _BEST_IN_RING = _select_best(
     f"{IS_LISTED_SQL} AND search_terms @@ ring.filter",
     "ring.candidate_limit",
     "distance_m >= ring.inner_radius_m AND distance_m < ring.outer_radius_m",
 )
+# The rings are scanned in order, and the LIMIT skips those that are not needed.
+_BEST_IN_RINGS = f"""
+    SELECT best.* FROM unnest(
+        CAST(:ring_filters AS tsquery[]), CAST(:candidate_limits AS integer[]),
+        CAST(:inner_radii_m AS float[]), CAST(:outer_radii_m AS float[])
+    ) AS ring (filter, candidate_limit, inner_radius_m, outer_radius_m),
+    LATERAL ({_BEST_IN_RING}) AS best
+    LIMIT :limit
+"""
+# The subquery hides the value from the planner, which then reuses one plan for every query.
 _BEST_NAMESAKES = _select_best(
     f"{IS_LISTED_SQL} AND search_terms @@ (SELECT CAST(:exact_name AS tsquery))",
     str(MAX_NAMESAKE_COUNT),
@@ -76,22 +96,15 @@ _BEST_OWN_PLACES = _select_best(
     "ALL",
     "distance_m < :radius_m",
 )
-# The rings are scanned in order, and the LIMIT skips those that are not needed.
-_RINGS = f"""
-    SELECT best.* FROM unnest(
-        CAST(:ring_filters AS tsquery[]), CAST(:candidate_limits AS integer[]),
-        CAST(:inner_radii_m AS float[]), CAST(:outer_radii_m AS float[])
-    ) AS ring (filter, candidate_limit, inner_radius_m, outer_radius_m),
-    LATERAL ({_BEST_IN_RING}) AS best
-    LIMIT :limit
-"""
-_MATCHES = text(f"({_RINGS}) UNION ALL ({_BEST_NAMESAKES}) UNION ALL ({_BEST_OWN_PLACES})")
+
+# Besides the rings, the first scan finds exact names anywhere and the viewer's own places.
+FIRST_SCAN = _select_matches(_BEST_IN_RINGS, _BEST_NAMESAKES, _BEST_OWN_PLACES)
+WIDER_SCAN = _select_matches(_BEST_IN_RINGS)
 
 
-async def find_matches(
-    session: Session, scope: Scope, phrase: str, filters: TextFilters, rings: Sequence[Ring]
+async def run_scan(
+    session: Session, scan: TextualSelect, scope: Scope, filters: TextFilters, rings: Sequence[Ring]
 ) -> list[Match]:
-    """The best matches in `rings`, the places named `phrase` anywhere, and the viewer's own."""
     ring_filters = [
         restrict_to_circle(filters.any_field, scope.origin, ring.outer_radius_m)
         if scope.origin
@@ -99,26 +112,21 @@ async def find_matches(
         for ring in rings
     ]
     lat, lng = scope.origin or (None, None)
+    parameters = {
+        **filters._asdict(),
+        "viewer_id": scope.viewer_id,
+        "lat": lat,
+        "lng": lng,
+        "radius_m": scope.radius_m,
+        "limit": scope.limit,
+        "ring_filters": ring_filters,
+        "candidate_limits": [
+            MAX_GLOBAL_CANDIDATE_COUNT if ring_filter == filters.any_field else None
+            for ring_filter in ring_filters
+        ],
+        "inner_radii_m": [ring.inner_radius_m for ring in rings],
+        "outer_radii_m": [ring.outer_radius_m for ring in rings],
+    }
     connection = await session.connection()
-    result = await connection.execute(
-        _MATCHES,
-        {
-            "viewer_id": scope.viewer_id,
-            "lat": lat,
-            "lng": lng,
-            "radius_m": scope.radius_m,
-            "limit": scope.limit,
-            "phrase": phrase,
-            "any_field": filters.any_field,
-            "name": filters.name,
-            "exact_name": filters.exact_name,
-            "ring_filters": ring_filters,
-            "candidate_limits": [
-                MAX_GLOBAL_CANDIDATE_COUNT if ring_filter == filters.any_field else None
-                for ring_filter in ring_filters
-            ],
-            "inner_radii_m": [ring.inner_radius_m for ring in rings],
-            "outer_radii_m": [ring.outer_radius_m for ring in rings],
-        },
-    )
-    return [Match(PlaceResponse.model_validate(row), row.cost, row.is_exact) for row in result]
+    result = await connection.execute(scan, parameters)
+    return list(map(Match._make, result.all()))

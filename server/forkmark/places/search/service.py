@@ -8,10 +8,11 @@ from uuid import UUID
 from forkmark.database import Session
 from forkmark.places.geo import Position
 from forkmark.places.schemas import PlaceResponse
+from forkmark.places.search import scans
 from forkmark.places.search.filters import TextFilters, build_symbol_filters, build_word_filters
 from forkmark.places.search.folding import list_symbols, split_words
 from forkmark.places.search.keywords import find_keyword
-from forkmark.places.search.scans import MAX_NAMESAKE_COUNT, Match, Ring, Scope, find_matches
+from forkmark.places.search.scans import Match, Ring, Scope
 from forkmark.places.search.typos import find_corrections
 
 DEFAULT_LIMIT = 20
@@ -42,18 +43,20 @@ async def search_places(
     `radius_m` excludes the places at that distance from `origin` or beyond.
     """
     scope = Scope(viewer_id, origin, radius_m, limit)
-    if words := split_words(query)[:MAX_WORD_COUNT]:
-        matches = await _search_outwards(session, scope, " ".join(words), build_word_filters(words))
-        if not any(match.cost <= MAX_NEAR_COST for match in matches):
-            matches += await _search_loosely(session, scope, words)
-    elif symbols := list_symbols(query):
-        matches = await _search_outwards(session, scope, query, build_symbol_filters(symbols))
-    else:
+    words = split_words(query)[:MAX_WORD_COUNT]
+    filters = build_word_filters(words) if words else build_symbol_filters(list_symbols(query))
+    if filters is None:
         return []
+    matches = await _search_near(session, scope, filters)
+    if not _is_answered_nearby(matches):
+        matches += await _search_far(session, scope, filters)
+    if words and not _list_near_matches(matches):
+        matches += await _search_loosely(session, scope, words, include_far=not matches)
+
     ranked_matches = _rank_matches(matches)
-    if _is_distinctive_name(words, ranked_matches):
+    if _is_distinctive_name(filters.phrase, ranked_matches):
         _promote_exact_match(ranked_matches, min(limit, VISIBLE_RESULT_COUNT) - 1)
-    return [match.place for match in ranked_matches[:limit]]
+    return [PlaceResponse.model_validate_json(match.document) for match in ranked_matches[:limit]]
 
 
 def _list_rings(radii_m: Iterable[float], max_radius_m: float) -> list[Ring]:
@@ -64,52 +67,56 @@ def _list_rings(radii_m: Iterable[float], max_radius_m: float) -> list[Ring]:
     ]
 
 
-async def _search_outwards(
-    session: Session, scope: Scope, phrase: str, filters: TextFilters
+async def _search_near(session: Session, scope: Scope, filters: TextFilters) -> list[Match]:
+    """Without an origin, every place counts as near."""
+    rings = _list_rings(NEAR_RADII_M if scope.origin else (0, math.inf), scope.radius_m)
+    return await scans.run_scan(session, scans.FIRST_SCAN, scope, filters, rings)
+
+
+async def _search_far(session: Session, scope: Scope, filters: TextFilters) -> list[Match]:
+    rings = _list_rings(FAR_RADII_M if scope.origin else (), scope.radius_m)
+    return await scans.run_scan(session, scans.WIDER_SCAN, scope, filters, rings) if rings else []
+
+
+async def _search_loosely(
+    session: Session, scope: Scope, words: list[str], *, include_far: bool
 ) -> list[Match]:
-    if scope.origin is None:
-        return await find_matches(session, scope, phrase, filters, [Ring(0, math.inf)])
-    near_rings = _list_rings(NEAR_RADII_M, scope.radius_m)
-    matches = await find_matches(session, scope, phrase, filters, near_rings)
-    far_rings = _list_rings(FAR_RADII_M, scope.radius_m)
-    if far_rings and not _is_answered_nearby(matches):
-        matches += await find_matches(session, scope, phrase, filters, far_rings)
-    return matches
-
-
-def _is_answered_nearby(matches: Sequence[Match]) -> bool:
-    near_matches = [match for match in _rank_matches(matches) if match.cost <= MAX_NEAR_COST]
-    return len(near_matches) >= VISIBLE_RESULT_COUNT or any(
-        match.is_exact for match in near_matches
-    )
-
-
-async def _search_loosely(session: Session, scope: Scope, words: list[str]) -> list[Match]:
-    """Allow one typo in each word, and ignore filler words."""
+    """Correct typos, and ignore filler words."""
     required_words = [word for word in words if word not in FILLER_WORDS] or words
     corrections = await find_corrections(session, required_words)
     if not corrections and required_words == words:
         return []
     filters = build_word_filters(required_words, corrections)
-    matches = await _search_outwards(session, scope, " ".join(words), filters)
-    return [Match(match.place, match.cost + TYPO_PENALTY, is_exact=False) for match in matches]
+    matches = await _search_near(session, scope, filters)
+    if include_far and not _list_near_matches(matches):
+        matches += await _search_far(session, scope, filters)
+    return [Match(match.document, match.cost + TYPO_PENALTY, is_exact=False) for match in matches]
 
 
 def _rank_matches(matches: Iterable[Match]) -> list[Match]:
     """Each place once, by its lowest cost."""
-    best_matches: dict[UUID, Match] = {}
+    best_matches: dict[str, Match] = {}
     for match in sorted(matches, key=lambda match: match.cost):
-        best_matches.setdefault(match.place.id, match)
+        best_matches.setdefault(match.document, match)
     return list(best_matches.values())
 
 
-def _is_distinctive_name(words: Sequence[str], matches: Sequence[Match]) -> bool:
+def _list_near_matches(matches: Iterable[Match]) -> list[Match]:
+    return _rank_matches(match for match in matches if match.cost <= MAX_NEAR_COST)
+
+
+def _is_answered_nearby(matches: Iterable[Match]) -> bool:
+    near_matches = _list_near_matches(matches)
+    has_exact_match = any(match.is_exact for match in near_matches)
+    return has_exact_match or len(near_matches) >= VISIBLE_RESULT_COUNT
+
+
+def _is_distinctive_name(phrase: str, matches: Sequence[Match]) -> bool:
     """Whether a place with exactly this name is what the user means, however far away it is."""
-    phrase = " ".join(words)
     return (
         len(phrase.encode()) >= MIN_DISTINCTIVE_NAME_BYTES
         and find_keyword(phrase) is None
-        and sum(match.is_exact for match in matches) < MAX_NAMESAKE_COUNT
+        and sum(match.is_exact for match in matches) < scans.MAX_NAMESAKE_COUNT
     )
 
 

@@ -12,6 +12,7 @@ The first character tells their kinds apart:
 """
 
 from collections.abc import Iterable
+from functools import lru_cache
 
 from forkmark.places.geo import Position
 from forkmark.places.grid import Cell, Grid
@@ -66,6 +67,12 @@ def create_cell_term(grid_index: int, cell: Cell) -> str:
     return f"{CELL}{grid_index}_{row}_{column}"
 
 
+@lru_cache(maxsize=10_000)
+def _join_city_terms(city_name: str) -> str:
+    words = split_words(city_name)
+    return " ".join(CITY + fragment for word in words for fragment in list_indexed_fragments(word))
+
+
 def build_search_vector(
     name: str, city_names: Iterable[str], category: str, position: Position | None
 ) -> str:
@@ -74,8 +81,7 @@ def build_search_vector(
     terms = [create_exact_name_term(name_words)]
     for word in name_words + list_elided_words(name):
         terms += [NAME + fragment for fragment in list_indexed_fragments(word)]
-    for word in split_words(" ".join(city_names)):
-        terms += [CITY + fragment for fragment in list_indexed_fragments(word)]
+    terms += map(_join_city_terms, city_names)
     terms += [KEYWORD + keyword for keyword in list_category_keywords(category)]
     terms += map(create_symbol_term, list_symbols(name))
     if position:

@@ -1,6 +1,7 @@
 """Finds the words of place names that are one typo away from a query's words."""
 
 from collections.abc import Iterable
+from itertools import chain
 from string import ascii_lowercase
 
 from sqlalchemy import text
@@ -10,11 +11,14 @@ from forkmark.database import Session
 # A shorter word is one edit away from too many others for a correction to mean anything.
 MIN_WORD_LENGTH = 4
 MAX_WORD_LENGTH = 30
-MAX_CORRECTED_WORD_COUNT = 6
+MAX_CORRECTED_WORD_COUNT = 4
 
 _ALPHABETS = (ascii_lowercase, "абвгдежзиклмнопрстуфхцчшщъыьэюяієґ", "αβγδεζηθικλμνξοπρστυφχψω")
 
-_KNOWN_WORDS = text("SELECT word FROM search_words WHERE word = ANY(:words)")
+# The subquery hides the array's length, for which the planner would choose a far slower scan.
+_KNOWN_WORDS = text("""
+    SELECT word FROM search_words WHERE word = ANY(ARRAY(SELECT string_to_table(:words, ' ')))
+""")
 
 
 def is_correctable(word: str) -> bool:
@@ -38,13 +42,20 @@ def list_single_edits(word: str) -> set[str]:
     return edits - {word}
 
 
+async def _find_known_words(session: Session, words: Iterable[str]) -> set[str]:
+    connection = await session.connection()
+    return set(await connection.scalars(_KNOWN_WORDS, {"words": " ".join(words)}))
+
+
 async def find_corrections(session: Session, words: Iterable[str]) -> dict[str, list[str]]:
-    correctable_words = list(filter(is_correctable, words))[:MAX_CORRECTED_WORD_COUNT]
-    edits_by_word = {word: list_single_edits(word) for word in correctable_words}
+    """Corrections of the words that no name contains or, if there are none, of every word."""
+    suspects = list(filter(is_correctable, words))
+    if len(suspects) > 1:
+        known_words = await _find_known_words(session, suspects)
+        suspects = [word for word in suspects if word not in known_words] or suspects
+    edits_by_word = {word: list_single_edits(word) for word in suspects[:MAX_CORRECTED_WORD_COUNT]}
     if not edits_by_word:
         return {}
-    connection = await session.connection()
-    all_edits = [edit for edits in edits_by_word.values() for edit in edits]
-    known_words = set(await connection.scalars(_KNOWN_WORDS, {"words": all_edits}))
-    corrections = {word: sorted(edits & known_words) for word, edits in edits_by_word.items()}
+    known_edits = await _find_known_words(session, chain(*edits_by_word.values()))
+    corrections = {word: sorted(edits & known_edits) for word, edits in edits_by_word.items()}
     return {word: spellings for word, spellings in corrections.items() if spellings}
