@@ -7,6 +7,7 @@ from typing import TypeVar
 import asyncpg
 import typer
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 
 from forkmark.config import DatabaseSettings
 from forkmark.database import Session
@@ -41,3 +42,6 @@ def run_in_transaction(action: Callable[[Session], Awaitable[ResultT]]) -> Resul
         return asyncio.run(run_action())
     except (ConnectionError, asyncpg.PostgresError) as error:
         raise create_failure(f"PostgreSQL at DATABASE_URL failed: {error}") from None
+    except DBAPIError as error:
+        hint = "Is it running, and has `alembic upgrade head` been run?"
+        raise create_failure(f"PostgreSQL at DATABASE_URL failed: {error.orig}. {hint}") from None

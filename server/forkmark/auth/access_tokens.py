@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -37,9 +37,18 @@ def encode_access_token(
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessClaims:
-    key = _load_key(settings.jwt_secret.get_secret_value())
+    claims = _verify_token(settings.jwt_secret.get_secret_value(), token)
+    # The result may be cached from before the token expired.
+    if claims.expires_at <= get_current_time():
+        raise UnauthorizedError("invalid_access_token")
+    return claims
+
+
+@lru_cache(maxsize=10_000)
+def _verify_token(secret: str, token: str) -> AccessClaims:
+    """Cached, because search sends the same token with every keystroke."""
     try:
-        claims = jwt.decode(token, key, [ALGORITHM], {"require": ["exp", "sid"]})
+        claims = jwt.decode(token, _load_key(secret), [ALGORITHM], {"require": ["exp", "sid"]})
     except jwt.InvalidTokenError:
         raise UnauthorizedError("invalid_access_token") from None
     return AccessClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))

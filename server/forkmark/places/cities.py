@@ -12,6 +12,7 @@ from forkmark.places.models import City
 from forkmark.places.search.folding import split_words
 
 MAX_CITY_COUNT = 10
+MAX_TERM_LENGTH = 100
 # Most alternate names are in other languages, so a shorter prefix of one is usually an accident.
 MIN_ALTERNATE_PREFIX_BYTES = 4
 
@@ -22,7 +23,7 @@ def create_city_term(name: str) -> str:
 
 async def search_cities(session: Session, query: str) -> Sequence[City]:
     """The most populous cities with a name, in any language, that starts with `query`."""
-    term = create_city_term(query)
+    term = create_city_term(query)[:MAX_TERM_LENGTH]
     if not term:
         return []
     has_name_prefix = col(City.search_name).startswith(term)

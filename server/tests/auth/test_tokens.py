@@ -38,6 +38,14 @@ async def test_expired_access_token_answers_401(factory, settings, user):
     assert (await user.get("/me", headers={"Authorization": f"Bearer {token}"})).status_code == 401
 
 
+async def test_access_token_that_was_accepted_earlier_still_expires(user, monkeypatch):
+    await user.get("/me")
+    later = get_current_time() + timedelta(hours=1)
+    monkeypatch.setattr("forkmark.auth.access_tokens.get_current_time", lambda: later)
+
+    assert (await user.get("/me")).status_code == 401
+
+
 async def test_refresh_returns_a_new_refresh_token(client, user):
     assert await get_successor(client, user.refresh_token) != user.refresh_token
 

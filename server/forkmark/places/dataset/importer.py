@@ -102,12 +102,11 @@ async def import_places(
     batch = _read_batch(items, gazetteer)
     while batch.row_count:
         # The next batch is prepared while PostgreSQL writes this one.
-        next_batch, _ = await asyncio.gather(
-            asyncio.to_thread(_read_batch, items, gazetteer), _write_batch(session, batch, summary)
-        )
+        next_batch = asyncio.create_task(asyncio.to_thread(_read_batch, items, gazetteer))
+        await _write_batch(session, batch, summary)
         if report_progress:
             report_progress(summary, batch.rejected_rows)
-        batch = next_batch
+        batch = await next_batch
     await _finish_bulk_load(session, "places")
     return summary
 

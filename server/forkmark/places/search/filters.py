@@ -9,6 +9,8 @@ from forkmark.places.search.keywords import find_keyword
 
 MAX_CITY_WORD_COUNT = 4
 MAX_CELL_COUNT = 9
+# The negation of a term that no place has.
+ANY_CELL = f"!{terms.CELL}"
 
 
 class TextFilters(NamedTuple):
@@ -87,10 +89,9 @@ def build_symbol_filters(symbols: Sequence[str]) -> TextFilters | None:
     return TextFilters("".join(symbols), any_field=name, name=name, exact_name=exact_name)
 
 
-def restrict_to_circle(text_filter: str, center: Position, radius_m: float) -> str:
-    """Add the cells of the finest grid that covers the circle with few of them, if there is one."""
+def build_cell_filter(center: Position | None, radius_m: float) -> str:
+    """The cells of the finest grid that covers the circle with few of them, or else `ANY_CELL`."""
     for index, grid in enumerate(terms.GRIDS):
-        if cells := grid.list_cells(center, radius_m, max_count=MAX_CELL_COUNT):
-            cell_filter = _match_any(terms.create_cell_term(index, cell) for cell in cells)
-            return _match_all([text_filter, cell_filter])
-    return text_filter
+        if center and (cells := grid.list_cells(center, radius_m, max_count=MAX_CELL_COUNT)):
+            return _match_any(terms.create_cell_term(index, cell) for cell in cells)
+    return ANY_CELL

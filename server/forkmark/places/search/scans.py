@@ -11,10 +11,10 @@ from forkmark.database import Session
 from forkmark.places.geo import DISTANCE_SQL, Position
 from forkmark.places.models import IS_LISTED_SQL
 from forkmark.places.schemas import PLACE_COLUMNS_SQL
-from forkmark.places.search.filters import TextFilters, restrict_to_circle
+from forkmark.places.search.filters import ANY_CELL, TextFilters, build_cell_filter
 
-# How many rows a scan without a grid cell scores. Any more matches than this are all far away.
-MAX_GLOBAL_CANDIDATE_COUNT = 500
+# How many rows a scan without grid cells scores. Any more matches than this are all far away.
+MAX_GLOBAL_CANDIDATE_COUNT = 5_000
 MAX_NAMESAKE_COUNT = 20
 
 
@@ -71,24 +71,27 @@ def _select_matches(*selects: str) -> TextualSelect:
     """).columns(document=String, cost=Float, is_exact=Boolean)
 
 
+# The subqueries hide their values from the planner. It then reuses one plan for every query, and
+# does not take a small limit as a reason to read a large table sequentially.
+# Text and cells are separate conditions, so that GIN can skip ahead in each by the other.
 _BEST_IN_RING = _select_best(
-    f"{IS_LISTED_SQL} AND search_terms @@ ring.filter",
+    f"{IS_LISTED_SQL} AND search_terms @@ (SELECT CAST(:any_field AS tsquery))"
+    " AND search_terms @@ ring.cell_filter",
     "ring.candidate_limit",
     "distance_m >= ring.inner_radius_m AND distance_m < ring.outer_radius_m",
 )
 # The rings are scanned in order, and the LIMIT skips those that are not needed.
 _BEST_IN_RINGS = f"""
     SELECT best.* FROM unnest(
-        CAST(:ring_filters AS tsquery[]), CAST(:candidate_limits AS integer[]),
+        CAST(:cell_filters AS tsquery[]), CAST(:candidate_limits AS integer[]),
         CAST(:inner_radii_m AS float[]), CAST(:outer_radii_m AS float[])
-    ) AS ring (filter, candidate_limit, inner_radius_m, outer_radius_m),
+    ) AS ring (cell_filter, candidate_limit, inner_radius_m, outer_radius_m),
     LATERAL ({_BEST_IN_RING}) AS best
     LIMIT :limit
 """
-# The subquery hides the value from the planner, which then reuses one plan for every query.
 _BEST_NAMESAKES = _select_best(
     f"{IS_LISTED_SQL} AND search_terms @@ (SELECT CAST(:exact_name AS tsquery))",
-    str(MAX_NAMESAKE_COUNT),
+    f"(SELECT {MAX_NAMESAKE_COUNT})",
     "distance_m < :radius_m",
 )
 _BEST_OWN_PLACES = _select_best(
@@ -105,12 +108,7 @@ WIDER_SCAN = _select_matches(_BEST_IN_RINGS)
 async def run_scan(
     session: Session, scan: TextualSelect, scope: Scope, filters: TextFilters, rings: Sequence[Ring]
 ) -> list[Match]:
-    ring_filters = [
-        restrict_to_circle(filters.any_field, scope.origin, ring.outer_radius_m)
-        if scope.origin
-        else filters.any_field
-        for ring in rings
-    ]
+    cell_filters = [build_cell_filter(scope.origin, ring.outer_radius_m) for ring in rings]
     lat, lng = scope.origin or (None, None)
     parameters = {
         **filters._asdict(),
@@ -119,10 +117,10 @@ async def run_scan(
         "lng": lng,
         "radius_m": scope.radius_m,
         "limit": scope.limit,
-        "ring_filters": ring_filters,
+        "cell_filters": cell_filters,
         "candidate_limits": [
-            MAX_GLOBAL_CANDIDATE_COUNT if ring_filter == filters.any_field else None
-            for ring_filter in ring_filters
+            MAX_GLOBAL_CANDIDATE_COUNT if cell_filter == ANY_CELL else None
+            for cell_filter in cell_filters
         ],
         "inner_radii_m": [ring.inner_radius_m for ring in rings],
         "outer_radii_m": [ring.outer_radius_m for ring in rings],

@@ -25,6 +25,7 @@ VISIBLE_RESULT_COUNT = 5
 MAX_NEAR_COST = 3.4
 TYPO_PENALTY = 1.5
 MIN_DISTINCTIVE_NAME_BYTES = 4
+MAX_DISTINCTIVE_NAMESAKE_COUNT = 3
 # Words that users add to a name although the dataset may lack them.
 FILLER_WORDS = frozenset({"the", "in", "at", "near", "restaurant", "cafe", "bar", "pub"})
 
@@ -50,7 +51,7 @@ async def search_places(
     matches = await _search_near(session, scope, filters)
     if not _is_answered_nearby(matches):
         matches += await _search_far(session, scope, filters)
-    if words and not _list_near_matches(matches):
+    if words and _may_contain_typo(words, matches):
         matches += await _search_loosely(session, scope, words, include_far=not matches)
 
     ranked_matches = _rank_matches(matches)
@@ -111,12 +112,18 @@ def _is_answered_nearby(matches: Iterable[Match]) -> bool:
     return has_exact_match or len(near_matches) >= VISIBLE_RESULT_COUNT
 
 
+def _may_contain_typo(words: Sequence[str], matches: Sequence[Match]) -> bool:
+    """One mistyped word is often a name somewhere in the world. Several words seldom are."""
+    is_known_name = len(words) > 1 and any(match.is_exact for match in matches)
+    return not is_known_name and not _list_near_matches(matches)
+
+
 def _is_distinctive_name(phrase: str, matches: Sequence[Match]) -> bool:
     """Whether a place with exactly this name is what the user means, however far away it is."""
     return (
         len(phrase.encode()) >= MIN_DISTINCTIVE_NAME_BYTES
         and find_keyword(phrase) is None
-        and sum(match.is_exact for match in matches) < scans.MAX_NAMESAKE_COUNT
+        and sum(match.is_exact for match in matches) <= MAX_DISTINCTIVE_NAMESAKE_COUNT
     )
 
 
