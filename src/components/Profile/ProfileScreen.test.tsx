@@ -1,0 +1,45 @@
+import {screen} from '@testing-library/react-native';
+import {
+  createRatedPlace,
+  getVisibleOrder,
+  pressControl,
+} from '../../../test/actions';
+import {createSavedPlace} from '../../../test/factories';
+import {renderApp} from '../../../test/renderApp';
+
+const NAMES = ['Amélie', 'Kappeli', 'Savoy', 'Vltava'];
+
+async function renderProfile() {
+  const ratedPlaces = NAMES.map((name, index) =>
+    createRatedPlace(name, index + 1),
+  );
+  await renderApp({savedPlaces: [createSavedPlace(), ...ratedPlaces]});
+  await pressControl('Profile', 'tab');
+}
+
+it('counts the places of each status', async () => {
+  await renderProfile();
+
+  expect(await screen.findByLabelText('1 Wishlist')).toBeVisible();
+  expect(screen.getByLabelText('4 Visited')).toBeVisible();
+});
+
+it('shows the three best-rated places', async () => {
+  await renderProfile();
+
+  expect(getVisibleOrder(NAMES)).toEqual(['Vltava', 'Savoy', 'Kappeli']);
+});
+
+it('opens Ranked from the top places', async () => {
+  await renderProfile();
+  await pressControl('See ranked');
+
+  expect(await screen.findByRole('radio', {name: 'Ranked'})).toBeChecked();
+});
+
+it('returns to the welcome screen on Sign out', async () => {
+  await renderProfile();
+  await pressControl('Sign out');
+
+  expect(await screen.findByText('Continue with e-mail')).toBeVisible();
+});
