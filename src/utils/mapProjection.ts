@@ -14,6 +14,8 @@ export interface Size {
 /** The zoom level that shows a few blocks around the center. */
 export const STREET_ZOOM = 15;
 
+export const WORLD_CAMERA: MapCamera = {center: {lat: 30, lng: 10}, zoom: 0.5};
+
 const TILE_SIZE = 512;
 const MAX_LATITUDE = 85;
 const FIT_PADDING = 48;
@@ -43,11 +45,28 @@ export function unprojectPoint({x, y}: Point, zoom: number): Position {
   };
 }
 
-/** Returns the distance from the center to a corner of a map of `size`. */
+/** `east` is less than `west` where the map crosses the 180th meridian. */
+export function getVisibleBounds({center, zoom}: MapCamera, size: Size) {
+  const {x, y} = projectPosition(center, zoom);
+  const [dx, dy] = [size.width / 2, size.height / 2];
+  const topLeft = unprojectPoint({x: x - dx, y: y - dy}, zoom);
+  const bottomRight = unprojectPoint({x: x + dx, y: y + dy}, zoom);
+  const isWholeWorld = size.width >= TILE_SIZE * 2 ** zoom;
+  return {
+    north: topLeft.lat,
+    south: bottomRight.lat,
+    west: isWholeWorld ? -180 : topLeft.lng,
+    east: isWholeWorld ? 180 : bottomRight.lng,
+  };
+}
+
+/** Returns the distance from the center to the farthest corner of a map of `size`. */
 export function getVisibleRadiusMeters(camera: MapCamera, size: Size): number {
-  const {x, y} = projectPosition(camera.center, camera.zoom);
-  const corner = {x: x + size.width / 2, y: y + size.height / 2};
-  return getDistanceMeters(camera.center, unprojectPoint(corner, camera.zoom));
+  const {north, south, east} = getVisibleBounds(camera, size);
+  return Math.max(
+    getDistanceMeters(camera.center, {lat: north, lng: east}),
+    getDistanceMeters(camera.center, {lat: south, lng: east}),
+  );
 }
 
 function getRange(values: number[]): {middle: number; extent: number} {

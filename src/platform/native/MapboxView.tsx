@@ -19,6 +19,7 @@ const STYLE_URLS = {
   dark: 'mapbox://styles/mapbox/dark-v11',
 };
 const CAMERA_ANIMATION_MS = 450;
+const REST_DELAY_MS = 120;
 // Mapbox's terms require both ornaments. They share a corner to leave the others for controls.
 const LOGO_POSITION = {bottom: 6, left: 8};
 const ATTRIBUTION_POSITION = {bottom: 6, left: 96};
@@ -52,6 +53,7 @@ function MapboxView({
   const isMotionReduced = useReducedMotion();
   const cameraRef = useRef<Camera>(null);
   const latestCamera = useRef(camera);
+  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const loadedScheme = useRef<string | null>(null);
   const [failedScheme, setFailedScheme] = useState<string | null>(null);
   const isPlain = failedScheme === scheme;
@@ -74,11 +76,17 @@ function MapboxView({
   }, [camera, moveCamera]);
 
   useEffect(() => Mapbox.setTelemetryEnabled(false), []);
+  useEffect(() => () => clearTimeout(restTimer.current), []);
 
-  function handleIdle({properties: {center, zoom}}: MapState): void {
+  // Mapbox's own idle event also waits for tiles, which takes seconds on a slow network.
+  function handleCameraChange({properties: {center, zoom}}: MapState): void {
     const [lng, lat] = center;
     latestCamera.current = {center: {lat, lng: wrapLongitude(lng)}, zoom};
-    onCameraChange?.(latestCamera.current);
+    clearTimeout(restTimer.current);
+    restTimer.current = setTimeout(
+      () => onCameraChange?.(latestCamera.current),
+      REST_DELAY_MS,
+    );
   }
 
   function handleLoadingError(): void {
@@ -101,6 +109,8 @@ function MapboxView({
       projection="mercator"
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
+      // On Android, keeps an enclosing scroll view from taking the drag.
+      requestDisallowInterceptTouchEvent={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
@@ -110,7 +120,7 @@ function MapboxView({
       attributionPosition={ATTRIBUTION_POSITION}
       onDidFinishLoadingStyle={() => (loadedScheme.current = scheme)}
       onMapLoadingError={handleLoadingError}
-      onMapIdle={handleIdle}>
+      onCameraChanged={handleCameraChange}>
       <Camera
         ref={cameraRef}
         defaultSettings={createCameraStop(latestCamera.current)}
