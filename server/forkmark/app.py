@@ -29,6 +29,7 @@ from forkmark.logs import AccessLogMiddleware
 from forkmark.moderation.router import router as moderation_router
 from forkmark.notifications.router import router as notifications_router
 from forkmark.places.router import router as places_router
+from forkmark.places.snapshot_router import router as custom_places_router
 from forkmark.realtime.router import router as realtime_router
 from forkmark.replaced_texts.router import router as replaced_texts_router
 from forkmark.resources import create_resources
@@ -39,6 +40,7 @@ from forkmark.users.router import router as users_router
 
 ROUTERS = [
     places_router,
+    custom_places_router,
     app_config_router,
     auth_router,
     apple_sign_in_router,

@@ -1,9 +1,10 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, type QueryClient} from '@tanstack/react-query';
 
 import type {ApiError} from '../services/apiError';
 import {fetchPlace} from '../services/places';
 import type {Place} from '../types/models';
 import {useApi} from './useAuth';
+import {useCustomPlace} from './useCustomPlaces';
 import {useSavedPlace} from './useSavedPlaces';
 
 export interface PlaceState {
@@ -19,18 +20,30 @@ export function getPlaceQueryKey(placeId: string): string[] {
   return ['places', placeId];
 }
 
-/** Returns any place, saved or not. A saved one needs no connection. */
+/** Stores each place under its own key, and returns `places`. */
+export function cachePlaces(
+  queryClient: QueryClient,
+  places: Place[],
+): Place[] {
+  for (const place of places) {
+    queryClient.setQueryData(getPlaceQueryKey(place.id), place);
+  }
+  return places;
+}
+
+/** Returns any place. One that the user saved or added needs no connection. */
 export function usePlace(placeId: string): PlaceState {
   const api = useApi();
   const savedPlace = useSavedPlace(placeId);
+  const storedPlace = useCustomPlace(placeId) ?? savedPlace?.place;
   const query = useQuery({
     queryKey: getPlaceQueryKey(placeId),
     queryFn: () => fetchPlace(api, placeId),
-    enabled: savedPlace === undefined,
+    enabled: storedPlace === undefined,
     // Keeps the place on screen, offline too, when its save is removed.
-    initialData: savedPlace?.place,
+    initialData: storedPlace,
   });
-  const place = savedPlace?.place ?? query.data;
+  const place = storedPlace ?? query.data;
   return {
     place,
     isLoading: place === undefined && query.isPending,

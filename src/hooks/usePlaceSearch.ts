@@ -10,7 +10,7 @@ import type {Place} from '../types/models';
 import type {Coordinates} from '../utils/distance';
 import {useApi} from './useAuth';
 import {useDebouncedValue} from './useDebouncedValue';
-import {getPlaceQueryKey} from './usePlace';
+import {cachePlaces} from './usePlace';
 
 const DEBOUNCE_MS = 150;
 const NO_PLACES: Place[] = [];
@@ -35,13 +35,11 @@ export function usePlaceSearch(
   const isSettled = useDebouncedValue(searchText, DEBOUNCE_MS) === searchText;
   const query = useQuery({
     queryKey: ['placeSearch', searchText, position],
-    queryFn: async ({signal}) => {
-      const places = await searchPlaces(api, searchText, position, signal);
-      for (const place of places) {
-        queryClient.setQueryData(getPlaceQueryKey(place.id), place);
-      }
-      return places;
-    },
+    queryFn: async ({signal}) =>
+      cachePlaces(
+        queryClient,
+        await searchPlaces(api, searchText, position, signal),
+      ),
     enabled: searchText !== '' && isSettled,
     placeholderData: keepPreviousData,
   });

@@ -3,9 +3,12 @@ import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
 import type {Position} from '../platform';
+import type {CityResponse} from '../types/api';
 
 interface UserPositionState {
   position: Position | null;
+  /** The city that the user was last in, or last chose in Search. */
+  lastCity: CityResponse | null;
   hasShownRationale: boolean;
   /** Not persisted, because a one-time permission expires when the app closes. */
   hasPromptedSinceLaunch: boolean;
@@ -15,14 +18,16 @@ export const useUserPositionStore = create<UserPositionState>()(
   persist(
     (): UserPositionState => ({
       position: null,
+      lastCity: null,
       hasShownRationale: false,
       hasPromptedSinceLaunch: false,
     }),
     {
       name: 'userPosition',
       storage: createJSONStorage(() => createAsyncStorage('location')),
-      partialize: ({position, hasShownRationale}) => ({
+      partialize: ({position, lastCity, hasShownRationale}) => ({
         position,
+        lastCity,
         hasShownRationale,
       }),
       // A position that arrived while storage was being read is the newer one.
@@ -35,7 +40,7 @@ export const useUserPositionStore = create<UserPositionState>()(
   ),
 );
 
-/** Forgets the last known position, in memory and in storage. */
+/** Forgets the last known position and city, in memory and in storage. */
 export function clearUserPosition(): void {
   useUserPositionStore.setState(useUserPositionStore.getInitialState());
 }

@@ -1,3 +1,7 @@
+import {
+  customPlaceOperations,
+  customPlacesSnapshot,
+} from './customPlaces/customPlaces';
 import type {OperationDefinition, SnapshotDefinition} from './definitions';
 import {
   dismissReplacedTextOperation,
@@ -10,11 +14,13 @@ import {visitOperations} from './savedPlaces/visitOperations';
 export const snapshotDefinitions: SnapshotDefinition[] = [
   savedPlacesSnapshot,
   replacedTextsSnapshot,
+  customPlacesSnapshot,
 ];
 
 const operationDefinitions: OperationDefinition[] = [
   ...savedPlaceOperations,
   ...visitOperations,
+  ...customPlaceOperations,
   dismissReplacedTextOperation,
 ];
 

@@ -1,7 +1,27 @@
+import type {
+  AreaResponse,
+  CityResponse,
+  PlaceCreate,
+  PlacePatch,
+} from '../../src/types/api';
 import type {Place} from '../../src/types/models';
 import {foldText} from '../../src/utils/textFilter';
-import {createErrorResponse} from './http';
+import {createPlace} from '../factories';
+import {createErrorResponse, createSnapshotResponse} from './http';
 import type {InMemoryServer} from './InMemoryServer';
+
+export const HELSINKI: CityResponse = {
+  name: 'Helsinki',
+  country_code: 'FI',
+  lat: 60.17,
+  lng: 24.935,
+};
+export const LISBON: CityResponse = {
+  name: 'Lisbon',
+  country_code: 'PT',
+  lat: 38.725,
+  lng: -9.15,
+};
 
 export function getPlace(server: InMemoryServer, placeId: string): Place {
   const place = server.places.get(placeId);
@@ -20,4 +40,32 @@ export function registerPlaceRoutes(server: InMemoryServer): void {
       foldText(name).includes(foldText(params.q)),
     ),
   }));
+  server.on('GET /places/nearby', () => ({
+    items: [...server.places.values()].filter(place => !place.created_by),
+  }));
+  server.on('GET /places/area', (): AreaResponse => ({
+    city: HELSINKI,
+    has_places: true,
+  }));
+  server.on('GET /places/cities', ({params}) => ({
+    items: [HELSINKI, LISBON].filter(({name}) =>
+      foldText(name).startsWith(foldText(params.q)),
+    ),
+  }));
+  server.on('GET /custom-places', request =>
+    createSnapshotResponse(
+      request,
+      [...server.places.values()].filter(
+        place => place.created_by === server.user.id,
+      ),
+    ),
+  );
+  server.on<PlaceCreate>('POST /places', ({body}) => {
+    const place = createPlace({...body, created_by: server.user.id});
+    server.places.set(place.id, place);
+    return place;
+  });
+  server.on<PlacePatch>('PATCH /places/{place_id}', ({params, body}) =>
+    Object.assign(getPlace(server, params.place_id), body),
+  );
 }

@@ -1,0 +1,36 @@
+from hashlib import sha256
+
+from fastapi import APIRouter, Response
+from sqlalchemy import Text, cast
+from sqlmodel import col, select
+
+from forkmark.auth.dependencies import CurrentUser
+from forkmark.database import SessionDep
+from forkmark.places.models import Place
+from forkmark.places.schemas import PlaceCollection, PlaceResponse
+from forkmark.sync.snapshots import (
+    SNAPSHOT_RESPONSES,
+    IfNoneMatch,
+    build_json_object,
+    create_snapshot_response,
+)
+
+router = APIRouter(tags=["places"])
+
+_DOCUMENT = cast(build_json_object(PlaceResponse, Place), Text)
+
+
+@router.get("/custom-places", response_model=PlaceCollection, responses=SNAPSHOT_RESPONSES)
+async def list_custom_places(
+    session: SessionDep, user: CurrentUser, if_none_match: IfNoneMatch = None
+) -> Response:
+    """The places that the caller added, saved or not, which the app searches while offline."""
+    statement = select(_DOCUMENT).where(Place.created_by == user.id).order_by(col(Place.id))
+    documents = list(await session.exec(statement))
+
+    async def get_documents() -> list[str]:
+        return documents
+
+    # Most users add few places, so a digest is simpler than a revision counter.
+    revision = sha256("".join(documents).encode()).hexdigest()
+    return await create_snapshot_response(revision, if_none_match, get_documents)

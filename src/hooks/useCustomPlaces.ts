@@ -1,0 +1,50 @@
+import {v4 as createUuid} from 'uuid';
+
+import {
+  createPlaceEditWrites,
+  createPlaceWrite,
+  customPlacesSnapshot,
+  type CustomPlaceFields,
+} from '../sync/customPlaces/customPlaces';
+import type {Place} from '../types/models';
+import {useCurrentUser} from './useAuth';
+import {useEnqueue} from './useEnqueue';
+import {useSnapshot, useSnapshotItem} from './useSnapshot';
+
+/** The places that the user added, saved or not. */
+export function useCustomPlaces(): Place[] {
+  return useSnapshot(customPlacesSnapshot).items;
+}
+
+export function useCustomPlace(placeId: string): Place | undefined {
+  return useSnapshotItem(customPlacesSnapshot, placeId);
+}
+
+/** The returned function resolves with the place once it is stored on the device. */
+export function useCreatePlace(): (
+  fields: CustomPlaceFields,
+) => Promise<Place> {
+  const user = useCurrentUser();
+  const enqueuePlace = useEnqueue(createPlaceWrite);
+
+  return async fields => {
+    const id = createUuid();
+    const place = {
+      ...fields,
+      id,
+      provider_id: `user:${id}`,
+      // The server derives both from the position.
+      city: '',
+      country_code: '',
+      website: null,
+      phone: null,
+      created_by: user.id,
+    };
+    await enqueuePlace(place);
+    return place;
+  };
+}
+
+export function useEditPlace() {
+  return useEnqueue(createPlaceEditWrites);
+}

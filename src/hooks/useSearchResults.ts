@@ -1,0 +1,73 @@
+import {useMemo} from 'react';
+
+import type {Place} from '../types/models';
+import {getPlaceDistance, type Coordinates} from '../utils/distance';
+import {foldText} from '../utils/textFilter';
+import {useCustomPlaces} from './useCustomPlaces';
+import {usePlaceSearch, type PlaceSearchState} from './usePlaceSearch';
+import {useSavedPlaces} from './useSavedPlaces';
+import {useOperations} from './useSyncStatus';
+
+const MAX_LOCAL_RESULT_COUNT = 20;
+
+/** Returns the places whose name and city contain every word of `text`, nearest first. */
+function findPlaces(
+  places: Place[],
+  text: string,
+  origin: Coordinates | null,
+): Place[] {
+  const words = foldText(text).split(/\s+/);
+  const getDistance = (place: Place) =>
+    getPlaceDistance(place, origin) ?? Number.MAX_SAFE_INTEGER;
+  return places
+    .filter(({name, city}) => {
+      const searchableText = foldText(`${name} ${city}`);
+      return words.every(word => searchableText.includes(word));
+    })
+    .sort((a, b) => getDistance(a) - getDistance(b))
+    .slice(0, MAX_LOCAL_RESULT_COUNT);
+}
+
+function removeDuplicates(places: Place[]): Place[] {
+  return [...new Map(places.map(place => [place.id, place])).values()];
+}
+
+/**
+ * The server's results, after the user's added places that it has not received yet.
+ * If the search fails, `places` holds the added and saved places that match.
+ */
+export function useSearchResults(
+  text: string,
+  origin: Coordinates | null,
+): PlaceSearchState {
+  const search = usePlaceSearch(text, origin);
+  const customPlaces = useCustomPlaces();
+  const {savedPlaces} = useSavedPlaces();
+  const operations = useOperations();
+  const {places: serverPlaces, error} = search;
+
+  const places = useMemo(() => {
+    if (error) {
+      const saved = savedPlaces.map(({place}) => place);
+      const storedPlaces = removeDuplicates([...saved, ...customPlaces]);
+      return findPlaces(storedPlaces, text, origin);
+    }
+    const pendingIds = new Set(operations.flatMap(op => op.entityIds));
+    const pendingPlaces = customPlaces.filter(({id}) => pendingIds.has(id));
+    const customPlacesById = new Map(customPlaces.map(p => [p.id, p]));
+    return removeDuplicates([
+      ...findPlaces(pendingPlaces, text, origin),
+      ...serverPlaces.map(place => customPlacesById.get(place.id) ?? place),
+    ]);
+  }, [
+    customPlaces,
+    error,
+    operations,
+    origin,
+    savedPlaces,
+    serverPlaces,
+    text,
+  ]);
+
+  return {...search, places};
+}
