@@ -1,6 +1,7 @@
 // One file per feature. The export name is the key prefix: t('common.cancel').
 export {default as categories} from './categories.json';
 export {default as common} from './common.json';
+export {default as dataExport} from './dataExport.json';
 export {default as friends} from './friends.json';
 export {default as legal} from './legal.json';
 export {default as location} from './location.json';
