@@ -20,6 +20,7 @@ from forkmark.config import Settings
 from forkmark.entitlements.router import router as entitlements_router
 from forkmark.error_handlers import add_error_handlers
 from forkmark.errors import ErrorResponse
+from forkmark.exports.router import router as exports_router
 from forkmark.friends.invitation_page import router as invitation_router
 from forkmark.friends.router import router as friends_router
 from forkmark.friends.saves_router import router as friend_saves_router
@@ -60,6 +61,7 @@ ROUTERS = [
     moderation_router,
     realtime_router,
     entitlements_router,
+    exports_router,
 ]
 
 
