@@ -32,7 +32,7 @@ export function createLinking(
             },
             ProfileTab: {
               initialRouteName: 'Profile',
-              screens: {Profile: 'profile'},
+              screens: {Profile: 'profile', BlockedUsers: 'blocked-users'},
             },
           },
         },

@@ -38,12 +38,34 @@ LAPSED_ACCOUNT = DemoAccount(
     display_name="Inês Carvalho",
     description="Pro has lapsed, with 58 saves and tags",
 )
+FRIEND_ACCOUNTS = [
+    DemoAccount(
+        email=f"{name.split()[0].lower()}@example.com",
+        handle=handle,
+        display_name=name,
+        description="A friend of Alex",
+    )
+    for handle, name in [
+        ("maya_reyes", "Maya Reyes"),
+        ("jon_abara", "Jon Abara"),
+        ("priya_eats", "Priya Nair"),
+        ("sam_k", "Sam Kowalski"),
+    ]
+]
+REQUESTER_ACCOUNT = DemoAccount(
+    email="lena@example.com",
+    handle="lena_b",
+    display_name="Lena Brandt",
+    description="Has asked to be Alex’s friend",
+)
 
 DEMO_ACCOUNTS = [
     MAIN_ACCOUNT,
     PRO_ACCOUNT,
     FULL_ACCOUNT,
     LAPSED_ACCOUNT,
+    *FRIEND_ACCOUNTS,
+    REQUESTER_ACCOUNT,
 ]
 
 
