@@ -32,6 +32,7 @@ from forkmark.notifications.router import router as notifications_router
 from forkmark.places.router import router as places_router
 from forkmark.places.snapshot_router import router as custom_places_router
 from forkmark.realtime.router import router as realtime_router
+from forkmark.recommendations.router import router as recommendations_router
 from forkmark.replaced_texts.router import router as replaced_texts_router
 from forkmark.resources import create_resources
 from forkmark.saved_places.router import router as saved_places_router
@@ -48,6 +49,7 @@ ROUTERS = [
     app_links_router,
     health_router,
     users_router,
+    recommendations_router,
     account_deletion_router,
     saved_places_router,
     replaced_texts_router,

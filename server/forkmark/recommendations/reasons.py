@@ -1,0 +1,69 @@
+"""Says in plain words why a place is recommended."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from forkmark.recommendations.schemas import ReasonKind
+from forkmark.saved_places.models import RatingScale, SavedPlaceStatus
+
+VIEWER_NAME = "you"
+MAX_LISTED_NAME_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Opinion:
+    """One group member's save of the place."""
+
+    user_id: UUID
+    name: str
+    is_viewer: bool
+    status: SavedPlaceStatus
+    rating: int | None
+    rating_scale: RatingScale | None
+    score: int
+
+
+def describe_opinions(opinions: Sequence[Opinion], group_size: int) -> tuple[str, ReasonKind]:
+    supporters = [opinion for opinion in opinions if opinion.score > 0]
+    wishers = [opinion for opinion in supporters if opinion.status == SavedPlaceStatus.WISHLIST]
+    raters = [opinion for opinion in supporters if opinion.status == SavedPlaceStatus.VISITED]
+    critics = [opinion for opinion in opinions if opinion.score < 0]
+
+    clauses = []
+    if wishers:
+        verb = "want" if len(wishers) > 1 or wishers[0].is_viewer else "wants"
+        clauses.append(f"{_name_people(wishers, group_size)} {verb} to go")
+    if raters:
+        clauses.append(_describe_ratings(raters, group_size, "highly"))
+    if critics:
+        clauses.append(_describe_ratings(critics, group_size, "poorly"))
+    reason = " · ".join(clauses)
+    # A friend's name keeps its own letter case.
+    if reason.startswith((f"{VIEWER_NAME} ", f"{VIEWER_NAME},")):
+        reason = reason[0].upper() + reason[1:]
+
+    if critics:
+        return reason, ReasonKind.POOR_RATING
+    return reason, ReasonKind.RATING if raters else ReasonKind.WISHLIST
+
+
+def _describe_ratings(raters: Sequence[Opinion], group_size: int, adverb: str) -> str:
+    """One person's rating is given in the scale that it was entered in."""
+    names = _name_people(raters, group_size)
+    if len(raters) > 1:
+        return f"{names} rated it {adverb}"
+    rating = raters[0].rating
+    if raters[0].rating_scale == RatingScale.TEN:
+        return f"{names} rated it {rating}"
+    return f"{names} gave it {rating} {'star' if rating == 1 else 'stars'}"
+
+
+def _name_people(opinions: Sequence[Opinion], group_size: int) -> str:
+    if len(opinions) == group_size:
+        return "you both" if group_size == 2 else "you all"
+    if len(opinions) > MAX_LISTED_NAME_COUNT:
+        return f"{len(opinions)} of you"
+    ordered = sorted(opinions, key=lambda opinion: (not opinion.is_viewer, opinion.name))
+    *names, last_name = (VIEWER_NAME if each.is_viewer else each.name for each in ordered)
+    return f"{', '.join(names)} and {last_name}" if names else last_name

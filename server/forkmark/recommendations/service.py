@@ -1,0 +1,128 @@
+"""Ranks the places that a group has saved, from the statuses and ratings that friends see."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import case, col, func, not_, select
+
+from forkmark.database import Session
+from forkmark.errors import NotFoundError
+from forkmark.friends.visibility import select_friend_ids
+from forkmark.places.geo import DISTANCE_SQL, METERS_PER_DEGREE
+from forkmark.places.models import Place
+from forkmark.places.schemas import PlaceResponse
+from forkmark.recommendations.reasons import Opinion, describe_opinions
+from forkmark.recommendations.schemas import (
+    Recommendation,
+    RecommendationCollection,
+    RecommendationQuery,
+)
+from forkmark.recommendations.scoring import score_save
+from forkmark.saved_places.models import SavedPlace
+from forkmark.saved_places.ratings import TEN_POINT_RATING
+from forkmark.users.models import User
+
+MAX_RECOMMENDATION_COUNT = 20
+MIN_OVERLAP_COUNT = 2
+
+_SCORE = score_save()
+
+
+async def recommend_places(
+    session: Session, viewer: User, query: RecommendationQuery
+) -> RecommendationCollection:
+    names = await _get_friend_names(session, viewer, set(query.friend_ids))
+    names[viewer.id] = viewer.display_name
+    places = await _rank_places(session, list(names), query, is_by_rating=False)
+    items = await _explain_places(session, viewer, names, places)
+    has_overlap = any(len(item.supporter_ids) >= MIN_OVERLAP_COUNT for item in items)
+    if items and not has_overlap:
+        places = await _rank_places(session, list(names), query, is_by_rating=True)
+        items = await _explain_places(session, viewer, names, places)
+    return RecommendationCollection(items=items, has_overlap=has_overlap)
+
+
+async def _get_friend_names(session: Session, viewer: User, ids: set[UUID]) -> dict[UUID, str]:
+    """First names by user id. Raises unless every id is a friend's."""
+    result = await session.exec(
+        select(User.id, func.split_part(User.display_name, " ", 1)).where(
+            col(User.id).in_(ids), col(User.id).in_(select_friend_ids(viewer.id))
+        )
+    )
+    names = dict(result.all())
+    if len(names) != len(ids):
+        raise NotFoundError("user_not_found", "Someone in this group isn’t your friend.")
+    return names
+
+
+async def _rank_places(
+    session: Session, member_ids: list[UUID], query: RecommendationQuery, *, is_by_rating: bool
+) -> Sequence[Place]:
+    """The best open places in the area that someone supports, the nearer first among equals."""
+    score = func.sum(_SCORE)
+    rank = case((score > 0, func.avg(TEN_POINT_RATING)), else_=-1) if is_by_rating else score
+    candidates = (
+        select(SavedPlace.place_id, func.coalesce(rank, 0).label("rank"))
+        .where(col(SavedPlace.user_id).in_(member_ids), _SCORE != 0)
+        .group_by(col(SavedPlace.place_id))
+        .having(func.max(_SCORE) > 0)
+        .subquery()
+    )
+    latitude_span = query.radius_m / METERS_PER_DEGREE
+    statement = (
+        select(Place)
+        .join(candidates, candidates.c.place_id == Place.id)
+        .where(
+            not_(col(Place.is_closed)),
+            col(Place.lat).between(query.lat - latitude_span, query.lat + latitude_span),
+            text(f"{DISTANCE_SQL} <= :radius_m"),
+        )
+        .order_by(candidates.c.rank.desc(), text(DISTANCE_SQL))
+        .limit(MAX_RECOMMENDATION_COUNT)
+    )
+    if query.category:
+        statement = statement.where(Place.category == query.category)
+    area = query.model_dump(include={"lat", "lng", "radius_m"})
+    return (await session.exec(statement, params=area)).all()
+
+
+async def _explain_places(
+    session: Session, viewer: User, names: dict[UUID, str], places: Sequence[Place]
+) -> list[Recommendation]:
+    saves = await session.exec(
+        select(SavedPlace, _SCORE).where(
+            col(SavedPlace.user_id).in_(names),
+            col(SavedPlace.place_id).in_([place.id for place in places]),
+        )
+    )
+    opinions_by_place_id: dict[UUID, list[Opinion]] = defaultdict(list)
+    for save, score in saves:
+        opinions_by_place_id[save.place_id].append(
+            Opinion(
+                user_id=save.user_id,
+                name=names[save.user_id],
+                is_viewer=save.user_id == viewer.id,
+                status=save.status,
+                rating=save.current_rating,
+                rating_scale=save.rating_scale,
+                score=score,
+            )
+        )
+    return [
+        _create_recommendation(place, opinions_by_place_id[place.id], len(names))
+        for place in places
+    ]
+
+
+def _create_recommendation(
+    place: Place, opinions: list[Opinion], group_size: int
+) -> Recommendation:
+    reason, reason_kind = describe_opinions(opinions, group_size)
+    return Recommendation(
+        place=PlaceResponse.model_validate(place),
+        reason=reason,
+        reason_kind=reason_kind,
+        supporter_ids=[opinion.user_id for opinion in opinions if opinion.score > 0],
+    )
