@@ -1,3 +1,4 @@
+import {CreditsScreen} from '../components/Credits/CreditsScreen';
 import {AddFriendScreen} from '../components/Friends/AddFriendScreen';
 import {FriendProfileScreen} from '../components/Friends/FriendProfileScreen';
 import {FriendRequestsScreen} from '../components/Friends/FriendRequestsScreen';
@@ -15,6 +16,7 @@ import {UnsentChangesScreen} from '../components/Sync/UnsentChangesScreen';
 
 /** Pushed inside whichever tab is active, so that Back stays in that tab. */
 export const stackScreens = {
+  Credits: CreditsScreen,
   AddFriend: AddFriendScreen,
   BlockedUsers: BlockedUsersScreen,
   FriendProfile: FriendProfileScreen,

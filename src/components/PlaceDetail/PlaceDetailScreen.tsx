@@ -10,6 +10,7 @@ import {VisitLog} from '../Visits/VisitLog';
 import {PlaceActions} from './PlaceActions';
 import {PlaceChips} from './PlaceChips';
 import {PlaceHero} from './PlaceHero';
+import {PlaceLinks} from './PlaceLinks';
 import {PlaceNotes} from './PlaceNotes';
 import {PlaceSummary} from './PlaceSummary';
 import {PlaceToolbar} from './PlaceToolbar';
@@ -43,6 +44,7 @@ export function PlaceDetailScreen({
             <SyncMarker entityId={place.id} />
             {savedPlace && <PlaceChips savedPlace={savedPlace} />}
             <PlaceActions place={place} savedPlace={savedPlace} />
+            <PlaceLinks place={place} />
           </View>
           {savedPlace && <PlaceNotes savedPlace={savedPlace} />}
           <FriendRatings placeId={place.id} />

@@ -1,33 +1,57 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {categoryStyles, getHueColors, useTheme} from '../../theme';
+import {useSavedPlace} from '../../hooks/useSavedPlaces';
+import {categoryStyles, getHueColors, spacing, useTheme} from '../../theme';
 import type {Place} from '../../types/models';
-import {Icon} from '../shared';
+import {createPins} from '../../utils/mapPins';
+import {MiniMap} from '../Map/MiniMap';
+import {Chip, Icon} from '../shared';
+import {DirectionsButton} from './DirectionsButton';
 
-const HEIGHT = 160;
+const HEIGHT = 180;
 
-/** The picture at the top of Place Detail. It extends under the status bar. */
+/** The mini-map, or the category's icon without a position. It extends under the status bar. */
 export function PlaceHero({place}: {place: Place}) {
+  const {t} = useTranslation();
   const {scheme} = useTheme();
   const insets = useSafeAreaInsets();
+  const status = useSavedPlace(place.id)?.status;
+  const pin = createPins([place], () => status ?? 'unsaved').at(0);
+  const height = HEIGHT + insets.top;
+
+  if (pin) {
+    return (
+      <View style={{height}}>
+        <MiniMap {...pin} />
+        <DirectionsButton
+          name={place.name}
+          position={pin.position}
+          style={styles.corner}
+        />
+      </View>
+    );
+  }
+
   const {icon, hue} = categoryStyles[place.category];
   const {foreground, background} = getHueColors(hue, scheme);
-
   return (
     <View
       style={[
-        styles.hero,
-        {
-          height: HEIGHT + insets.top,
-          paddingTop: insets.top,
-          backgroundColor: background,
-        },
+        styles.illustration,
+        {height, paddingTop: insets.top, backgroundColor: background},
       ]}>
-      <Icon name={icon} size={72} colorValue={foreground} />
+      <Icon name={icon} size={64} colorValue={foreground} />
+      <Chip
+        label={t('map.noPosition')}
+        icon="map-marker-off-outline"
+        style={styles.corner}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {alignItems: 'center', justifyContent: 'center'},
+  illustration: {alignItems: 'center', justifyContent: 'center'},
+  corner: {position: 'absolute', right: spacing.gutter, bottom: spacing.md},
 });

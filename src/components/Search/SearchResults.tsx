@@ -1,50 +1,74 @@
 import {useTranslation} from 'react-i18next';
-import {usePlaceSearch} from '../../hooks/usePlaceSearch';
-import type {Coordinates} from '../../utils/distance';
-import {EmptyState, ErrorState, ItemList, SkeletonList} from '../shared';
-import {SearchResultRow} from './SearchResultRow';
+import type {SearchArea} from '../../hooks/useSearchArea';
+import {useSearchResults} from '../../hooks/useSearchResults';
+import {openAddPlaceSheet} from '../CustomPlace/CustomPlaceSheet';
+import {Banner, EmptyState, SkeletonList} from '../shared';
+import {SearchFailure} from './SearchFailure';
+import {SearchResultList} from './SearchResultList';
 
 interface SearchResultsProps {
   text: string;
-  position: Coordinates | null;
+  area: SearchArea;
 }
 
-export function SearchResults({text, position}: SearchResultsProps) {
+export function SearchResults({text, area}: SearchResultsProps) {
   const {t} = useTranslation();
-  const {places, isLoading, error, refetch} = usePlaceSearch(text, position);
+  const {places, isLoading, error, refetch} = useSearchResults(
+    text,
+    area.origin,
+  );
+  const addPlace = () =>
+    openAddPlaceSheet({name: text, mapCenter: area.origin});
 
-  if (error?.isConnectionError) {
+  if (places.length > 0) {
     return (
-      <ErrorState
-        icon="cloud-off-outline"
-        title={t('search.offlineTitle')}
-        message={t('search.offlineMessage')}
-        onRetry={refetch}
-      />
+      <>
+        {error && (
+          <Banner
+            tone="neutral"
+            icon="bookmark-outline"
+            message={
+              error.isConnectionError
+                ? t('search.offlineMatches')
+                : t('search.failedMatches')
+            }
+            action={{label: t('common.retry'), onPress: refetch}}
+          />
+        )}
+        {!error && area.isUncovered && (
+          <Banner
+            tone="neutral"
+            icon="map-marker-off-outline"
+            message={t('search.uncoveredBanner')}
+            action={{label: t('customPlace.addTitle'), onPress: addPlace}}
+          />
+        )}
+        <SearchResultList places={places} area={area} text={text} />
+      </>
     );
   }
   if (error) {
-    return <ErrorState message={error.message} onRetry={refetch} />;
-  }
-  if (places.length === 0) {
-    return isLoading ? (
-      <SkeletonList variant="row" />
-    ) : (
-      <EmptyState
-        icon="map-search-outline"
-        title={t('search.noResultsTitle')}
-        message={t('search.noResultsMessage', {text})}
-      />
+    return (
+      <SearchFailure error={error} onRetry={refetch} onAddPlace={addPlace} />
     );
   }
+  if (isLoading) {
+    return <SkeletonList variant="row" />;
+  }
   return (
-    <ItemList
-      isFullBleed
-      data={places}
-      keyExtractor={place => place.id}
-      renderItem={({item}) => (
-        <SearchResultRow place={item} position={position} />
-      )}
+    <EmptyState
+      icon="map-search-outline"
+      title={t('search.cantFindIt')}
+      message={
+        area.isUncovered
+          ? t('search.uncoveredMessage')
+          : t('search.noResultsMessage', {text})
+      }
+      action={{
+        label: t('customPlace.addTitle'),
+        icon: 'plus',
+        onPress: addPlace,
+      }}
     />
   );
 }

@@ -1,15 +1,18 @@
 // One file per feature. The export name is the key prefix: t('common.cancel').
 export {default as categories} from './categories.json';
 export {default as common} from './common.json';
+export {default as credits} from './credits.json';
+export {default as customPlace} from './customPlace.json';
 export {default as dataExport} from './dataExport.json';
 export {default as friends} from './friends.json';
 export {default as legal} from './legal.json';
 export {default as location} from './location.json';
+export {default as map} from './map.json';
 export {default as moderation} from './moderation.json';
 export {default as notifications} from './notifications.json';
 export {default as placeDetail} from './placeDetail.json';
-export {default as pro} from './pro.json';
 export {default as profile} from './profile.json';
+export {default as pro} from './pro.json';
 export {default as savedPlaces} from './savedPlaces.json';
 export {default as savePlace} from './savePlace.json';
 export {default as search} from './search.json';
