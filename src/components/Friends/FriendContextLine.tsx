@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFriendContext} from '../../hooks/useFriendActivity';
 import {getFirstName} from '../../utils/friends';
-import {ContextLine} from '../shared';
+import {toTenPoint} from '../../utils/ratings';
+import {ContextLine, getRatingTone} from '../shared';
 
 interface FriendContextLineProps {
   placeId: string;
@@ -27,7 +28,8 @@ export function FriendContextLine({placeId, children}: FriendContextLineProps) {
       name,
       count: current_rating,
     });
-    return <ContextLine icon="star" tone="primary" text={text} />;
+    const tone = getRatingTone(toTenPoint(current_rating, rating_scale));
+    return <ContextLine icon="star" tone={tone} text={text} />;
   }
   const status = visited_count > 0 ? 'visited' : 'wishlist';
   return (

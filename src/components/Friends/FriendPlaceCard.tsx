@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useSavedPlace} from '../../hooks/useSavedPlaces';
 import type {Place, RatingScale} from '../../types/models';
 import {SaveButton} from '../SavePlace/SaveButton';
-import {IconButton, PlaceCard, RatingBadge, Stars} from '../shared';
+import {IconButton, PlaceCard, RatingBadge} from '../shared';
 
 interface FriendPlaceCardProps {
   place: Place;
@@ -26,39 +25,34 @@ export function FriendPlaceCard({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isSaved = useSavedPlace(place.id) !== undefined;
-  const hasScore = rating !== null && scale === 'ten';
-  const hasStars = rating !== null && scale === 'five';
-  // A score or a rank leaves room for an icon only.
-  const isCrowded = hasScore || rank !== undefined;
-  const saveIcon = !isSaved && (
-    <IconButton
-      icon="bookmark-plus-outline"
-      label={t('savePlace.saveNamed', {name: place.name})}
-      variant="plain"
-      color="primary"
-      onPress={onSave}
-    />
-  );
+  const isRated = rating !== null && scale !== null;
+
+  // A rating leaves room for an icon only, and a rank for nothing.
+  function renderAction() {
+    if (rank !== undefined || (isRated && isSaved)) {
+      return null;
+    }
+    return isRated ? (
+      <IconButton
+        icon="bookmark-plus-outline"
+        label={t('savePlace.saveNamed', {name: place.name})}
+        variant="plain"
+        color="primary"
+        onPress={onSave}
+      />
+    ) : (
+      <SaveButton place={place} onPress={onSave} />
+    );
+  }
 
   return (
     <PlaceCard
       variant="compact"
       place={place}
       rank={rank}
-      context={
-        hasStars && (
-          <View style={styles.stars}>
-            <Stars rating={rating} />
-          </View>
-        )
-      }
-      trailing={hasScore && <RatingBadge rating={rating} scale={scale} />}
-      action={
-        isCrowded ? saveIcon : <SaveButton place={place} onPress={onSave} />
-      }
+      trailing={isRated && <RatingBadge rating={rating} scale={scale} />}
+      action={renderAction()}
       onPress={() => navigation.navigate('PlaceDetail', {placeId: place.id})}
     />
   );
 }
-
-const styles = StyleSheet.create({stars: {alignSelf: 'flex-start'}});

@@ -17,7 +17,7 @@ interface RelationshipButtonsProps {
   size?: 'small' | 'medium';
 }
 
-/** Add, Cancel request, or Accept and Decline: whichever `relationship` allows. */
+/** Add, Withdraw, or Accept and Decline: whichever `relationship` allows. */
 export function RelationshipButtons({
   user,
   relationship,
@@ -43,7 +43,7 @@ export function RelationshipButtons({
             })}
             icon={change === 'send' ? 'account-plus-outline' : undefined}
             variant={
-              change === 'send' || change === 'accept' ? 'primary' : 'secondary'
+              change === 'send' || change === 'accept' ? 'primary' : 'surface'
             }
             size={size}
             isLoading={pendingChange === change}

@@ -21,19 +21,15 @@ export function QueryContent<Data>({
   skeleton = 'row',
   children,
 }: QueryContentProps<Data>) {
-  const {t} = useTranslation();
-
   if (data !== undefined) {
     return children(data);
   }
   if (error === null) {
     return <SkeletonList variant={skeleton} />;
   }
-  const isOffline = error.code === 'offline';
   return (
     <ErrorState
-      icon={isOffline ? 'cloud-off-outline' : undefined}
-      title={isOffline ? t('social.offlineTitle') : undefined}
+      icon={error.isConnectionError ? 'cloud-off-outline' : undefined}
       message={error.message}
       onRetry={refetch}
     />

@@ -1,4 +1,5 @@
-import {useMemo} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useActivityFeed} from '../../hooks/useFriendActivity';
 import {useFriendRequests, useFriends} from '../../hooks/useFriends';
@@ -21,6 +22,14 @@ export function SocialScreen() {
   const entries = useMemo(() => collapseActivity(feed.data ?? []), [feed.data]);
   const emptyCause = friends.data?.length ? 'quiet' : 'noFriends';
   const refetchAll = () => refreshQueries(feed, friends, requests);
+
+  // No event announces a removed save or an edited rating, and a tab stays mounted.
+  const refetchFeed = feed.refetch;
+  useFocusEffect(
+    useCallback(() => {
+      void refetchFeed({cancelRefetch: false});
+    }, [refetchFeed]),
+  );
 
   return (
     <Screen>
