@@ -1,22 +1,21 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
+import {pressControl} from '../../../test/actions';
 import {createUser} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
+import {renderDataHook} from '../../../test/renderDataHook';
 import {FakeResponse} from '../../../test/server/http';
+import {useAuth} from '../../hooks/useAuth';
 import {EXPORT_FILE_NAMES} from '../../hooks/useExport';
 import {openSheet} from '../shared';
 import {ExportRow} from './ExportRow';
 
 const DOWNLOAD = 'GET /export';
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 async function pressExportRow(tier = 'pro') {
   const app = await renderApp({user: createUser({tier})});
   await act(async () => openSheet(<ExportRow />));
-  await pressButton(/Export/);
+  await pressControl(/Export/);
   return app;
 }
 
@@ -29,7 +28,7 @@ function serveFiles(server, text = '{"name": "Café"}') {
 async function exportFiles(text) {
   const {server, platform} = await pressExportRow();
   serveFiles(server, text);
-  await pressButton('Export and share');
+  await pressControl('Export and share');
   await waitFor(() => expect(platform.share.shareFiles).toHaveBeenCalled());
   return platform;
 }
@@ -38,7 +37,7 @@ test('a free user reaches the sheet through the Paywall', async () => {
   await pressExportRow('free');
   expect(screen.getByText('Export comes with Pro.')).toBeOnTheScreen();
 
-  await pressButton('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText('Export and share')).toBeOnTheScreen();
 });
@@ -77,11 +76,11 @@ test('shows the server’s refusal, and shares on Retry', async () => {
   const {server, platform} = await pressExportRow();
   const body = JSON.stringify({code: 'rate_limited', message: 'Too many.'});
   server.interceptNext(DOWNLOAD, () => new FakeResponse(429, body));
-  await pressButton('Export and share');
+  await pressControl('Export and share');
   await screen.findByText('Too many.');
   serveFiles(server);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   await waitFor(() => expect(platform.share.shareFiles).toHaveBeenCalled());
 });
@@ -91,7 +90,7 @@ test('explains a file that cannot be written', async () => {
   serveFiles(server);
   platform.files.writeCacheFile.mockRejectedValue(new Error('ENOSPC'));
 
-  await pressButton('Export and share');
+  await pressControl('Export and share');
 
   expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
 });
@@ -100,9 +99,9 @@ test('closing the sheet cancels the export', async () => {
   const {server, platform} = await pressExportRow();
   server.on(DOWNLOAD, () => 'name');
   const releaseResponse = server.delayNextResponse(DOWNLOAD);
-  await pressButton('Export and share');
+  await pressControl('Export and share');
 
-  await pressButton('Close');
+  await pressControl('Close');
   await act(async () => releaseResponse());
 
   expect(server.getRequests(DOWNLOAD)).toHaveLength(1);
@@ -115,4 +114,12 @@ test('cannot start while offline', async () => {
   await setOnline(false);
 
   expect(screen.getByRole('button', {name: 'Export and share'})).toBeDisabled();
+});
+
+test('signing out deletes the exported files', async () => {
+  const {result, platform} = await renderDataHook(useAuth);
+
+  await act(() => result.current.signOut());
+
+  expect(platform.files.clearCacheFiles).toHaveBeenCalled();
 });

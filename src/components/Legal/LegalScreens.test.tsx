@@ -1,5 +1,6 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
+import {pressControl} from '../../../test/actions';
 import {renderApp} from '../../../test/renderApp';
 
 test.each([
@@ -8,7 +9,7 @@ test.each([
 ])('Sign-in opens the %s', async (linkName, heading) => {
   await renderApp({isSignedIn: false});
 
-  await userEvent.press(await screen.findByRole('link', {name: linkName}));
+  await pressControl(linkName, 'link');
 
   expect(screen.getByRole('heading', {name: heading})).toBeOnTheScreen();
 });

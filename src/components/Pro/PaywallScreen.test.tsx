@@ -1,7 +1,8 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {createBillingStandIn} from '../../../dev/standIns/billing';
+import {pressControl} from '../../../test/actions';
 import {createUser} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server';
@@ -9,7 +10,6 @@ import {openPaywall} from '../../navigation/paywall';
 
 const VERIFY = 'POST /entitlements/verify';
 
-const pressButton = name => userEvent.press(screen.getByRole('button', {name}));
 const countFinished = ({billing}) =>
   billing.state.getState().finishedIds.length;
 
@@ -19,10 +19,6 @@ async function renderPaywall({outcome = 'purchased', ...options} = {}) {
   await act(async () => openPaywall());
   await screen.findByText('FORKMARK PRO');
   return app;
-}
-
-async function purchaseSelectedPlan() {
-  await userEvent.press(await screen.findByRole('button', {name: 'Continue'}));
 }
 
 beforeEach(() => {
@@ -46,7 +42,7 @@ describe('plans', () => {
     jest.replaceProperty(Platform, 'OS', os);
     await renderPaywall();
 
-    await userEvent.press(await screen.findByRole('radio', {name: /Monthly/}));
+    await pressControl(/Monthly/, 'radio');
 
     expect(
       screen.getByText(new RegExp(`€2.99 a month .* ${storeName} account`)),
@@ -67,7 +63,7 @@ describe('plans', () => {
     await screen.findByText('Prices didn’t load');
     platform.billing.setOutcome('purchased');
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('€49.99')).toBeOnTheScreen();
   });
@@ -85,7 +81,7 @@ describe('plans', () => {
   test('opens the Terms', async () => {
     await renderPaywall();
 
-    await userEvent.press(screen.getByRole('link', {name: 'Terms'}));
+    await pressControl('Terms', 'link');
 
     expect(screen.getByText('Terms of Use')).toBeOnTheScreen();
   });
@@ -94,9 +90,9 @@ describe('plans', () => {
 describe('purchase', () => {
   test('grants the selected plan and finishes the transaction', async () => {
     const {platform} = await renderPaywall();
-    await userEvent.press(await screen.findByRole('radio', {name: /Lifetime/}));
+    await pressControl(/Lifetime/, 'radio');
 
-    await purchaseSelectedPlan();
+    await pressControl('Continue');
 
     expect(await screen.findByText('Pro · Lifetime')).toBeOnTheScreen();
     expect(countFinished(platform)).toBe(1);
@@ -109,7 +105,7 @@ describe('purchase', () => {
   ])('explains a %s purchase', async (outcome, message) => {
     const {server} = await renderPaywall({outcome});
 
-    await purchaseSelectedPlan();
+    await pressControl('Continue');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(server.getRequests(VERIFY)).toEqual([]);
@@ -117,7 +113,7 @@ describe('purchase', () => {
 
   test('grants a pending purchase once it is approved', async () => {
     const {platform} = await renderPaywall({outcome: 'pending'});
-    await purchaseSelectedPlan();
+    await pressControl('Continue');
 
     await act(async () => platform.billing.approvePendingPurchase());
 
@@ -133,7 +129,7 @@ describe('purchase', () => {
       'Another account has it.',
     );
 
-    await purchaseSelectedPlan();
+    await pressControl('Continue');
 
     expect(await screen.findByText('Another account has it.')).toBeVisible();
     expect(countFinished(platform)).toBe(0);
@@ -144,7 +140,7 @@ describe('a paid transaction that the server has not verified', () => {
   async function purchaseDuringOutage() {
     const app = await renderPaywall();
     app.server.refuseNext(VERIFY, 503, 'store_unavailable', 'Unavailable.');
-    await purchaseSelectedPlan();
+    await pressControl('Continue');
     await screen.findByText(/Your purchase is safe/);
     return app;
   }
@@ -152,7 +148,7 @@ describe('a paid transaction that the server has not verified', () => {
   test('is confirmed without a second payment', async () => {
     const {platform} = await purchaseDuringOutage();
 
-    await pressButton('Confirm purchase');
+    await pressControl('Confirm purchase');
 
     expect(await screen.findByText('You’re on Pro')).toBeOnTheScreen();
     expect(platform.billing.state.getState().transactions).toHaveLength(1);
@@ -188,7 +184,7 @@ describe('restore', () => {
   test('says when the store account has no purchase', async () => {
     await renderWithPastPurchases(0);
 
-    await pressButton('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(await screen.findByText(/no active Pro purchase/)).toBeVisible();
   });
@@ -197,7 +193,7 @@ describe('restore', () => {
     const {server} = await renderWithPastPurchases(1);
     server.on(VERIFY, () => server.user);
 
-    await pressButton('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(await screen.findByText(/no active Pro purchase/)).toBeVisible();
   });
@@ -206,7 +202,7 @@ describe('restore', () => {
     const {server} = await renderWithPastPurchases(2);
     server.refuseNext(VERIFY, 422, 'invalid_receipt', 'Invalid.');
 
-    await pressButton('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(await screen.findByText('You’re on Pro')).toBeOnTheScreen();
   });
@@ -237,7 +233,7 @@ describe('a subscriber', () => {
   test('manages the plan in the store', async () => {
     const {platform} = await renderSubscription();
 
-    await userEvent.press(await screen.findByText('Manage subscription'));
+    await pressControl('Manage subscription');
 
     expect(platform.links.openStoreSubscriptions).toHaveBeenCalled();
   });

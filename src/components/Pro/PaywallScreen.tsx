@@ -1,4 +1,8 @@
-import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -25,19 +29,20 @@ type PaywallScreenProps = StaticScreenProps<{feature?: ProFeature}>;
 export function PaywallScreen({route}: PaywallScreenProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const {isPro} = useProAccess();
   const limit = useCurrentUser().saved_place_limit;
   const feature = route.params.feature ?? 'none';
 
   useEffect(() => {
-    const action = isPro ? takeInterruptedAction() : undefined;
+    // A pending purchase can be approved while Terms or Privacy covers this screen.
+    const action = isPro && isFocused ? takeInterruptedAction() : undefined;
     if (action) {
-      // Also closes Terms or Privacy, if the purchase was approved while one was open.
-      navigation.navigate('Tabs', undefined, {pop: true});
+      navigation.goBack();
       showToast({message: t('pro.welcome')});
       action();
     }
-  }, [isPro, navigation, t]);
+  }, [isFocused, isPro, navigation, t]);
 
   return (
     <Screen edges={ALL_EDGES}>

@@ -1,5 +1,6 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
+import {enterText, pressControl} from '../../../test/actions';
 import {
   createPlace,
   createSavedPlace,
@@ -13,10 +14,6 @@ const LIMIT = 2;
 const place = createPlace({name: 'Marechiaro'});
 const otherPlace = createPlace({name: 'Maresia'});
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 function renderWithSaves(savedCount, user = {saved_place_limit: LIMIT}) {
   return renderApp({
     user: createUser(user),
@@ -27,7 +24,7 @@ function renderWithSaves(savedCount, user = {saved_place_limit: LIMIT}) {
 
 async function savePlace(target) {
   await act(async () => openSaveSheet(target));
-  await pressButton('Save');
+  await pressControl('Save');
 }
 
 test('the Save sheet shows how many free places are used', async () => {
@@ -61,9 +58,9 @@ test('a saved place can be edited while over the limit', async () => {
   const {server} = await renderWithSaves(LIMIT + 1);
   const [savedPlace] = server.savedPlaces.values();
   await act(async () => openSaveSheet(savedPlace.place));
-  await userEvent.paste(screen.getByLabelText('Note'), 'Edited');
+  await enterText('Note', 'Edited');
 
-  await pressButton('Save changes');
+  await pressControl('Save changes');
 
   expect(server.savedPlaces.get(savedPlace.place.id).note).toBe('Edited');
 });
@@ -72,16 +69,16 @@ describe('an interrupted save', () => {
   async function interruptSave() {
     const app = await renderWithSaves(LIMIT);
     await act(async () => openSaveSheet(place, {status: 'visited'}));
-    await userEvent.paste(screen.getByLabelText('Note'), 'Try the marinara');
-    await userEvent.press(screen.getByRole('radio', {name: '4 stars'}));
-    await pressButton('Save');
+    await enterText('Note', 'Try the marinara');
+    await pressControl('4 stars', 'radio');
+    await pressControl('Save');
     return app;
   }
 
   test('continues after the purchase, with its text and its stars', async () => {
     const {server} = await interruptSave();
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     await waitFor(() =>
       expect(server.savedPlaces.get(place.id)).toMatchObject({
@@ -96,7 +93,7 @@ describe('an interrupted save', () => {
   test('keeps its text if the Paywall is closed', async () => {
     await interruptSave();
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(screen.getByDisplayValue('Try the marinara')).toBeOnTheScreen();
   });
@@ -128,9 +125,9 @@ describe('a save that the server refuses', () => {
 
   test('is sent again after the upgrade', async () => {
     const {server} = await refuseSave();
-    await pressButton('Upgrade');
+    await pressControl('Upgrade');
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     await waitFor(() => expect(server.savedPlaces.has(place.id)).toBe(true));
   });
@@ -142,7 +139,7 @@ test.each([
 ])('Profile describes a free plan with %i saves', async (count, title) => {
   await renderWithSaves(count);
 
-  await userEvent.press(screen.getByRole('tab', {name: 'Profile'}));
+  await pressControl('Profile', 'tab');
 
   expect(screen.getByText(title)).toBeOnTheScreen();
 });
