@@ -15,10 +15,13 @@ def _clamp_action_time(action_time: datetime) -> datetime:
     return max(EARLIEST_ACTION_TIME, min(action_time, get_current_time()))
 
 
+ActionTime = Annotated[AwareDatetime, AfterValidator(_clamp_action_time)]
+
+
 class TimedWrite(BaseModel):
     """Base class of write bodies. A DELETE route takes it as `Annotated[TimedWrite, Query()]`."""
 
-    updated_at: Annotated[AwareDatetime, AfterValidator(_clamp_action_time)] = Field(
+    updated_at: ActionTime = Field(
         default_factory=get_current_time,
         description="When the user made the change. Defaults to now, and is clamped to now.",
     )
