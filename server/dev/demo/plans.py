@@ -11,6 +11,10 @@ from forkmark.clock import get_current_time
 from forkmark.database import Session
 from forkmark.entitlements.models import Product, Store
 from forkmark.entitlements.service import record_purchase
+from forkmark.lists.models import ListVisibility
+from forkmark.lists.schemas import ListCreate
+from forkmark.lists.service import create_list
+from forkmark.lists.smart_rules import SmartRules
 from forkmark.places.models import Place
 from forkmark.saved_places.service import get_saved_place
 from forkmark.tags.assignments import add_tags
@@ -26,6 +30,9 @@ DEMO_TAGS = [
     ("Terrace", TagColor.YELLOW, 5),
     ("With visitors", TagColor.BLUE, 7),
 ]
+DEMO_RULES = SmartRules(
+    status=None, tag_ids=[], cities=[], categories=[], min_rating=8, radius_m=2000
+)
 
 
 async def add_plan_accounts(session: Session, places: Sequence[Place]) -> None:
@@ -47,6 +54,13 @@ async def _add_pro_history(session: Session, user: User, places: Sequence[Place]
         tag = await create_tag(session, user, TagCreate(id=uuid4(), name=name, color=color))
         for place in places[::step]:
             await add_tags(session, user, await get_saved_place(session, user, place.id), [tag.id])
+    smart_list = ListCreate(
+        id=uuid4(),
+        name="Great and close by",
+        visibility=ListVisibility.PRIVATE,
+        smart_rules=DEMO_RULES,
+    )
+    await create_list(session, user, smart_list)
 
 
 async def _set_subscription(session: Session, user: User, remaining: timedelta) -> None:

@@ -6,13 +6,14 @@ readable. Add only optional fields within a `format_version`.
 
 from datetime import date
 from enum import StrEnum
-from typing import Any, Literal
+from typing import Literal
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field
 
 from forkmark.lists.models import ListVisibility
 from forkmark.lists.schemas import ListName
+from forkmark.lists.smart_rules import SmartRules
 from forkmark.places.models import Category
 from forkmark.places.schemas import OptionalPosition
 from forkmark.saved_places.models import RatingScale, SavedPlaceStatus
@@ -83,7 +84,7 @@ class ExportedList(BaseModel):
     description: Note | None
     visibility: ListVisibility
     is_owned: bool = Field(description="False for a list on which the user collaborates.")
-    smart_rules: dict[str, Any] | None = Field(description="Null unless it is a Smart List.")
+    smart_rules: SmartRules | None = Field(description="Null unless it is a Smart List.")
     items: list[ExportedListItem] = Field(description="In the list's order.")
     created_at: AwareDatetime
     updated_at: AwareDatetime

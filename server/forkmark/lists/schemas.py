@@ -1,11 +1,12 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Any, Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import MISSING, BaseModel, Field
 
 from forkmark.lists.models import ListVisibility, MemberStatus
+from forkmark.lists.smart_rules import SmartRules
 from forkmark.places.models import Category
 from forkmark.places.schemas import PlaceResponse
 from forkmark.schemas import Collection, Name, Note, ResponseModel, Text
@@ -31,12 +32,14 @@ class ListCreate(TimedWrite):
     name: ListName
     description: Note | None = None
     visibility: ListVisibility
+    smart_rules: SmartRules | None = Field(default=None, description="Makes it a Smart List.")
 
 
 class ListPatch(TimedWrite):
     name: ListName | MISSING = MISSING
     description: Note | None = None
     visibility: ListVisibility | MISSING = MISSING
+    smart_rules: SmartRules | MISSING = MISSING
 
 
 class ListItemCreate(TimedWrite):
@@ -78,7 +81,7 @@ class ListResponse(ResponseModel):
     visibility: ListVisibility
     share_url: str | None = Field(description="Only for the owner and collaborators.")
     is_smart: bool
-    smart_rules: dict[str, Any] | None
+    smart_rules: SmartRules | None
     role: ListRole = Field(description="The caller's role.")
     owner: UserSummary
     members: list[ListMemberResponse] = Field(description="Without the owner. Empty for a viewer.")

@@ -15,6 +15,7 @@ from forkmark.lists.changes import announce_list_change
 from forkmark.lists.links import create_share_token, set_visibility
 from forkmark.lists.models import ListLinkViewer, ListVisibility, PlaceList
 from forkmark.lists.schemas import ListCreate, ListPatch
+from forkmark.lists.smart_rules import SmartRules, build_stored_rules, require_smart_list_access
 from forkmark.notifications.models import Notification
 from forkmark.notifications.service import delete_notifications
 from forkmark.sync.conflicts import TimedWrite, reject_stale_write
@@ -29,11 +30,16 @@ async def insert_list(session: Session, user: User, body: ListCreate) -> PlaceLi
     if list_count.one() >= MAX_LIST_COUNT:
         raise ForbiddenError("list_limit_reached", f"You can have at most {MAX_LIST_COUNT} lists.")
     place_list = PlaceList(
-        **body.model_dump(),
+        **body.model_dump(exclude={"smart_rules"}),
         owner_id=user.id,
         share_token=create_share_token(body.visibility),
         created_at=body.updated_at,
     )
+    if body.smart_rules is not None:
+        place_list.is_smart = True
+        place_list.smart_rules = await build_stored_rules(session, user, body.smart_rules)
+    if body.visibility != ListVisibility.PRIVATE:
+        require_curated_list(place_list)
     session.add(place_list)
     await announce_list_change(session, place_list)
     return place_list
@@ -50,9 +56,12 @@ async def create_list(session: Session, user: User, body: ListCreate) -> PlaceLi
 
 
 async def update_list(session: Session, user: User, list_id: UUID, patch: ListPatch) -> None:
-    place_list = await lock_owned_list(session, user, list_id)
-    reject_stale_write(patch, place_list.updated_at)
+    place_list = await _lock_writable_list(session, user, list_id, patch)
     changes = patch.get_changes()
+    if isinstance(patch.smart_rules, SmartRules):
+        if not place_list.is_smart:
+            raise ForbiddenError("not_smart_list", "Only a Smart List has rules.")
+        changes["smart_rules"] = await build_stored_rules(session, user, patch.smart_rules)
     visibility = changes.pop("visibility", place_list.visibility)
     if visibility != ListVisibility.PRIVATE:
         require_curated_list(place_list)
@@ -66,12 +75,21 @@ async def update_list(session: Session, user: User, list_id: UUID, patch: ListPa
 
 
 async def delete_list(session: Session, user: User, list_id: UUID, removal: TimedWrite) -> None:
-    place_list = await lock_owned_list(session, user, list_id)
-    reject_stale_write(removal, place_list.updated_at)
+    place_list = await _lock_writable_list(session, user, list_id, removal)
     viewer_ids = await _list_viewer_ids(session, place_list)
     await announce_list_change(session, place_list, other_recipient_ids=viewer_ids)
     await delete_notifications(session, col(Notification.list_id) == list_id)
     await session.delete(place_list)
+
+
+async def _lock_writable_list(
+    session: Session, user: User, list_id: UUID, write: TimedWrite
+) -> PlaceList:
+    place_list = await lock_owned_list(session, user, list_id)
+    if place_list.is_smart:
+        require_smart_list_access(user)
+    reject_stale_write(write, place_list.updated_at)
+    return place_list
 
 
 async def _list_viewer_ids(session: Session, place_list: PlaceList) -> Sequence[UUID]:

@@ -7,6 +7,7 @@ from sqlmodel import col, delete, select
 
 from forkmark.database import Session
 from forkmark.saved_places.models import SavedPlace
+from forkmark.tags.aliases import resolve_tag_ids
 from forkmark.tags.models import SavedPlaceTag, Tag
 from forkmark.users.models import User
 from forkmark.users.service import require_pro
@@ -28,6 +29,7 @@ async def replace_tags(
     session: Session, user: User, saved_place: SavedPlace, tag_ids: Collection[UUID]
 ) -> None:
     """Ignores ids that name no tag of `user`: another device may have deleted the tag."""
+    tag_ids = await resolve_tag_ids(session, user.id, tag_ids)
     owned_tags = select(Tag.id).where(Tag.user_id == user.id, col(Tag.id).in_(tag_ids))
     requested_ids = set(await session.exec(owned_tags))
     assigned_ids = await _read_assigned_ids(session, saved_place)

@@ -34,6 +34,15 @@ class Tag(Table, table=True):
     updated_at: datetime
 
 
+class TagAlias(Table, table=True):
+    """The id under which a second device created the same name. Its queued writes use that id."""
+
+    __tablename__ = "tag_aliases"
+
+    tag_id: UUID = Field(primary_key=True, foreign_key="tags.id", ondelete="CASCADE")
+    id: UUID = Field(primary_key=True)
+
+
 class SavedPlaceTag(Table, table=True):
     __tablename__ = "saved_place_tags"
 

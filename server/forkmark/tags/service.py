@@ -13,8 +13,9 @@ from forkmark.database import Session
 from forkmark.errors import ConflictError, ForbiddenError, NotFoundError
 from forkmark.saved_places.service import mark_saved_places_changed
 from forkmark.sync.conflicts import TimedWrite, reject_stale_write
+from forkmark.tags.aliases import resolve_tag_ids
 from forkmark.tags.assignments import require_tag_access
-from forkmark.tags.models import Tag
+from forkmark.tags.models import Tag, TagAlias
 from forkmark.tags.schemas import MAX_TAG_COUNT, TagCreate, TagPatch
 from forkmark.users.models import User
 
@@ -30,16 +31,21 @@ async def list_tags(session: Session, user_id: UUID) -> Sequence[Tag]:
 
 
 async def create_tag(session: Session, user: User, body: TagCreate) -> Tag:
-    if existing := await session.get(Tag, body.id):
+    """If the name is taken, returns the tag that has it and makes `body.id` its alias."""
+    [tag_id] = await resolve_tag_ids(session, user.id, [body.id])
+    if existing := await session.get(Tag, tag_id):
         if existing.user_id != user.id:
             raise ConflictError("id_in_use", "This tag can’t be saved. Please create it again.")
         return existing
 
     require_tag_access(user)
+    if existing := await _find_tag_by_name(session, user, body.name):
+        session.add(TagAlias(tag_id=existing.id, id=body.id))
+        return existing
+
     tag_count = (await session.exec(select(func.count()).where(Tag.user_id == user.id))).one()
     if tag_count >= MAX_TAG_COUNT:
         raise ForbiddenError("tag_limit_reached", f"You can have up to {MAX_TAG_COUNT} tags.")
-    await _reject_taken_name(session, user, body.id, body.name)
     tag = Tag(
         **body.model_dump(),
         user_id=user.id,
@@ -52,6 +58,7 @@ async def create_tag(session: Session, user: User, body: TagCreate) -> Tag:
 
 
 async def update_tag(session: Session, user: User, tag_id: UUID, patch: TagPatch) -> Tag:
+    [tag_id] = await resolve_tag_ids(session, user.id, [tag_id])
     tag = await _get_writable_tag(session, user, tag_id, patch)
     changes = patch.get_changes()
     if name := changes.get("name"):
@@ -63,7 +70,10 @@ async def update_tag(session: Session, user: User, tag_id: UUID, patch: TagPatch
 
 
 async def delete_tag(session: Session, user: User, tag_id: UUID, removal: TimedWrite) -> None:
-    """Smart List rules keep `tag_id`, which then matches nothing. Dropping it would widen them."""
+    """Smart List rules keep `tag_id`, which then matches nothing. Dropping it would widen them.
+
+    An alias deletes nothing: its device has not seen the places that the tag is on.
+    """
     await session.delete(await _get_writable_tag(session, user, tag_id, removal))
     mark_saved_places_changed(session, user)
 
@@ -77,9 +87,12 @@ async def _get_writable_tag(session: Session, user: User, tag_id: UUID, write: T
     return tag
 
 
+async def _find_tag_by_name(session: Session, user: User, name: str) -> Tag | None:
+    query = select(Tag).where(Tag.user_id == user.id, Tag.folded_name == fold_tag_name(name))
+    return (await session.exec(query)).first()
+
+
 async def _reject_taken_name(session: Session, user: User, tag_id: UUID, name: str) -> None:
-    query = select(Tag.name).where(
-        Tag.user_id == user.id, Tag.folded_name == fold_tag_name(name), Tag.id != tag_id
-    )
-    if taken_name := (await session.exec(query)).first():
-        raise ConflictError("tag_name_taken", f"You already have a tag named “{taken_name}”.")
+    existing = await _find_tag_by_name(session, user, name)
+    if existing and existing.id != tag_id:
+        raise ConflictError("tag_name_taken", f"You already have a tag named “{existing.name}”.")

@@ -3,12 +3,16 @@ import io
 import json
 
 import pytest
-from sqlmodel import update
 
 from forkmark.exports.schemas import ExportDocument, ExportFileName
-from forkmark.lists.models import PlaceList
 from tests.friends.factories import create_friend
-from tests.lists.factories import add_collaborator, create_list, get_share_token, move_item
+from tests.lists.factories import (
+    add_collaborator,
+    create_list,
+    create_rules,
+    get_share_token,
+    move_item,
+)
 
 
 async def download_file(user, file_name):
@@ -97,14 +101,11 @@ async def test_document_keeps_a_lists_order(factory, pro_user):
     assert [item.place.name for item in exported.items] == ["B", "A"]
 
 
-async def test_smart_lists_rules_are_in_both_files(factory, pro_user):
-    rules = {"status": "visited"}
-    list_id = await create_list(pro_user)
-    await factory.execute_statement(
-        update(PlaceList).where(PlaceList.id == list_id).values(is_smart=True, smart_rules=rules)
-    )
+async def test_smart_lists_rules_are_in_both_files(pro_user):
+    rules = create_rules(status="visited", cities=[{"name": "東京", "country_code": "JP"}])
+    await create_list(pro_user, smart_rules=rules)
 
-    assert (await read_document(pro_user)).lists[0].smart_rules == rules
+    assert (await read_document(pro_user)).lists[0].smart_rules.model_dump() == rules
     assert json.loads((await read_csv(pro_user, "lists.csv"))[0]["smart_rules"]) == rules
 
 

@@ -1,6 +1,19 @@
 from uuid import uuid4
 
 
+def create_rules(**rules):
+    """Smart List rules that restrict only by `rules`."""
+    return {
+        "status": None,
+        "tag_ids": [],
+        "cities": [],
+        "categories": [],
+        "min_rating": None,
+        "radius_m": None,
+        **rules,
+    }
+
+
 async def post_list(user, **fields):
     body = {"id": str(uuid4()), "name": "Date night", "visibility": "private", **fields}
     return await user.post("/lists", json=body)

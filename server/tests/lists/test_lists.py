@@ -7,7 +7,14 @@ from sqlmodel import update
 from forkmark.lists import service
 from forkmark.lists.models import PlaceList
 from tests.factories import format_time_ago
-from tests.lists.factories import add_item, create_list, get_list, invite_users, post_list
+from tests.lists.factories import (
+    add_item,
+    create_list,
+    create_rules,
+    get_list,
+    invite_users,
+    post_list,
+)
 
 
 async def test_a_new_list_is_in_its_owners_snapshot(user):
@@ -74,11 +81,14 @@ async def test_patching_a_missing_list_does_not_create_it(user):
 
 async def make_list_smart(factory, list_id):
     await factory.execute_statement(
-        update(PlaceList).where(PlaceList.id == list_id).values(is_smart=True, smart_rules={})
+        update(PlaceList)
+        .where(PlaceList.id == list_id)
+        .values(is_smart=True, smart_rules=create_rules())
     )
 
 
 async def test_a_smart_list_takes_no_item_member_or_link(factory, user, friend, list_id, place):
+    await factory.update_user(user, pro_source="lifetime")
     await make_list_smart(factory, list_id)
 
     responses = [

@@ -31,7 +31,35 @@ async def test_creating_the_same_id_again_adds_no_tag(pro_user, tag_id):
 async def test_name_is_unique_regardless_of_case(pro_user, tag_id, name):
     response = await pro_user.create_tag(name)
 
-    assert (response.status_code, response.json()["code"]) == (409, "tag_name_taken")
+    assert (response.json()["id"], await list_tag_names(pro_user)) == (tag_id, ["Café"])
+
+
+@pytest.fixture
+async def alias_id(pro_user, tag_id):
+    """The id under which a second device created the tag."""
+    alias_id = str(uuid4())
+    await pro_user.create_tag("café", id=alias_id)
+    return alias_id
+
+
+async def test_creating_the_same_alias_again_returns_its_tag(pro_user, tag_id, alias_id):
+    assert (await pro_user.create_tag("café", id=alias_id)).json()["id"] == tag_id
+
+
+async def test_alias_assigns_its_tag(pro_user, place, tag_id, alias_id):
+    assert (await pro_user.save_place(place, tag_ids=[alias_id])).json()["tag_ids"] == [tag_id]
+
+
+async def test_alias_edits_its_tag(pro_user, tag_id, alias_id):
+    tag = (await pro_user.patch(f"/tags/{alias_id}", json={"color": "teal"})).json()
+
+    assert (tag["id"], tag["color"]) == (tag_id, "teal")
+
+
+async def test_alias_does_not_delete_its_tag(pro_user, alias_id):
+    await pro_user.delete(f"/tags/{alias_id}")
+
+    assert await list_tag_names(pro_user) == ["Café"]
 
 
 async def test_two_users_can_use_the_same_name(factory, tag_id):
