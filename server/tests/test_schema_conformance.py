@@ -5,7 +5,10 @@ import os
 import subprocess
 import sys
 
-CHECKS = "not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance"
+CHECKS = (
+    "not_a_server_error,"
+    "status_code_conformance,content_type_conformance,response_schema_conformance"
+)
 
 
 async def test_no_request_gets_a_500_or_an_undocumented_response(server_url, pro_user, tmp_path):
