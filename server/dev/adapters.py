@@ -1,5 +1,6 @@
 from dev.apple_id import StandInAppleId
 from dev.mailer import RecordingMailer
+from dev.push import PrintingPushSender
 from dev.store import StandInStore
 from forkmark.adapters import Adapters
 
@@ -10,4 +11,5 @@ def create_dev_adapters() -> Adapters:
         apple_id=StandInAppleId(),
         app_store=StandInStore(),
         play_store=StandInStore(),
+        push=PrintingPushSender(),
     )

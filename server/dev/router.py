@@ -7,6 +7,7 @@ from pydantic import BaseModel
 
 from dev.demo.accounts import DEMO_ACCOUNTS, DemoAccount
 from dev.mailer import RecordedEmail, RecordingMailer
+from dev.reminder_router import router as reminder_router
 from dev.subscription_router import router as subscription_router
 from forkmark.auth.dependencies import CurrentUser
 from forkmark.auth.schemas import Email, TokensResponse
@@ -19,6 +20,7 @@ from forkmark.users.schemas import CurrentUserResponse, Handle
 from forkmark.users.service import get_or_create_user, set_handle
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
+router.include_router(reminder_router)
 router.include_router(subscription_router)
 
 

@@ -8,6 +8,7 @@ from forkmark.config import Settings
 from forkmark.entitlements.stores.app_store import create_app_store_verifier
 from forkmark.entitlements.stores.base import StoreVerifier
 from forkmark.entitlements.stores.play_store import create_play_store_verifier
+from forkmark.push.apns import PushSender, create_apns_client
 
 
 @dataclass(frozen=True)
@@ -17,6 +18,7 @@ class Adapters:
     apple_id: AppleIdProvider | None
     app_store: StoreVerifier | None
     play_store: StoreVerifier | None
+    push: PushSender | None
 
 
 def create_release_adapters(settings: Settings) -> Adapters:
@@ -25,4 +27,5 @@ def create_release_adapters(settings: Settings) -> Adapters:
         apple_id=create_apple_id_client(settings),
         app_store=create_app_store_verifier(settings),
         play_store=create_play_store_verifier(settings),
+        push=create_apns_client(settings),
     )

@@ -28,11 +28,14 @@ from forkmark.health.router import router as health_router
 from forkmark.lists.router import router as lists_router
 from forkmark.logs import AccessLogMiddleware
 from forkmark.moderation.router import router as moderation_router
+from forkmark.notification_settings.router import router as notification_settings_router
 from forkmark.notifications.router import router as notifications_router
 from forkmark.places.router import router as places_router
 from forkmark.places.snapshot_router import router as custom_places_router
+from forkmark.push.router import router as push_router
 from forkmark.realtime.router import router as realtime_router
 from forkmark.recommendations.router import router as recommendations_router
+from forkmark.reminders.router import router as reminders_router
 from forkmark.replaced_texts.router import router as replaced_texts_router
 from forkmark.resources import create_resources
 from forkmark.saved_places.router import router as saved_places_router
@@ -60,6 +63,9 @@ ROUTERS = [
     invitation_router,
     activity_router,
     notifications_router,
+    notification_settings_router,
+    push_router,
+    reminders_router,
     moderation_router,
     realtime_router,
     entitlements_router,

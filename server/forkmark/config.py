@@ -52,6 +52,10 @@ class Settings(DatabaseSettings):
     apple_team_id: str | None = None
     apple_sign_in_key_id: str | None = None
     apple_sign_in_private_key: SecretStr | None = None
+    apns_key_id: str | None = None
+    apns_private_key: SecretStr | None = None
+    # Builds that Xcode installs directly get sandbox tokens. TestFlight builds do not.
+    apns_use_sandbox: bool = False
 
     app_store_issuer_id: str | None = None
     app_store_key_id: str | None = None

@@ -62,7 +62,7 @@ async def send_request(session: Session, user_id: UUID, addressee_id: UUID) -> N
         await session.delete(friendship)
     await _enforce_friend_limit(session, user_id, "You’ve reached")
     session.add(Friendship(requester_id=user_id, addressee_id=addressee_id))
-    create_notification(
+    await create_notification(
         session,
         Notification(user_id=addressee_id, type=NotificationType.FRIEND_REQUEST, actor_id=user_id),
     )
@@ -138,7 +138,7 @@ async def _accept_friendship(session: Session, friendship: Friendship) -> None:
     friendship.status = FriendshipStatus.ACCEPTED
     friendship.responded_at = get_current_time()
     await resolve_notifications(session, Resolution.ACCEPTED, _is_open_notification_of(friendship))
-    create_notification(
+    await create_notification(
         session,
         Notification(
             user_id=requester_id, type=NotificationType.FRIEND_ACCEPTED, actor_id=addressee_id

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from arq import cron
+from arq import cron, func
 from arq.connections import RedisSettings
 
 from forkmark.adapters import Adapters
@@ -13,6 +13,9 @@ from forkmark.jobs.cleanup import delete_expired_rows
 from forkmark.jobs.context import JobContext
 from forkmark.jobs.serialization import deserialize_job, serialize_job
 from forkmark.logs import configure_logging
+from forkmark.push.jobs import send_due_pushes
+from forkmark.push.service import SEND_JOB_NAME
+from forkmark.reminders.jobs import sweep_review_reminders
 from forkmark.resources import create_resources
 
 
@@ -28,11 +31,15 @@ async def _close_resources(ctx: JobContext) -> None:
 def create_worker_settings(settings: Settings, adapters: Adapters) -> dict[str, Any]:
     resources = create_resources(settings, adapters)
     return {
-        "functions": [],
+        "functions": [
+            func(send_due_pushes, name=SEND_JOB_NAME),
+        ],
         "cron_jobs": [
             cron(delete_expired_rows, minute=0),
             cron(revoke_apple_tokens),
             cron(recheck_due_entitlements),
+            cron(send_due_pushes),
+            cron(sweep_review_reminders),
         ],
         "ctx": {"resources": resources},
         "on_startup": _start_logging,

@@ -59,11 +59,11 @@ async def invite_friends(
         )
     )
     for invitee_id in new_ids:
-        _create_invitation(session, place_list, invitee_id)
+        await _create_invitation(session, place_list, invitee_id)
     await announce_list_change(session, place_list)
 
 
-def _create_invitation(session: Session, place_list: PlaceList, invitee_id: UUID) -> None:
+async def _create_invitation(session: Session, place_list: PlaceList, invitee_id: UUID) -> None:
     session.add(
         ListMember(
             list_id=place_list.id,
@@ -78,7 +78,7 @@ def _create_invitation(session: Session, place_list: PlaceList, invitee_id: UUID
         actor_id=place_list.owner_id,
         list_id=place_list.id,
     )
-    create_notification(session, notification)
+    await create_notification(session, notification)
 
 
 async def answer_invitation(

@@ -9,12 +9,14 @@ from sqlmodel import col, delete, func, update
 from forkmark.clock import get_current_time
 from forkmark.database import Session
 from forkmark.notifications.models import Notification, Resolution
+from forkmark.push.service import queue_pushes
 from forkmark.realtime.events import NotificationCreatedEvent, NotificationReadEvent
 from forkmark.realtime.publishing import publish_event
 
 
-def create_notification(session: Session, notification: Notification) -> None:
+async def create_notification(session: Session, notification: Notification) -> None:
     session.add(notification)
+    await queue_pushes(session, notification)
     event = NotificationCreatedEvent(notification_id=notification.id)
     publish_event(session, [notification.user_id], event)
 

@@ -10,6 +10,7 @@ from forkmark.errors import ForbiddenError, NotFoundError
 from forkmark.places.visibility import get_visible_place
 from forkmark.realtime.events import SavedPlacesChangedEvent
 from forkmark.realtime.publishing import publish_event
+from forkmark.reminders.review import schedule_review_reminder
 from forkmark.replaced_texts.models import TextField
 from forkmark.replaced_texts.service import keep_losing_text, keep_unseen_texts
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
@@ -48,7 +49,10 @@ async def save_place(
     """Return the user's one record of the place, and whether this call created it."""
     mark_saved_places_changed(session, user)
     if existing := await find_saved_place(session, user, body.place_id):
+        was_on_wishlist = existing.status == SavedPlaceStatus.WISHLIST
         _merge_repeated_save(session, existing, body)
+        if was_on_wishlist:
+            await schedule_review_reminder(session, user, existing, body.updated_at)
         await add_tags(session, user, existing, body.tag_ids)
         return existing, False
 
@@ -62,6 +66,7 @@ async def save_place(
     session.add(saved_place)
     await record_save_activity(session, saved_place)
     await add_tags(session, user, saved_place, body.tag_ids)
+    await schedule_review_reminder(session, user, saved_place, body.updated_at)
     return saved_place, True
 
 
@@ -93,7 +98,10 @@ async def update_saved_place(
     changes = patch.get_changes()
     if "tag_ids" in changes:
         await replace_tags(session, user, saved_place, changes.pop("tag_ids"))
+    was_on_wishlist = saved_place.status == SavedPlaceStatus.WISHLIST
     saved_place.sqlmodel_update(changes)
+    if was_on_wishlist:
+        await schedule_review_reminder(session, user, saved_place, patch.updated_at)
     mark_saved_places_changed(session, user)
     return saved_place
 

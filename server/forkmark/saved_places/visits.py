@@ -11,6 +11,7 @@ from sqlmodel import select
 from forkmark.activity.service import update_rating_activity
 from forkmark.database import Session
 from forkmark.errors import ConflictError, NotFoundError
+from forkmark.reminders.review import schedule_review_reminder
 from forkmark.replaced_texts.service import keep_unseen_texts
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
 from forkmark.saved_places.ratings import resolve_rating_scale, update_current_rating
@@ -37,6 +38,7 @@ async def log_visit(session: Session, user: User, body: VisitCreate) -> SavedPla
     saved_place.status = SavedPlaceStatus.VISITED
     await update_rating_activity(session, saved_place, visit)
     await _apply_visit_change(session, user, saved_place)
+    await schedule_review_reminder(session, user, saved_place, body.updated_at)
     return saved_place
 
 

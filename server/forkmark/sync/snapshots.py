@@ -3,6 +3,7 @@
 Building thousands of models in Python would block the event loop for every other request.
 """
 
+import hashlib
 from collections.abc import Awaitable, Callable, Iterable
 from importlib.metadata import version
 from typing import Annotated, Any
@@ -64,3 +65,16 @@ async def create_snapshot_response(
     # The app stores snapshots itself, per user. The phone's HTTP cache must not keep a copy.
     response.headers.update({"ETag": etag, "Cache-Control": "no-store"})
     return response
+
+
+async def create_small_snapshot_response(
+    items: Iterable[BaseModel], if_none_match: str | None
+) -> Response:
+    """For a set that is cheap to read, whose digest can serve as its revision."""
+    documents = [item.model_dump_json() for item in items]
+
+    async def get_documents() -> list[str]:
+        return documents
+
+    digest = hashlib.sha256("".join(documents).encode()).hexdigest()
+    return await create_snapshot_response(digest, if_none_match, get_documents)

@@ -39,6 +39,9 @@ async def active_user(factory, user, friend, other_user, place):
     responses = [
         await user.post("/entitlements/verify", json={"store": "app_store", "receipt": receipt}),
         await user.post("/auth/code/request", json={"email": user.email}),
+        await user.patch("/notification-settings", json={"review_enabled": True}),
+        await user.put("/push-device", json={"device_token": user.id.replace("-", "") * 2}),
+        await user.save_place(await factory.create_place(), status="visited"),
         await user.save_place(place, note=f"A note by {user.handle}"),
         await user.log_visit(place, rating=4, note=f"A visit by {user.handle}"),
         await user.save_place(await create_user_place(user, f"Home of {user.handle}")),
@@ -66,6 +69,15 @@ async def test_no_table_keeps_the_identifier(factory, active_user, identifier):
     await delete_account(active_user)
 
     assert await find_tables_containing(factory, value) == set()
+
+
+async def test_no_table_keeps_the_device_token(factory, active_user):
+    token = active_user.id.replace("-", "") * 2
+    assert await find_tables_containing(factory, token) == {"push_devices", "push_deliveries"}
+
+    await delete_account(active_user)
+
+    assert await find_tables_containing(factory, token) == set()
 
 
 @pytest.mark.parametrize("query", [{}, {"handle": "someone_else"}])

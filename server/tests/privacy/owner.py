@@ -51,6 +51,9 @@ async def create_owner(factory, client):
         name=FRIENDS_ONLY["own place"], is_user_created=True, created_by=client.id
     )
     await client.save_place(own_place)
+    await client.patch("/notification-settings", json={"review_enabled": True})
+    await client.put("/push-device", json={"device_token": uuid4().hex * 2})
+    await client.save_place(await factory.create_place(), status="visited")
 
     tag_id = (await client.create_tag(SECRETS["tag"])).json()["id"]
     await client.save_place(
@@ -117,6 +120,8 @@ def create_samples(owner):
         "display_name": ["Changed"],
         "note": ["Changed"],
         "visited_on": ["2025-06-15"],
+        "device_token": [uuid4().hex * 2],
+        "review_enabled": [False],
         "receipt": ["not-a-receipt"],
         "lat": [owner.place.lat],
         "lng": [owner.place.lng],
