@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 
 import type {Place} from '../types/models';
 import {getPlaceDistance, type Coordinates} from '../utils/distance';
@@ -33,7 +33,7 @@ function removeDuplicates(places: Place[]): Place[] {
 }
 
 /**
- * The server's results, after the user's added places that it has not received yet.
+ * The server's results, after the added places that are unsent or newer than those results.
  * If the search fails, `places` holds the added and saved places that match.
  */
 export function useSearchResults(
@@ -44,6 +44,7 @@ export function useSearchResults(
   const customPlaces = useCustomPlaces();
   const {savedPlaces} = useSavedPlaces();
   const operations = useOperations();
+  const [initialCustomPlaces] = useState(() => new Set(customPlaces));
   const {places: serverPlaces, error} = search;
 
   const places = useMemo(() => {
@@ -52,16 +53,21 @@ export function useSearchResults(
       const storedPlaces = removeDuplicates([...saved, ...customPlaces]);
       return findPlaces(storedPlaces, text, origin);
     }
-    const pendingIds = new Set(operations.flatMap(op => op.entityIds));
-    const pendingPlaces = customPlaces.filter(({id}) => pendingIds.has(id));
-    const customPlacesById = new Map(customPlaces.map(p => [p.id, p]));
+    const pendingIds = new Set(operations.flatMap(({entityIds}) => entityIds));
+    const recentPlaces = customPlaces.filter(
+      place => pendingIds.has(place.id) || !initialCustomPlaces.has(place),
+    );
+    const customPlacesById = new Map(
+      customPlaces.map(place => [place.id, place]),
+    );
     return removeDuplicates([
-      ...findPlaces(pendingPlaces, text, origin),
+      ...findPlaces(recentPlaces, text, origin),
       ...serverPlaces.map(place => customPlacesById.get(place.id) ?? place),
     ]);
   }, [
     customPlaces,
     error,
+    initialCustomPlaces,
     operations,
     origin,
     savedPlaces,
