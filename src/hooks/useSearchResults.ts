@@ -1,32 +1,12 @@
 import {useMemo, useState} from 'react';
 
 import type {Place} from '../types/models';
-import {getPlaceDistance, type Coordinates} from '../utils/distance';
-import {foldText} from '../utils/textFilter';
+import type {Coordinates} from '../utils/distance';
+import {findPlaces} from '../utils/placeSearch';
 import {useCustomPlaces} from './useCustomPlaces';
 import {usePlaceSearch, type PlaceSearchState} from './usePlaceSearch';
 import {useSavedPlaces} from './useSavedPlaces';
 import {useOperations} from './useSyncStatus';
-
-const MAX_LOCAL_RESULT_COUNT = 20;
-
-/** Returns the places whose name and city contain every word of `text`, nearest first. */
-function findPlaces(
-  places: Place[],
-  text: string,
-  origin: Coordinates | null,
-): Place[] {
-  const words = foldText(text).split(/\s+/);
-  const getDistance = (place: Place) =>
-    getPlaceDistance(place, origin) ?? Number.MAX_SAFE_INTEGER;
-  return places
-    .filter(({name, city}) => {
-      const searchableText = foldText(`${name} ${city}`);
-      return words.every(word => searchableText.includes(word));
-    })
-    .sort((a, b) => getDistance(a) - getDistance(b))
-    .slice(0, MAX_LOCAL_RESULT_COUNT);
-}
 
 function removeDuplicates(places: Place[]): Place[] {
   return [...new Map(places.map(place => [place.id, place])).values()];

@@ -18,7 +18,7 @@ export interface MapCamera {
 }
 
 /** Pins closer than this many points form a cluster, up to `MAX_CLUSTER_ZOOM`. */
-export const CLUSTER_RADIUS = 40;
+export const CLUSTER_RADIUS = 30;
 export const MAX_CLUSTER_ZOOM = 16;
 
 /** A north-up map that fills its parent, in the active theme. */

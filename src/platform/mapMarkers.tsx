@@ -114,8 +114,8 @@ const useStyles = createStyles(({colors}) => ({
     borderWidth: 1,
     backgroundColor: colors.surface,
   },
-  cluster: {width: 38, height: 38, backgroundColor: colors.inverseSurface},
-  count: {fontSize: 12, fontWeight: '800'},
+  cluster: {width: 34, height: 34, backgroundColor: colors.textSecondary},
+  count: {fontSize: 11, fontWeight: '800'},
   halo: {
     position: 'absolute',
     width: MARKER_SIZE,

@@ -31,7 +31,7 @@ test('Search this area loads the places where the map was dragged', async ({
 }) => {
   const page = await openApp(account, {path: '/map'});
   await pressControl(page, 'Search this area');
-  await expect(page.getByText('Nearest 50 places')).toBeVisible();
+  await expect(page.getByText('Nearest 30 places')).toBeVisible();
   await page.mouse.move(370, 650);
   await page.mouse.down();
   await page.mouse.move(20, 650, {steps: 5});
@@ -42,7 +42,7 @@ test('Search this area loads the places where the map was dragged', async ({
 
   const {searchParams} = new URL((await response).url());
   expect(Number(searchParams.get('lng'))).toBeGreaterThan(24.942);
-  await expect(page.getByText('Nearest 50 places')).toBeVisible();
+  await expect(page.getByText('Nearest 30 places')).toBeVisible();
 });
 
 test('Near… searches another city', async ({openApp, account}) => {

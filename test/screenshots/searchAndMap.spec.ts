@@ -20,9 +20,9 @@ test('map', async ({openApp, demoAccount}) => {
   await pressControl(page, 'Wishlist');
   await pressControl(page, 'Friends');
   await pressControl(page, 'Search this area');
-  await captureWhenVisible(page, 'Nearest 50 places', 'map-results');
+  await captureWhenVisible(page, 'Nearest 30 places', 'map-results');
 
-  await pressControl(page, 'Nearest 50 places');
+  await pressControl(page, 'Nearest 30 places');
   await captureWhenVisible(page, /Nearest to the centre/, 'map-list');
 
   await pressControl(page, 'Close');

@@ -5,7 +5,7 @@ import type {Place} from '../../types/models';
 import {Button, IconButton, openSheet} from '../shared';
 import {AreaResultsSheet} from './AreaResultsSheet';
 
-export const MAX_AREA_RESULT_COUNT = 50;
+export const MAX_AREA_RESULT_COUNT = 30;
 
 // Keeps Mapbox's logo and attribution button visible.
 const ORNAMENT_HEIGHT = 36;

@@ -95,6 +95,8 @@ const useStyles = createStyles(({colors}) => ({
     minHeight: 46,
     paddingHorizontal: spacing.gutter,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },

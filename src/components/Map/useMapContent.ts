@@ -38,9 +38,12 @@ export function useMapContent(
       kindsById.set(place.id, 'friend');
     });
     saves.savedPlaces.forEach(({place, status}) => {
-      kindsById.set(place.id, status);
       if (layers.includes(status)) {
         placesById.set(place.id, place);
+        kindsById.set(place.id, status);
+      } else if (!kindsById.has(place.id)) {
+        // A result that the user has saved must not look unsaved.
+        kindsById.set(place.id, status);
       }
     });
     const visiblePlaces = [...placesById.values()];

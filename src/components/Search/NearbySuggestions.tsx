@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useNearbyPlaces} from '../../hooks/useNearbyPlaces';
 import type {SearchArea} from '../../hooks/useSearchArea';
+import {sortByDistance} from '../../utils/placeSearch';
 import {openAddPlaceSheet} from '../CustomPlace/CustomPlaceSheet';
 import {Button, EmptyState, SectionLabel, SkeletonList} from '../shared';
 import {SearchFailure} from './SearchFailure';
@@ -72,7 +73,8 @@ export function NearbySuggestions({
   }
   return (
     <SearchResultList
-      places={data}
+      // The server sorts from the rounded origin, and the rows show exact distances.
+      places={isNearUser ? sortByDistance(data, area.userPosition) : data}
       area={area}
       header={
         <SectionLabel

@@ -90,7 +90,7 @@ interface PinLayerProps {
 }
 
 /** All pins as one clustered source and one layer. Memoized: each render serializes the shape. */
-export const PinLayer = memo(function PinLayer({
+export const PinLayer = memo(function PinLayerContent({
   pins,
   onPinsPress,
   onClusterPress,

@@ -1,0 +1,29 @@
+import type {Place} from '../types/models';
+import {getPlaceDistance, type Coordinates} from './distance';
+import {foldText} from './textFilter';
+
+const MAX_RESULT_COUNT = 20;
+
+/** Returns `places` nearest first, and those without a position last. */
+export function sortByDistance(
+  places: readonly Place[],
+  origin: Coordinates | null,
+): Place[] {
+  const getDistance = (place: Place) =>
+    getPlaceDistance(place, origin) ?? Number.MAX_SAFE_INTEGER;
+  return [...places].sort((a, b) => getDistance(a) - getDistance(b));
+}
+
+/** Returns the nearest places whose name and city contain every word of `text`. */
+export function findPlaces(
+  places: readonly Place[],
+  text: string,
+  origin: Coordinates | null,
+): Place[] {
+  const words = foldText(text).split(/\s+/);
+  const matches = places.filter(({name, city}) => {
+    const searchableText = foldText(`${name} ${city}`);
+    return words.every(word => searchableText.includes(word));
+  });
+  return sortByDistance(matches, origin).slice(0, MAX_RESULT_COUNT);
+}
