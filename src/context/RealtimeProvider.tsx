@@ -12,8 +12,10 @@ import {
 } from '../hooks/socialQueryKeys';
 import {useApi, useAuth} from '../hooks/useAuth';
 import {useIsOnline} from '../hooks/useIsOnline';
+import {useRefreshList} from '../hooks/useLists';
 import {connectRealtime} from '../services/realtime';
 import {createRefetchQueue} from '../services/refetchQueue';
+import {listsSnapshot} from '../sync/lists/listsSnapshot';
 import {savedPlacesSnapshot} from '../sync/savedPlaces/savedPlacesSnapshot';
 import {getSnapshotQueryKey} from '../sync/snapshotCache';
 import type {RealtimeEvent} from '../types/api';
@@ -23,7 +25,7 @@ import {usePlatform} from './PlatformProvider';
 const STALE_QUERY_KEYS: Partial<Record<RealtimeEvent['type'], QueryKey[]>> = {
   'notification.created': [NOTIFICATIONS_QUERY_KEY],
   'notification.read': [NOTIFICATIONS_QUERY_KEY],
-  'friendship.changed': [SOCIAL_QUERY_KEY],
+  'friendship.changed': [SOCIAL_QUERY_KEY, getSnapshotQueryKey(listsSnapshot)],
   'activity.created': [FRIEND_ACTIVITY_QUERY_KEY],
   'saved_places.changed': [getSnapshotQueryKey(savedPlacesSnapshot)],
 };
@@ -32,6 +34,7 @@ function RealtimeConnection() {
   const api = useApi();
   const {config, socket} = usePlatform();
   const queryClient = useQueryClient();
+  const refreshList = useRefreshList();
   const isOnline = useIsOnline();
   const isForeground = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
@@ -48,9 +51,20 @@ function RealtimeConnection() {
       socket,
       onConnect: () =>
         Object.values(STALE_QUERY_KEYS).flat().forEach(refetchQueries),
-      onEvent: ({type}) => STALE_QUERY_KEYS[type]?.forEach(refetchQueries),
+      onEvent: event =>
+        'list_id' in event
+          ? refreshList(event.list_id)
+          : STALE_QUERY_KEYS[event.type]?.forEach(refetchQueries),
     });
-  }, [api, config.apiUrl, isForeground, isOnline, queryClient, socket]);
+  }, [
+    api,
+    config.apiUrl,
+    isForeground,
+    isOnline,
+    queryClient,
+    refreshList,
+    socket,
+  ]);
 
   return null;
 }

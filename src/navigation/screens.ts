@@ -4,6 +4,13 @@ import {FriendProfileScreen} from '../components/Friends/FriendProfileScreen';
 import {FriendRequestsScreen} from '../components/Friends/FriendRequestsScreen';
 import {FriendsScreen} from '../components/Friends/FriendsScreen';
 import {PrivacyScreen, TermsScreen} from '../components/Legal/LegalScreens';
+import {AddListPlacesScreen} from '../components/Lists/AddListPlacesScreen';
+import {
+  ListDetailScreen,
+  ListLinkScreen,
+} from '../components/Lists/ListDetailScreen';
+import {ListMapScreen} from '../components/Lists/ListMapScreen';
+import {ListsScreen} from '../components/Lists/ListsScreen';
 import {BlockedUsersScreen} from '../components/Moderation/BlockedUsersScreen';
 import {NotificationsScreen} from '../components/Notifications/NotificationsScreen';
 import {PlaceDetailScreen} from '../components/PlaceDetail/PlaceDetailScreen';
@@ -18,10 +25,15 @@ import {UnsentChangesScreen} from '../components/Sync/UnsentChangesScreen';
 export const stackScreens = {
   Credits: CreditsScreen,
   AddFriend: AddFriendScreen,
+  AddListPlaces: AddListPlacesScreen,
   BlockedUsers: BlockedUsersScreen,
   FriendProfile: FriendProfileScreen,
   FriendRequests: FriendRequestsScreen,
   Friends: FriendsScreen,
+  ListDetail: ListDetailScreen,
+  ListLink: ListLinkScreen,
+  ListMap: ListMapScreen,
+  Lists: ListsScreen,
   Notifications: NotificationsScreen,
   PlaceDetail: PlaceDetailScreen,
   Search: SearchScreen,

@@ -3,6 +3,10 @@ import {
   customPlacesSnapshot,
 } from './customPlaces/customPlaces';
 import type {OperationDefinition, SnapshotDefinition} from './definitions';
+import {itemOperations} from './lists/itemOperations';
+import {listOperations} from './lists/listOperations';
+import {listsSnapshot} from './lists/listsSnapshot';
+import {memberOperations} from './lists/memberOperations';
 import {
   dismissReplacedTextOperation,
   replacedTextsSnapshot,
@@ -13,6 +17,7 @@ import {visitOperations} from './savedPlaces/visitOperations';
 
 export const snapshotDefinitions: SnapshotDefinition[] = [
   savedPlacesSnapshot,
+  listsSnapshot,
   replacedTextsSnapshot,
   customPlacesSnapshot,
 ];
@@ -20,6 +25,9 @@ export const snapshotDefinitions: SnapshotDefinition[] = [
 const operationDefinitions: OperationDefinition[] = [
   ...savedPlaceOperations,
   ...visitOperations,
+  ...listOperations,
+  ...itemOperations,
+  ...memberOperations,
   ...customPlaceOperations,
   dismissReplacedTextOperation,
 ];

@@ -1,6 +1,7 @@
 import {registerAccountRoutes} from './accountRoutes';
 import {registerEntitlementRoutes} from './entitlementRoutes';
 import type {InMemoryServer} from './InMemoryServer';
+import {registerListRoutes} from './listRoutes';
 import {registerPlaceRoutes} from './placeRoutes';
 import {registerReplacedTextRoutes} from './replacedTextRoutes';
 import {registerSavedPlaceRoutes} from './savedPlaceRoutes';
@@ -14,4 +15,5 @@ export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
   registerSavedPlaceRoutes,
   registerReplacedTextRoutes,
   registerSocialRoutes,
+  registerListRoutes,
 ];

@@ -9,6 +9,7 @@ import {
   sortByFriendRating,
   sortByLastVisit,
 } from '../../utils/friends';
+import {FriendLists} from '../Lists/FriendLists';
 import {EmptyState, ItemList, SegmentedControl, StatsCard} from '../shared';
 import {QueryContent, refreshQueries} from '../Social/QueryContent';
 import {FriendPlaceCard} from './FriendPlaceCard';
@@ -34,12 +35,12 @@ function groupBySegment(
   };
 }
 
-/** A friend's Wishlist, Visited and Ranked, read-only. */
+/** A friend's Wishlist, Visited, Ranked and Lists, read-only. */
 export function FriendPlaces({friend}: {friend: UserSummary}) {
   const {t} = useTranslation();
   const query = useFriendSavedPlaces(friend.id);
   const saveFromFriend = useSaveFromFriend();
-  const [segment, setSegment] = useState<Segment>('wishlist');
+  const [segment, setSegment] = useState<Segment | 'lists'>('wishlist');
   const segments = useMemo(
     () => query.data && groupBySegment(query.data),
     [query.data],
@@ -52,6 +53,31 @@ export function FriendPlaces({friend}: {friend: UserSummary}) {
     return save.current_rating === null ? null : index + 1;
   }
 
+  const header = (
+    <View style={styles.header}>
+      <UserIdentity user={friend} />
+      <StatsCard
+        stats={[
+          {label: t('tabs.wishlist'), value: segments?.wishlist.length},
+          {label: t('tabs.visited'), value: segments?.visited.length},
+        ]}
+      />
+      <SegmentedControl
+        options={[
+          {value: 'wishlist', label: t('tabs.wishlist')},
+          {value: 'visited', label: t('tabs.visited')},
+          {value: 'ranked', label: t('friends.profile.ranked')},
+          {value: 'lists', label: t('lists.title')},
+        ]}
+        value={segment}
+        onChange={setSegment}
+      />
+    </View>
+  );
+
+  if (segment === 'lists') {
+    return <FriendLists friend={friend} header={header} />;
+  }
   return (
     <ItemList
       data={segments?.[segment]}
@@ -65,26 +91,7 @@ export function FriendPlaces({friend}: {friend: UserSummary}) {
           onSave={() => saveFromFriend(item.place, friend)}
         />
       )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <UserIdentity user={friend} />
-          <StatsCard
-            stats={[
-              {label: t('tabs.wishlist'), value: segments?.wishlist.length},
-              {label: t('tabs.visited'), value: segments?.visited.length},
-            ]}
-          />
-          <SegmentedControl
-            options={[
-              {value: 'wishlist', label: t('tabs.wishlist')},
-              {value: 'visited', label: t('tabs.visited')},
-              {value: 'ranked', label: t('friends.profile.ranked')},
-            ]}
-            value={segment}
-            onChange={setSegment}
-          />
-        </View>
-      }
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryContent query={query}>
           {() => (

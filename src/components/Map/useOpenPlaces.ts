@@ -1,8 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {cachePlaces} from '../../hooks/usePlace';
+import {useOpenPlace} from '../../hooks/useOpenPlace';
 import {categoryStyles} from '../../theme';
 import type {Place} from '../../types/models';
 import {joinDetails, openActionMenu} from '../shared';
@@ -12,16 +10,10 @@ export function useOpenPlaces(
   places: readonly Place[],
 ): (placeIds: string[]) => void {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const openPlace = useOpenPlace();
 
   return useCallback(
     placeIds => {
-      function openPlace(place: Place): void {
-        cachePlaces(queryClient, [place]);
-        navigation.navigate('PlaceDetail', {placeId: place.id});
-      }
-
       const pressedPlaces = places.filter(({id}) => placeIds.includes(id));
       if (pressedPlaces.length === 1) {
         openPlace(pressedPlaces[0]);
@@ -40,6 +32,6 @@ export function useOpenPlaces(
         });
       }
     },
-    [places, navigation, queryClient, t],
+    [places, openPlace, t],
   );
 }

@@ -4,6 +4,7 @@ import {useMarkNotificationRead} from '../../hooks/useNotifications';
 import {createStyles, radii, spacing} from '../../theme';
 import type {NotificationResponse} from '../../types/api';
 import {RelationshipButtons} from '../Friends/RelationshipButtons';
+import {InvitationButtons} from '../Lists/InvitationButtons';
 import {Avatar, ContextLine, IconTile, Touchable} from '../shared';
 import {EmphasizedText} from '../Social/EmphasizedText';
 import {RelativeTime} from '../Social/RelativeTime';
@@ -19,7 +20,7 @@ export function NotificationRow({notification}: NotificationProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {mutate: markRead} = useMarkNotificationRead();
-  const {type, actor, place, resolution} = notification;
+  const {type, actor, place, list, resolution} = notification;
   const isUnread = notification.read_at === null;
 
   function openNotification() {
@@ -36,7 +37,11 @@ export function NotificationRow({notification}: NotificationProps) {
         <View style={styles.lines}>
           <EmphasizedText
             i18nKey={`notifications.message.${type}`}
-            values={{name: actor?.display_name, place: place?.name}}
+            values={{
+              name: actor?.display_name,
+              place: place?.name,
+              list: list?.name ?? t('lists.invite.unavailableList'),
+            }}
           />
           {resolution && (
             <ContextLine
@@ -74,9 +79,16 @@ function NotificationIcon({notification: {type, actor}}: NotificationProps) {
   );
 }
 
-function AnswerButtons({notification: {type, actor}}: NotificationProps) {
+function AnswerButtons({notification: {type, actor, list}}: NotificationProps) {
   const styles = useStyles();
 
+  if (type === 'list_invite' && list !== null) {
+    return (
+      <View style={styles.buttons}>
+        <InvitationButtons key={list.id} list={list} />
+      </View>
+    );
+  }
   if (type !== 'friend_request' || actor === null) {
     return null;
   }

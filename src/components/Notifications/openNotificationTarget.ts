@@ -11,6 +11,9 @@ export function openNotificationTarget({
     case 'friend_accepted':
       navigationRef.navigate('FriendProfile', {userId: ref_id});
       break;
+    case 'list_invite':
+      navigationRef.navigate('ListDetail', {listId: ref_id});
+      break;
     case 'nearby':
     case 'review_reminder':
       navigationRef.navigate('PlaceDetail', {placeId: ref_id});

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import type {Place, SavedPlace} from '../../types/models';
+import {AddToListButton} from '../Lists/AddToListSheet';
 import {openSaveSheet} from '../SavePlace/SavePlaceSheet';
 import {Button} from '../shared';
 import {openVisitSheet} from '../Visits/VisitSheet';
@@ -33,6 +34,7 @@ export function PlaceActions({place, savedPlace}: PlaceActionsProps) {
           style={styles.mainAction}
         />
       )}
+      <AddToListButton place={place} />
       {savedPlace ? (
         <Button
           label={t('common.edit')}

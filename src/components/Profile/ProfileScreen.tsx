@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {spacing} from '../../theme';
+import {ListsRow} from '../Lists/ListsLinks';
 import {BlockedUsersRow} from '../Moderation/BlockedUsersRow';
 import {PlanCard} from '../Pro/PlanCard';
 import {Screen, ScrollContent, TabHeader} from '../shared';
@@ -25,6 +26,7 @@ export function ProfileScreen() {
           <PlanCard />
           <TopPlaces />
         </View>
+        <ListsRow />
         <InviteFriendRow />
         <BlockedUsersRow />
         <SignOutRow />

@@ -1,6 +1,7 @@
 import {Controller, FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Place} from '../../types/models';
+import {ListSelection} from '../Lists/ListSelection';
 import {SaveLimitCaption} from '../Pro/SaveLimitCaption';
 import {
   CategoryTile,
@@ -79,6 +80,7 @@ function SavePlaceSheet({place, defaults}: SavePlaceSheetProps) {
           placeholder={t('savePlace.sourcePlaceholder')}
           icon="account-voice"
         />
+        <ListSelection place={place} />
         <FormTextField
           control={control}
           name="note"

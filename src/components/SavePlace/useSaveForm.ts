@@ -9,6 +9,7 @@ import {useEditSavedPlace, useSavePlace} from '../../hooks/useSavedPlaceWrites';
 import type {Place, SavedPlaceStatus} from '../../types/models';
 import {getToday} from '../../utils/calendarDate';
 import {getTierScale} from '../../utils/ratings';
+import {useApplyListChoices} from '../Lists/ListSelection';
 import {showToast, useSheetSubmit} from '../shared';
 import {toVisitInput} from '../Visits/visitForm';
 import {saveFormSchema, type SaveFormValues} from './saveForm';
@@ -25,6 +26,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
   const {requireCapacity} = useSaveLimit();
   const savePlace = useSavePlace();
   const editSavedPlace = useEditSavedPlace();
+  const applyListChoices = useApplyListChoices(place);
   // Fixed when the sheet opens, so that only the user's own edits count as changes.
   const [savedPlace] = useState(useSavedPlace(place.id));
 
@@ -35,6 +37,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
       sourceNote:
         (savedPlace ? savedPlace.source_note : defaults.sourceNote) ?? '',
       note: savedPlace?.note ?? '',
+      listChoices: {},
       visitedOn: getToday(),
       rating: null,
       ratingScale: scale,
@@ -49,6 +52,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
     };
     if (savedPlace) {
       await editSavedPlace(savedPlace, fields);
+      await applyListChoices(values.listChoices);
       return;
     }
     const visit =
@@ -57,6 +61,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
         : undefined;
     await savePlace({place, ...fields, visit});
     showToast({message: t(`savePlace.savedTo.${values.status}`)});
+    await applyListChoices(values.listChoices);
   });
 
   const submitForm = () =>

@@ -5,6 +5,7 @@ import type {ActivityResponse} from '../../types/api';
 import {getFirstName} from '../../utils/friends';
 import {FriendPlaceCard} from '../Friends/FriendPlaceCard';
 import type {SaveFromFriend} from '../Friends/useSaveFromFriend';
+import {ListCard} from '../Lists/ListCard';
 import {Avatar, Touchable} from '../shared';
 import {EmphasizedText} from './EmphasizedText';
 import {RelativeTime} from './RelativeTime';
@@ -17,8 +18,9 @@ interface ActivityRowProps {
 export function ActivityRow({entry, onSave}: ActivityRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const {actor, place} = entry;
-  const verb = entry.type === 'rated' ? 'rated' : (entry.status ?? 'wishlist');
+  const {actor, place, list} = entry;
+  const verb =
+    entry.type === 'saved' ? (entry.status ?? 'wishlist') : entry.type;
 
   return (
     <View style={styles.row}>
@@ -35,6 +37,7 @@ export function ActivityRow({entry, onSave}: ActivityRowProps) {
         />
         <RelativeTime timestamp={entry.created_at} />
       </Touchable>
+      {list && <ListCard preview={list} />}
       {place && (
         <FriendPlaceCard
           place={place}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
+import {ListsButton} from '../Lists/ListsLinks';
 import {SavedPlaceBrowser} from '../SavedPlaces/SavedPlaceBrowser';
 import {SavedPlacesBoundary} from '../SavedPlaces/SavedPlacesBoundary';
 import {FloatingButton, Screen, TabHeader} from '../shared';
@@ -25,6 +26,7 @@ export function WishlistScreen() {
       <TabHeader
         title={t('tabs.wishlist')}
         subtitle={isLoading || error ? undefined : summary}
+        actions={<ListsButton />}
       />
       <SavedPlacesBoundary>
         {wishlist.length === 0 ? (

@@ -1,7 +1,7 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import {useState} from 'react';
 import {RefreshControl, StyleSheet, View} from 'react-native';
-import {FLOATING_BUTTON_CLEARANCE, spacing, useTheme} from '../../theme';
+import {FLOATING_BUTTON_CLEARANCE, spacing} from '../../theme';
+import {useRefreshProps} from './useRefreshProps';
 
 interface ItemListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -21,17 +21,7 @@ export function ItemList<Item>({
   hasFloatingButton,
   ...listProps
 }: ItemListProps<Item>) {
-  const {colors} = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshItems() {
-    setIsRefreshing(true);
-    try {
-      await onRefresh?.();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
+  const refreshProps = useRefreshProps(onRefresh);
 
   return (
     <FlashList
@@ -46,17 +36,7 @@ export function ItemList<Item>({
           ? FLOATING_BUTTON_CLEARANCE
           : spacing.gutter,
       }}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshItems}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        )
-      }
+      refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       {...listProps}
     />
   );

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useInvitationAnswer} from '../../hooks/useInvitationAnswer';
+import {useListWrites} from '../../hooks/useListWrites';
+import {spacing} from '../../theme';
+import type {InvitationAnswer, PlaceList} from '../../types/lists';
+import {Button, ContextLine, showSaveFailure} from '../shared';
+import {SyncMarker} from '../Sync/SyncMarker';
+
+const ANSWERS: InvitationAnswer[] = ['accept', 'decline'];
+
+interface InvitationButtonsProps {
+  list: Pick<PlaceList, 'id' | 'name'>;
+  onDecline?: () => void;
+}
+
+/** Accept and Decline, or the answer while it is on its way to the server. */
+export function InvitationButtons({list, onDecline}: InvitationButtonsProps) {
+  const {t} = useTranslation();
+  const {answerInvitation} = useListWrites();
+  const givenAnswer = useInvitationAnswer(list.id);
+
+  async function giveAnswer(answer: InvitationAnswer) {
+    await answerInvitation(list, answer);
+    if (answer === 'decline') {
+      onDecline?.();
+    }
+  }
+
+  if (givenAnswer) {
+    return (
+      <View style={styles.row}>
+        <ContextLine
+          icon={givenAnswer === 'accept' ? 'check' : 'close'}
+          text={t(`lists.operations.${givenAnswer}`)}
+        />
+        <SyncMarker entityId={list.id} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      {ANSWERS.map(answer => (
+        <Button
+          key={answer}
+          label={t(`lists.invite.${answer}`)}
+          aria-label={t('lists.invite.answerNamed', {
+            action: t(`lists.invite.${answer}`),
+            name: list.name,
+          })}
+          variant={answer === 'accept' ? 'primary' : 'secondary'}
+          size="small"
+          onPress={() => giveAnswer(answer).catch(showSaveFailure)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});

@@ -1,0 +1,93 @@
+import {createList, deleteList, updateList} from '../../services/lists';
+import type {UserSummary} from '../../types/api';
+import type {PlaceList} from '../../types/lists';
+import type {OperationDefinition} from '../definitions';
+import {
+  dropList,
+  editList,
+  listsSnapshot,
+  mergeList,
+  mergeNewList,
+  type ListReference,
+} from './listsSnapshot';
+
+export type ListFields = Pick<PlaceList, 'name' | 'description' | 'visibility'>;
+
+export const createListOperation: OperationDefinition<
+  {id: string; fields: ListFields; owner: UserSummary},
+  PlaceList
+> = {
+  type: 'list.create',
+  getEntityIds: ({id}) => [id],
+  apply: (editor, {id, fields, owner}, updatedAt) =>
+    editor.setItem(
+      listsSnapshot,
+      id,
+      (existing): PlaceList =>
+        existing ?? {
+          id,
+          share_url: null,
+          is_smart: false,
+          smart_rules: null,
+          ...fields,
+          role: 'owner',
+          owner,
+          members: [],
+          items: [],
+          revision: 0,
+          created_at: updatedAt,
+          updated_at: updatedAt,
+        },
+    ),
+  send: (api, {id, fields}, context) =>
+    createList(api, {id, ...fields}, context),
+  merge: mergeNewList,
+  describe: ({fields}, t) => ({
+    title: fields.name,
+    action: t('lists.operations.create'),
+    texts: [fields.description],
+  }),
+};
+
+export const editListOperation: OperationDefinition<
+  {list: ListReference; changes: Partial<ListFields>},
+  PlaceList
+> = {
+  type: 'list.edit',
+  getEntityIds: ({list}) => [list.id],
+  apply: (editor, {list, changes}, updatedAt) =>
+    editList(editor, list.id, ({visibility, share_url: shareUrl}) => ({
+      ...changes,
+      share_url:
+        (changes.visibility ?? visibility) === 'link' ? shareUrl : null,
+      updated_at: updatedAt,
+    })),
+  send: (api, {list, changes}, context) =>
+    updateList(api, list.id, changes, context),
+  merge: mergeList,
+  describe: ({list, changes}, t) => ({
+    title: list.name,
+    action: t('lists.operations.edit'),
+    texts: [changes.name, changes.description],
+  }),
+};
+
+export const deleteListOperation: OperationDefinition<
+  {list: ListReference},
+  undefined
+> = {
+  type: 'list.delete',
+  getEntityIds: ({list}) => [list.id],
+  apply: (editor, {list}) => dropList(editor, list.id),
+  send: (api, {list}, context) => deleteList(api, list.id, context),
+  describe: ({list}, t) => ({
+    title: list.name,
+    action: t('lists.operations.delete'),
+  }),
+};
+
+export const listOperations = [
+  createListOperation,
+  editListOperation,
+  deleteListOperation,
+];
