@@ -105,3 +105,42 @@ test('invitation page', async ({page}) => {
   await page.goto(`${process.env.E2E_API_URL}/u/maya_reyes`);
   await captureScreen(page, 'invitation-page');
 });
+
+test('search context and secondary states', async ({
+  account,
+  createAccount,
+  openApp,
+}) => {
+  const friend = await createAccount({name: 'maya', tier: 'pro'});
+  await friend.api.patch('/me', {display_name: 'Maya Reyes'});
+  await makeFriends(account, friend);
+  await friend.logVisit(await friend.savePlace('karl fazer'), {
+    rating: 8,
+    rating_scale: 'ten',
+  });
+  const page = await openApp(account);
+  await pressControl(page, 'Search');
+  await page.getByRole('searchbox', {name: 'Search places'}).fill('karl fazer');
+  await captureWhenVisible(page, 'Maya rated it 8', 'search-context');
+
+  await pressControl(page, 'Social', 'tab');
+  await pressControl(page, '1 Friend');
+  await pressControl(page, /@maya/);
+  await captureWhenVisible(
+    page,
+    'nothing on the wishlist',
+    'friend-profile-empty',
+  );
+  await friend.api.put(`/blocks/${account.id}`);
+  await captureWhenVisible(page, 'isn’t available', 'profile-unavailable');
+  await pressControl(page, 'Go back');
+  await captureWhenVisible(page, 'No friends yet', 'friends-empty');
+  await pressControl(page, 'Back');
+  await pressControl(page, '0 Requests');
+  await captureWhenVisible(page, 'No open requests', 'requests-empty');
+
+  await page.route('**/activity', () => {});
+  await page.goto('/social');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'social-loading');
+});
