@@ -49,6 +49,12 @@ async def test_name_outranks_a_slightly_closer_category(dataset, user):
     assert await search_names(user, "ramen") == ["Fat Ramen", "Momotoko"]
 
 
+async def test_part_of_a_japanese_name_ranks_like_its_start(dataset, user):
+    await dataset.add_places(create_record("大阪餃子"), create_record("餃子の店", move_north(100)))
+
+    assert await search_names(user, "餃子") == ["大阪餃子", "餃子の店"]
+
+
 async def test_few_nearby_matches_are_followed_by_far_ones(dataset, user):
     await dataset.add_places(create_record("Sacher Eck", VIENNA), create_record("Sachertorte"))
 

@@ -12,6 +12,7 @@ from forkmark.places.geo import DISTANCE_SQL, Position
 from forkmark.places.models import IS_LISTED_SQL
 from forkmark.places.schemas import PLACE_COLUMNS_SQL
 from forkmark.places.search.filters import ANY_CELL, TextFilters, build_cell_filter
+from forkmark.places.search.folding import is_unspaced
 
 # How many rows a scan without grid cells scores. Any more matches than this are all far away.
 MAX_GLOBAL_CANDIDATE_COUNT = 5_000
@@ -42,10 +43,12 @@ class Scope:
 
 
 def _select_best(condition: str, candidate_limit: str, distance_range: str) -> str:
+    # A script without spaces has no word starts to prefer.
     # The distance counts as 0 if the query or a user's place has no position.
     return f"""
         SELECT {PLACE_COLUMNS_SQL}, is_exact, ln(1 + distance_m / 1000) + CASE
             WHEN is_exact THEN 0
+            WHEN :is_unspaced AND strpos(search_name, :phrase) > 0 THEN 0.2
             WHEN strpos(' ' || search_name || ' ', ' ' || :phrase || ' ') > 0 THEN 0.2
             WHEN starts_with(search_name, :phrase) THEN 0.3
             WHEN strpos(search_name, :phrase) > 0 THEN 0.6
@@ -112,6 +115,7 @@ async def run_scan(
     lat, lng = scope.origin or (None, None)
     parameters = {
         **filters._asdict(),
+        "is_unspaced": is_unspaced(filters.phrase),
         "viewer_id": scope.viewer_id,
         "lat": lat,
         "lng": lng,
