@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy.dialects.postgresql import TSQUERY
-from sqlmodel import cast, col, select, text
+from sqlmodel import case, cast, col, select, text
 
 from forkmark.database import Session
 from forkmark.places.city_naming import MAX_CITY_DISTANCE_M, CityEntry, choose_city
@@ -15,6 +15,8 @@ MAX_CITY_COUNT = 10
 MAX_TERM_LENGTH = 100
 # Most alternate names are in other languages, so a shorter prefix of one is usually an accident.
 MIN_ALTERNATE_PREFIX_BYTES = 4
+# A match in the city's own name outranks one in an alternate name of a city this many times larger.
+OWN_NAME_WEIGHT = 20
 
 
 def create_city_term(name: str) -> str:
@@ -27,10 +29,11 @@ async def search_cities(session: Session, query: str) -> Sequence[City]:
     if not term:
         return []
     has_name_prefix = col(City.search_name).startswith(term)
+    weight = case((has_name_prefix, OWN_NAME_WEIGHT), else_=1)
     statement = (
         select(City)
         .where(col(City.search_terms).bool_op("@@")(cast(f"{term}:*", TSQUERY)))
-        .order_by(col(City.population).desc())
+        .order_by((col(City.population) * weight).desc())
         .limit(MAX_CITY_COUNT)
     )
     if len(term.encode()) < MIN_ALTERNATE_PREFIX_BYTES:

@@ -38,6 +38,12 @@ async def test_city_is_found_by_any_of_its_names(user, query, expected_name):
     assert (await user.list_items("/places/cities", q=query))[0]["name"] == expected_name
 
 
+async def test_own_name_outranks_an_alternate_name_of_a_larger_city(user):
+    cities = await user.list_items("/places/cities", q="mont")
+
+    assert all(city["name"].startswith("Mont") for city in cities)
+
+
 async def test_largest_namesake_comes_first(user):
     assert (await user.list_items("/places/cities", q="paris"))[0]["country_code"] == "FR"
 
