@@ -25,6 +25,7 @@ from forkmark.friends.invitation_page import router as invitation_router
 from forkmark.friends.router import router as friends_router
 from forkmark.friends.saves_router import router as friend_saves_router
 from forkmark.health.router import router as health_router
+from forkmark.imports.router import router as imports_router
 from forkmark.lists.router import router as lists_router
 from forkmark.logs import AccessLogMiddleware
 from forkmark.moderation.router import router as moderation_router
@@ -70,6 +71,7 @@ ROUTERS = [
     realtime_router,
     entitlements_router,
     exports_router,
+    imports_router,
 ]
 
 

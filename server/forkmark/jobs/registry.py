@@ -9,6 +9,7 @@ from forkmark.adapters import Adapters
 from forkmark.apple_sign_in.jobs import revoke_apple_tokens
 from forkmark.config import Settings
 from forkmark.entitlements.jobs import recheck_due_entitlements
+from forkmark.imports.jobs import process_import, sweep_imports
 from forkmark.jobs.cleanup import delete_expired_rows
 from forkmark.jobs.context import JobContext
 from forkmark.jobs.serialization import deserialize_job, serialize_job
@@ -32,12 +33,14 @@ def create_worker_settings(settings: Settings, adapters: Adapters) -> dict[str, 
     resources = create_resources(settings, adapters)
     return {
         "functions": [
+            process_import,
             func(send_due_pushes, name=SEND_JOB_NAME),
         ],
         "cron_jobs": [
             cron(delete_expired_rows, minute=0),
             cron(revoke_apple_tokens),
             cron(recheck_due_entitlements),
+            cron(sweep_imports),
             cron(send_due_pushes),
             cron(sweep_review_reminders),
         ],

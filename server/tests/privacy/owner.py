@@ -10,6 +10,7 @@ from uuid import uuid4
 
 from forkmark.notifications.models import Notification
 from tests.factories import UserClient, format_time_ago
+from tests.imports.helpers import Importer
 from tests.lists.factories import create_list, get_share_token
 
 # Text that nobody but the owner may receive. The owner's e-mail address is checked too.
@@ -20,6 +21,8 @@ SECRETS = {
     "visit note": "secret-visit-note",
     "tag": "secret-tag",
     "private list": "secret-list",
+    "imported note": "secret-imported-note",
+    "import file name": "secret-file",
 }
 
 # Text that only the owner's friends may receive.
@@ -80,6 +83,10 @@ async def create_owner(factory, client):
     notification = Notification(user_id=client.id, type="nearby", place_id=place.id)
     await factory.insert_rows(notification)
 
+    review = await Importer(factory, client).review_file(
+        f"Name,Note\nSavoy,{SECRETS['imported note']}", SECRETS["import file name"]
+    )
+
     row_ids = {
         "user_id": [client.id],
         "saved_place_id": [saved_place["id"]],
@@ -87,6 +94,7 @@ async def create_owner(factory, client):
         "tag_id": [tag_id],
         "replaced_text_id": [replaced_text["id"]],
         "list_id": list_ids,
+        "import_id": [review["id"]],
         "notification_id": [str(notification.id)],
     }
     share_token = await get_share_token(client, list_ids[-1])
@@ -111,6 +119,7 @@ def create_samples(owner):
             owner.own_place_id,
         ],
         "place_id": place_ids,
+        "rows": [[{"index": 0, "place_id": place_id}] for place_id in [None, *place_ids]],
         "predecessor_id": place_ids[::-1],
         "friend_id": row_ids["user_id"],
         "handle": [owner.client.handle],

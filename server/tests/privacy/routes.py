@@ -64,6 +64,8 @@ def list_fields(route):
 def list_values(route, field, samples):
     """The values to try for `field`. Empty for an optional field that has no sample."""
     schema = field.schema
+    if field.location == "files":
+        return [("places.csv", b"Name\nChanged")]
     if field.name in samples:
         return samples[field.name]
     if schema.get("type") == "array" and field.name.removesuffix("s") in samples:

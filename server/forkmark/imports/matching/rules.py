@@ -1,0 +1,122 @@
+"""Decides between an automatic match, a choice and no match. A wrong match is worse than none."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from forkmark.imports.matching.candidates import MAX_CHOICE_COUNT, Candidate, get_search_radius_m
+from forkmark.imports.records import SourceRow
+from forkmark.places.cities import create_city_term
+from forkmark.places.geo import Position, get_distance_m
+from forkmark.places.search.folding import fold_text, list_symbols, split_words
+
+# How far apart two sources put the same door.
+MAX_MATCH_DISTANCE_M = 150
+# Within this distance, a branch is the one that is meant unless another is as close.
+SAME_BUILDING_DISTANCE_M = 25
+MAX_APPROXIMATE_MATCH_DISTANCE_M = 1_000
+
+
+class Outcome(NamedTuple):
+    place_id: UUID | None
+    candidate_ids: list[UUID]
+
+
+def choose_match(
+    row: SourceRow, candidates: Sequence[Candidate], city_names: Sequence[str]
+) -> Outcome:
+    """`city_names` holds GeoNames' name for `row.city`, if it has one."""
+    if origin := row.position or row.approximate_position:
+        choices, matches = _compare_by_distance(row, origin, candidates)
+    elif row.city or row.address:
+        choices, matches = _compare_by_locality(row, candidates, city_names)
+    else:
+        namesakes = _list_namesakes(row, candidates)
+        # Five of the world's McDonald's would be no choice at all.
+        choices, matches = namesakes if len(namesakes) <= MAX_CHOICE_COUNT else [], []
+    place_id = matches[0].id if len(matches) == 1 else None
+    choice_ids = dict.fromkeys(choice.id for choice in [*matches, *choices])
+    return Outcome(place_id, list(choice_ids)[:MAX_CHOICE_COUNT])
+
+
+def _compare_by_distance(
+    row: SourceRow, origin: Position, candidates: Sequence[Candidate]
+) -> tuple[list[Candidate], list[Candidate]]:
+    """The choices, best first, and the namesakes whose location agrees."""
+    distances_m = {
+        candidate: get_distance_m(origin, candidate.position)
+        for candidate in candidates
+        if candidate.position
+    }
+
+    def list_within(radius_m: float) -> list[Candidate]:
+        nearby = [candidate for candidate in distances_m if distances_m[candidate] <= radius_m]
+        return sorted(nearby, key=distances_m.__getitem__)
+
+    namesakes = _list_namesakes(row, list_within(get_search_radius_m(row)))
+    unlocated = [candidate for candidate in candidates if not candidate.position]
+    similar = list_within(min(get_search_radius_m(row), MAX_APPROXIMATE_MATCH_DISTANCE_M))
+    choices = [*namesakes, *unlocated, *similar]
+    if row.position:
+        matches = (
+            _list_namesakes(row, list_within(SAME_BUILDING_DISTANCE_M))
+            or [namesake for namesake in namesakes if _has_same_address(row, namesake)]
+            or _list_namesakes(row, list_within(MAX_MATCH_DISTANCE_M))
+        )
+        return choices, matches
+    # An approximate position cannot tell branches apart.
+    is_certain = len(namesakes) == 1 and namesakes[0] in similar
+    return choices, namesakes if is_certain else []
+
+
+def _compare_by_locality(
+    row: SourceRow, candidates: Sequence[Candidate], city_names: Sequence[str]
+) -> tuple[list[Candidate], list[Candidate]]:
+    """The choices, best first, and the namesakes whose address or city agrees."""
+    city_terms = set(map(create_city_term, [row.city, *city_names]))
+    local = [candidate for candidate in candidates if _is_in_city(row, city_terms, candidate)]
+    namesakes = _list_namesakes(row, local)
+    at_address = [candidate for candidate in candidates if _has_same_address(row, candidate)]
+    unlocated = [candidate for candidate in candidates if not candidate.city]
+    choices = [*at_address, *namesakes, *unlocated, *local]
+    if matches := [namesake for namesake in namesakes if namesake in at_address]:
+        return choices, matches
+    is_certain = len(namesakes) == 1 and not _has_other_address(row, namesakes[0])
+    return choices, namesakes if is_certain else []
+
+
+def _create_name_key(name: str) -> str:
+    """Ignores case, accents, punctuation, spacing and "and"."""
+    return "".join(word for word in split_words(name) if word != "and") or "".join(
+        list_symbols(name)
+    )
+
+
+def _list_namesakes(row: SourceRow, candidates: Sequence[Candidate]) -> list[Candidate]:
+    key = _create_name_key(row.name)
+    return [candidate for candidate in candidates if _create_name_key(candidate.name) == key]
+
+
+def _is_in_city(row: SourceRow, city_terms: set[str], candidate: Candidate) -> bool:
+    country_codes = {row.country_code, candidate.country_code} - {""}
+    if not candidate.city or len(country_codes) > 1:
+        return False
+    if row.city:
+        return create_city_term(candidate.city) in city_terms
+    # The street is left out, so that "12 London Road, Leeds" is not in London.
+    street, separator, locality = row.address.partition(",")
+    return f" {fold_text(candidate.city)} " in f" {fold_text(locality if separator else street)} "
+
+
+def _contains_street(row: SourceRow, candidate: Candidate) -> bool:
+    street_words = split_words(candidate.address.partition(",")[0])
+    return set(street_words) <= set(split_words(row.address))
+
+
+def _has_same_address(row: SourceRow, candidate: Candidate) -> bool:
+    has_house_number = any(map(str.isdigit, candidate.address.partition(",")[0]))
+    return has_house_number and _contains_street(row, candidate)
+
+
+def _has_other_address(row: SourceRow, candidate: Candidate) -> bool:
+    return bool(row.address) and not _contains_street(row, candidate)

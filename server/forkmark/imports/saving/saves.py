@@ -1,0 +1,178 @@
+"""Creates saved places and visits. A place that is already saved gains only what it lacks."""
+
+import math
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import select
+
+from forkmark.clock import get_current_time
+from forkmark.database import Session
+from forkmark.imports.parsing.errors import quote_value
+from forkmark.imports.parsing.rows import join_paragraphs
+from forkmark.imports.queries import is_any_of
+from forkmark.imports.records import SourceRow, SourceVisit
+from forkmark.imports.saving.notes import NOTE_FIRST, SOURCE_NOTE_FIRST, append_text, split_text
+from forkmark.imports.saving.places import ResolvedRow
+from forkmark.imports.saving.tags import TagWriter
+from forkmark.saved_places.models import RatingScale, SavedPlace, SavedPlaceStatus, Visit
+from forkmark.tags.models import SavedPlaceTag
+from forkmark.users.models import Tier, User
+
+MAX_NAMED_PLACE_COUNT = 3
+
+
+class SaveWriter:
+    def __init__(self, session: Session, user: User, tags: TagWriter) -> None:
+        self._session = session
+        self._user = user
+        self._tags = tags
+        self._now = get_current_time()
+        self._shortened_names: dict[str, None] = {}
+        self._has_tags_in_notes = False
+        self._has_converted_ratings = False
+        self.saved_place_count = 0
+        self.visit_count = 0
+
+    async def write_rows(self, rows: Sequence[ResolvedRow]) -> None:
+        rows = [row for row in rows if row.source.status]
+        saved_places = await self._read_saved_places([row.place_id for row in rows])
+        visits = await self._read_visits([saved_place.id for saved_place in saved_places.values()])
+        stored_texts = {key: (save.note, save.source_note) for key, save in saved_places.items()}
+        new_visits, assignments = [], []
+        for row in rows:
+            if row.place_id not in saved_places:
+                saved_places[row.place_id] = self._add_saved_place(row)
+            saved_place = saved_places[row.place_id]
+            self._append_text(saved_place, row.source, row.source.note)
+            self._append_text(saved_place, row.source, row.source.source_note, SOURCE_NOTE_FIRST)
+            new_visits += self._merge_visits(saved_place, row.source, visits[saved_place.id])
+            assignments += self._list_tag_assignments(saved_place, row.source)
+        for place_id, texts in stored_texts.items():
+            if (saved_places[place_id].note, saved_places[place_id].source_note) != texts:
+                saved_places[place_id].updated_at = self._now
+        await self._session.flush()
+        self._session.add_all(new_visits)
+        self.visit_count += len(new_visits)
+        if assignments:
+            statement = insert(SavedPlaceTag).on_conflict_do_nothing()
+            await self._session.exec(statement, params=assignments)
+
+    def list_notices(self) -> list[str]:
+        notices = []
+        if self._has_tags_in_notes:
+            reason = "were over a limit" if self._user.tier == Tier.PRO else "come with Pro"
+            notices.append(f"Some tags {reason}, so we wrote them in each place’s note.")
+        if self._has_converted_ratings:
+            notices.append("Ratings out of 10 became stars. Each visit’s note has the original.")
+        if names := list(map(quote_value, self._shortened_names)):
+            others = " and others" if len(names) > MAX_NAMED_PLACE_COUNT else ""
+            notices.append(
+                f"The text for {', '.join(names[:MAX_NAMED_PLACE_COUNT])}{others} was too long "
+                "to keep in full, so keep your file."
+            )
+        return notices
+
+    async def _read_saved_places(self, place_ids: Sequence[UUID]) -> dict[UUID, SavedPlace]:
+        query = select(SavedPlace).where(
+            SavedPlace.user_id == self._user.id, is_any_of(SavedPlace.place_id, place_ids)
+        )
+        return {save.place_id: save for save in await self._session.exec(query)}
+
+    async def _read_visits(self, saved_place_ids: Sequence[UUID]) -> defaultdict[UUID, list[Visit]]:
+        visits = defaultdict(list)
+        query = select(Visit).where(is_any_of(Visit.saved_place_id, saved_place_ids))
+        for visit in await self._session.exec(query):
+            visits[visit.saved_place_id].append(visit)
+        return visits
+
+    def _add_saved_place(self, row: ResolvedRow) -> SavedPlace:
+        # Rows without a date keep the file's order when the newest is shown first.
+        created_at = row.source.created_at or self._now - timedelta(milliseconds=row.row_index)
+        saved_place = SavedPlace(
+            user_id=self._user.id,
+            place_id=row.place_id,
+            status=row.source.status or SavedPlaceStatus.WISHLIST,
+            created_at=created_at,
+            updated_at=row.source.updated_at or self._now,
+        )
+        self._session.add(saved_place)
+        self.saved_place_count += 1
+        return saved_place
+
+    def _append_text(
+        self,
+        saved_place: SavedPlace,
+        source: SourceRow,
+        text: str | None,
+        fields: tuple[str, ...] = NOTE_FIRST,
+    ) -> None:
+        if not append_text(saved_place, text, fields):
+            self._shortened_names[source.name] = None
+
+    def _merge_visits(
+        self, saved_place: SavedPlace, source: SourceRow, visits: list[Visit]
+    ) -> list[Visit]:
+        """Add those of `source` to `visits`, the saved place's own, and return the new ones."""
+        new_visits = [
+            self._create_visit(saved_place, source, source_visit)
+            for source_visit in source.visits
+            if not any(_is_same_visit(source_visit, visit) for visit in visits)
+        ]
+        visits += new_visits
+        if source.status == SavedPlaceStatus.VISITED and (new_visits or not source.visits):
+            saved_place.status = SavedPlaceStatus.VISITED
+        if rated_visits := [visit for visit in visits if visit.rating]:
+            latest = max(rated_visits, key=lambda visit: (visit.visited_on, visit.created_at))
+            saved_place.current_rating = latest.rating
+            saved_place.rating_scale = latest.rating_scale
+        return new_visits
+
+    def _create_visit(self, saved_place: SavedPlace, row: SourceRow, source: SourceVisit) -> Visit:
+        rating, scale, text = source.rating, source.rating_scale, source.note
+        if scale == RatingScale.TEN and self._user.tier != Tier.PRO:
+            text = join_paragraphs(text, f"Rated {rating}/10")
+            rating, scale = _get_star_count(source), RatingScale.FIVE
+            self._has_converted_ratings = True
+        parts = split_text(text)
+        self._append_text(saved_place, row, "".join(parts[1:]))
+        return Visit(
+            saved_place_id=saved_place.id,
+            visited_on=source.visited_on or saved_place.created_at.date(),
+            rating=rating,
+            rating_scale=scale,
+            note=parts[0] if parts else None,
+            created_at=source.created_at or get_current_time(),
+            updated_at=source.updated_at or self._now,
+        )
+
+    def _list_tag_assignments(
+        self, saved_place: SavedPlace, source: SourceRow
+    ) -> list[dict[str, UUID]]:
+        """The tags that the user cannot have go into the note."""
+        tag_ids = {name: self._tags.get_or_create_id(name) for name in source.tag_names}
+        if other_names := [name for name, tag_id in tag_ids.items() if tag_id is None]:
+            self._append_text(saved_place, source, f"Tags: {', '.join(other_names)}")
+            self._has_tags_in_notes = True
+        return [
+            {"saved_place_id": saved_place.id, "tag_id": tag_id}
+            for tag_id in filter(None, tag_ids.values())
+        ]
+
+
+def _get_star_count(visit: SourceVisit | Visit) -> int | None:
+    if visit.rating and visit.rating_scale == RatingScale.TEN:
+        return math.ceil(visit.rating / 2)
+    return visit.rating
+
+
+def _is_same_visit(source: SourceVisit, visit: Visit) -> bool:
+    """Whether `visit` has all that `source` says, also if it was imported on another tier."""
+    return (
+        source.visited_on in (None, visit.visited_on)
+        and _get_star_count(source) in (None, _get_star_count(visit))
+        and all(part in (visit.note or "") for part in split_text(source.note)[:1])
+    )
