@@ -10,7 +10,9 @@ import {
   createSavedPlace,
   createUser,
 } from '../../../test/factories';
+import {createList} from '../../../test/listFactories';
 import {renderApp} from '../../../test/renderApp';
+import {renderListDetail} from '../../../test/renderLists';
 
 const CREATE = 'POST /places';
 const UPDATE = 'PATCH /places/{place_id}';
@@ -176,6 +178,22 @@ describe('editing', () => {
   it('renames the saved place at once while offline', async () => {
     const {setOnline} = await renderEditSheet();
     await setOnline(false);
+    await enterText('Name', 'Red Door');
+
+    await pressControl('Save changes');
+    await pressControl('Back');
+
+    expect(screen.getByText('Red Door')).toBeVisible();
+  });
+
+  it('renames the place in a list at once while offline', async () => {
+    const user = createUser();
+    const place = createPlace({name: 'Blue Door', created_by: user.id});
+    const list = createList({items: [{place, added_by: null}]});
+    const {setOnline} = await renderListDetail(list, {user});
+    await setOnline(false);
+    await pressControl('Blue Door');
+    await pressControl('Edit place details');
     await enterText('Name', 'Red Door');
 
     await pressControl('Save changes');

@@ -9,6 +9,7 @@ import {
   type SnapshotEditor,
   type Write,
 } from '../definitions';
+import {listsSnapshot} from '../lists/listsSnapshot';
 import {editSavedPlace} from '../savedPlaces/savedPlacesSnapshot';
 import {getChangedFields} from '../savedPlaces/writes';
 
@@ -24,20 +25,34 @@ export const customPlacesSnapshot: SnapshotDefinition<Place> = {
   getKey: place => place.id,
 };
 
-/** Changes the place, and its copy in the user's save. */
+/** Changes the place, and its copies in the user's save and lists. */
 function editPlace(
   editor: SnapshotEditor,
   placeId: string,
   changes: Partial<Place>,
 ): void {
+  const hasCopy = ({place}: {place: Place}) => place.id === placeId;
+  const editCopy = <Holder extends {place: Place}>(holder: Holder): Holder => ({
+    ...holder,
+    place: {...holder.place, ...changes},
+  });
+
   editor.setItem(
     customPlacesSnapshot,
     placeId,
     place => place && {...place, ...changes},
   );
-  editSavedPlace(editor, placeId, ({place}) => ({
-    place: {...place, ...changes},
-  }));
+  editSavedPlace(editor, placeId, editCopy);
+  editor.mapItems(listsSnapshot, list =>
+    list.items.some(hasCopy)
+      ? {
+          ...list,
+          items: list.items.map(item =>
+            hasCopy(item) ? editCopy(item) : item,
+          ),
+        }
+      : list,
+  );
 }
 
 const createPlaceOperation: OperationDefinition<{place: Place}, Place> = {
