@@ -105,12 +105,18 @@ def _is_in_city(row: SourceRow, city_terms: set[str], candidate: Candidate) -> b
         return create_city_term(candidate.city) in city_terms
     # The street is left out, so that "12 London Road, Leeds" is not in London.
     street, separator, locality = row.address.partition(",")
-    return f" {fold_text(candidate.city)} " in f" {fold_text(locality if separator else street)} "
+    return _contains_phrase(locality if separator else street, candidate.city)
+
+
+def _contains_phrase(text: str, phrase: str) -> bool:
+    return f" {fold_text(phrase)} " in f" {fold_text(text)} "
 
 
 def _contains_street(row: SourceRow, candidate: Candidate) -> bool:
-    street_words = split_words(candidate.address.partition(",")[0])
-    return set(street_words) <= set(split_words(row.address))
+    """The house number may come before the street in one source and after it in the other."""
+    words = split_words(candidate.address.partition(",")[0])
+    spellings = (words, words[1:] + words[:1], words[-1:] + words[:-1])
+    return not words or any(_contains_phrase(row.address, " ".join(item)) for item in spellings)
 
 
 def _has_same_address(row: SourceRow, candidate: Candidate) -> bool:
