@@ -15,6 +15,7 @@ import {BlockedUsersScreen} from '../components/Moderation/BlockedUsersScreen';
 import {NotificationsScreen} from '../components/Notifications/NotificationsScreen';
 import {PlaceDetailScreen} from '../components/PlaceDetail/PlaceDetailScreen';
 import {PaywallScreen} from '../components/Pro/PaywallScreen';
+import {RecommendationsScreen} from '../components/Recommendations/RecommendationsScreen';
 import {SearchScreen} from '../components/Search/SearchScreen';
 import {UnsentChangesScreen} from '../components/Sync/UnsentChangesScreen';
 
@@ -36,6 +37,7 @@ export const stackScreens = {
   Lists: ListsScreen,
   Notifications: NotificationsScreen,
   PlaceDetail: PlaceDetailScreen,
+  Recommendations: RecommendationsScreen,
   Search: SearchScreen,
   UnsentChanges: UnsentChangesScreen,
 };

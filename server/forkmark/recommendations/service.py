@@ -24,7 +24,7 @@ from forkmark.saved_places.models import SavedPlace
 from forkmark.saved_places.ratings import TEN_POINT_RATING
 from forkmark.users.models import User
 
-MAX_RECOMMENDATION_COUNT = 20
+MAX_RECOMMENDATION_COUNT = 10
 MIN_OVERLAP_COUNT = 2
 
 _SCORE = score_save()

@@ -1,19 +1,12 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSearchArea, type SearchArea} from '../../hooks/useSearchArea';
+import {useSearchArea} from '../../hooks/useSearchArea';
 import {categoryStyles} from '../../theme';
 import type {CityResponse} from '../../types/api';
 import type {Category} from '../../types/models';
-import {
-  Chip,
-  ChipBar,
-  openSheet,
-  Screen,
-  SearchField,
-  StackHeader,
-} from '../shared';
-import {CityPickerSheet} from './CityPickerSheet';
+import {Chip, ChipBar, Screen, SearchField, StackHeader} from '../shared';
+import {AreaChip, openCityPicker} from './AreaChip';
 import {NearbySuggestions} from './NearbySuggestions';
 import {MAX_SEARCH_LENGTH} from './searchLimits';
 import {SearchResults} from './SearchResults';
@@ -27,14 +20,6 @@ const SUGGESTED_CATEGORIES: Category[] = [
   'burger',
 ];
 
-function useAreaLabel({cityName, isNearUser}: SearchArea): string {
-  const {t} = useTranslation();
-  if (cityName) {
-    return t('search.nearCity', {city: cityName});
-  }
-  return isNearUser ? t('search.nearMe') : t('search.chooseCity');
-}
-
 export function SearchScreen({
   route,
 }: StaticScreenProps<{text: string} | undefined>) {
@@ -42,17 +27,8 @@ export function SearchScreen({
   const [text, setText] = useState(route.params?.text ?? '');
   const [chosenCity, setChosenCity] = useState<CityResponse | null>(null);
   const area = useSearchArea(chosenCity);
-  const areaLabel = useAreaLabel(area);
+  const areaChipProps = {area, onCityChange: setChosenCity};
   const searchText = text.trim();
-
-  function openCityPicker(): void {
-    openSheet(
-      <CityPickerSheet
-        isLocationDenied={area.locationStatus === 'denied'}
-        onSelect={setChosenCity}
-      />,
-    );
-  }
 
   return (
     <Screen>
@@ -66,13 +42,7 @@ export function SearchScreen({
         />
       </StackHeader>
       <ChipBar>
-        <Chip
-          label={areaLabel}
-          icon="map-marker-outline"
-          isSelected={area.origin !== null}
-          accessibilityHint={t('search.chooseCity')}
-          onPress={openCityPicker}
-        />
+        <AreaChip {...areaChipProps} />
         {searchText === '' &&
           !area.isUncovered &&
           SUGGESTED_CATEGORIES.map(category => (
@@ -85,7 +55,10 @@ export function SearchScreen({
           ))}
       </ChipBar>
       {searchText === '' ? (
-        <NearbySuggestions area={area} onChooseCity={openCityPicker} />
+        <NearbySuggestions
+          area={area}
+          onChooseCity={() => openCityPicker(areaChipProps)}
+        />
       ) : (
         <SearchResults text={searchText} area={area} />
       )}

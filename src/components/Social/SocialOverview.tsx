@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFriendRequests} from '../../hooks/useFriends';
 import {spacing} from '../../theme';
 import {useFriendsStat} from '../Friends/useFriendsStat';
+import {RecommendationsCard} from '../Recommendations/RecommendationsCard';
 import {SectionLabel, StatsCard} from '../shared';
 
 /** What Social shows above the feed. */
@@ -26,6 +27,7 @@ export function SocialOverview() {
             },
           ]}
         />
+        <RecommendationsCard />
       </View>
       <SectionLabel isInset label={t('social.activity')} />
     </View>

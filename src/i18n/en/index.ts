@@ -14,6 +14,7 @@ export {default as notifications} from './notifications.json';
 export {default as placeDetail} from './placeDetail.json';
 export {default as profile} from './profile.json';
 export {default as pro} from './pro.json';
+export {default as recommendations} from './recommendations.json';
 export {default as savedPlaces} from './savedPlaces.json';
 export {default as savePlace} from './savePlace.json';
 export {default as search} from './search.json';

@@ -1,0 +1,24 @@
+import {pressControl} from './support/actions';
+import {expect, test} from './support/fixtures';
+import {makeFriends} from './support/friends';
+
+test('a recommendation becomes a list that the group is invited to', async ({
+  createAccount,
+  openApp,
+}) => {
+  const [account, friend] = [await createAccount(), await createAccount()];
+  await makeFriends(account, friend);
+  const place = await account.savePlace('karl fazer');
+  await friend.savePlace('karl fazer');
+  const page = await openApp(account);
+  await pressControl(page, 'Social', 'tab');
+  await pressControl(page, /Where should we eat/);
+  await pressControl(page, friend.handle);
+  await expect(page.getByText('You both want to go')).toBeVisible();
+
+  await pressControl(page, 'Make it a shared list');
+
+  await expect
+    .poll(async () => (await friend.api.get('/lists')).data.items)
+    .toMatchObject([{role: 'invitee', items: [{place: {id: place.id}}]}]);
+});

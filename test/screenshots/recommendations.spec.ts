@@ -1,0 +1,45 @@
+import {pressControl} from '../e2e/support/actions';
+import {expect, test} from '../e2e/support/fixtures';
+import {makeFriends} from '../e2e/support/friends';
+import {captureScreen} from './support/captureScreen';
+
+async function openRecommendations(page) {
+  await pressControl(page, 'Social', 'tab');
+  await pressControl(page, /Where should we eat/);
+}
+
+test('a group with places in common', async ({demoAccount, openApp}) => {
+  const page = await openApp(demoAccount);
+  await openRecommendations(page);
+  await expect(page.getByText('Choose who’s coming')).toBeVisible();
+  await captureScreen(page, 'choose-friends');
+
+  for (const name of ['Maya', 'Jon']) {
+    await pressControl(page, name);
+  }
+  await expect(page.getByText('Best for all 3 of you')).toBeVisible();
+  await captureScreen(page, 'results');
+});
+
+test('a group with nothing in common', async ({createAccount, openApp}) => {
+  const [account, friend] = [await createAccount(), await createAccount()];
+  await makeFriends(account, friend);
+  await friend.logVisit(await friend.savePlace('karl fazer'), {rating: 5});
+  const page = await openApp(account);
+  await openRecommendations(page);
+  await pressControl(page, friend.handle);
+  await expect(page.getByText('Your group’s favourites')).toBeVisible();
+  await captureScreen(page, 'no-overlap');
+
+  await pressControl(page, 'Any food');
+  await pressControl(page, 'Ramen');
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  await captureScreen(page, 'empty');
+});
+
+test('no friends', async ({createAccount, openApp}) => {
+  const page = await openApp(await createAccount());
+  await openRecommendations(page);
+  await expect(page.getByText('Better with friends')).toBeVisible();
+  await captureScreen(page, 'no-friends');
+});
