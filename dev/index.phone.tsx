@@ -5,6 +5,7 @@ import {AppRegistry, DevSettings} from 'react-native';
 import Config from 'react-native-config';
 
 import {name as appName} from '../app.json';
+import {setBackgroundHandlers} from '../src/reminders/backgroundHandlers';
 import {DevApp} from './DevApp';
 import {createDevApi} from './panel/devApi';
 import {createPhoneDevPlatform} from './standIns/createPhoneDevPlatform';
@@ -15,6 +16,7 @@ const devTools = {
   devApi: createDevApi(apiUrl),
   reloadApp: () => DevSettings.reload(),
 };
+setBackgroundHandlers(devTools.platform);
 
 function PhoneDevApp() {
   return <DevApp devTools={devTools} />;

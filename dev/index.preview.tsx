@@ -4,6 +4,7 @@ import './preview/polyfills';
 import {createRoot} from 'react-dom/client';
 
 import App from '../App';
+import {setBackgroundHandlers} from '../src/reminders/backgroundHandlers';
 import {DevApp} from './DevApp';
 import {createDevApi} from './panel/devApi';
 import {createPreviewPlatform} from './standIns/browser/createPreviewPlatform';
@@ -11,8 +12,10 @@ import {createPreviewPlatform} from './standIns/browser/createPreviewPlatform';
 const {apiUrl, showDevPanel, appVersion} = window.previewSettings;
 const platform = createPreviewPlatform({apiUrl});
 platform.appVersion = appVersion ?? platform.appVersion;
+setBackgroundHandlers(platform);
 const devTools = {
   platform,
+  standIns: platform,
   devApi: createDevApi(apiUrl),
   reloadApp: () => window.location.assign('/'),
 };

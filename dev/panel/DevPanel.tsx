@@ -2,11 +2,13 @@ import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {useState} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, Text} from 'react-native';
 
-import {type DevTools, DevToolsContext} from './context';
+import {type DevTools, DevToolsContext, useDevTools} from './context';
 import {useStoredTokens} from './hooks';
 import {PANEL_COLOR, PanelButton} from './parts';
 import {AccountSection} from './sections/AccountSection';
 import {BillingSection} from './sections/BillingSection';
+import {NotificationSection} from './sections/NotificationSection';
+import {PositionSection} from './sections/PositionSection';
 import {SignInCodeSection} from './sections/SignInCodeSection';
 import {TierSection} from './sections/TierSection';
 import {SignInShortcuts} from './SignInShortcuts';
@@ -30,6 +32,7 @@ export function DevPanel({devTools}: {devTools: DevTools}) {
 }
 
 function PanelOverlay() {
+  const {standIns} = useDevTools();
   const [isOpen, setIsOpen] = useState(false);
   const isSignedOut = useStoredTokens() === null;
   const closePanel = () => setIsOpen(false);
@@ -51,6 +54,8 @@ function PanelOverlay() {
           <SignInCodeSection />
           <TierSection />
           <BillingSection />
+          {standIns && <PositionSection {...standIns} />}
+          <NotificationSection onOpenApp={closePanel} />
           <PanelButton label="Close dev panel" onPress={closePanel} />
         </ScrollView>
       </Modal>

@@ -1,6 +1,8 @@
 import axios from 'axios';
 
 import type {AuthTokens} from '../../src/platform';
+import type {SocialNotification} from '../../src/reminders/banners';
+import type {SavedPlace} from '../../src/types/models';
 
 export interface DemoAccount {
   email: string;
@@ -26,7 +28,11 @@ export type SubscriptionChange = 'lapse' | 'renew' | 'renew?store_only=true';
 
 export type DevApi = ReturnType<typeof createDevApi>;
 
-/** The routes of server/dev/, which are not in the OpenAPI file. */
+function createAuthorization(accessToken: string) {
+  return {headers: {Authorization: `Bearer ${accessToken}`}};
+}
+
+/** The panel's calls. Most go to the routes of server/dev/, which are not in the OpenAPI file. */
 export function createDevApi(apiUrl: string) {
   const client = axios.create({baseURL: `${apiUrl}/dev`, timeout: 15_000});
 
@@ -54,16 +60,50 @@ export function createDevApi(apiUrl: string) {
       accessToken: string,
       change: SubscriptionChange,
     ): Promise<void> {
-      await client.post(`/subscription/${change}`, undefined, {
-        headers: {Authorization: `Bearer ${accessToken}`},
-      });
+      await client.post(
+        `/subscription/${change}`,
+        undefined,
+        createAuthorization(accessToken),
+      );
     },
     async setTier(accessToken: string, tier: 'free' | 'pro'): Promise<void> {
-      await client.put(
-        '/tier',
-        {tier},
-        {headers: {Authorization: `Bearer ${accessToken}`}},
+      await client.put('/tier', {tier}, createAuthorization(accessToken));
+    },
+    async deliverReviewReminders(accessToken: string): Promise<void> {
+      await client.post(
+        '/review-reminders/deliver',
+        undefined,
+        createAuthorization(accessToken),
       );
+    },
+    async listSavedPlaces(accessToken: string): Promise<SavedPlace[]> {
+      const {data} = await client.get<{items: SavedPlace[]}>(
+        `${apiUrl}/saved-places`,
+        createAuthorization(accessToken),
+      );
+      return data.items;
+    },
+    /** Has a new user send the signed-in one a friend request, and returns its notification. */
+    async receiveFriendRequest(
+      accessToken: string,
+    ): Promise<SocialNotification> {
+      const authorization = createAuthorization(accessToken);
+      const {data: user} = await client.get<{handle: string}>(
+        `${apiUrl}/me`,
+        authorization,
+      );
+      const handle = `guest_${Date.now().toString(36)}`;
+      const sender = await this.signIn(`${handle}@example.com`, handle);
+      await client.post(
+        `${apiUrl}/friends/requests`,
+        {handle: user.handle},
+        createAuthorization(sender.accessToken),
+      );
+      const {data} = await client.get<{items: [SocialNotification]}>(
+        `${apiUrl}/notifications`,
+        authorization,
+      );
+      return data.items[0];
     },
   };
 }

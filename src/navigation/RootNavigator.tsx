@@ -8,6 +8,7 @@ import {useMemo} from 'react';
 import {LaunchScreen} from '../components/SignIn/LaunchScreen';
 import {usePlatform} from '../context/PlatformProvider';
 import {useAuth} from '../hooks/useAuth';
+import {DeviceNotifications} from '../reminders/DeviceNotifications';
 import {useTheme, type Theme} from '../theme';
 import {createLinking} from './linking';
 import {navigationRef} from './navigationRef';
@@ -63,6 +64,7 @@ export function RootNavigator() {
           {renderScreens(publicScreens)}
         </Stack.Group>
       </Stack.Navigator>
+      <DeviceNotifications />
     </NavigationContainer>
   );
 }

@@ -15,6 +15,9 @@ export function createLinking(
               screens: {
                 Wishlist: 'wishlist',
                 PlaceDetail: 'places/:placeId',
+                Lists: 'lists',
+                ListDetail: 'lists/:listId',
+                ListLink: 'l/:token',
               },
             },
             VisitedTab: {
@@ -32,7 +35,11 @@ export function createLinking(
             },
             ProfileTab: {
               initialRouteName: 'Profile',
-              screens: {Profile: 'profile', BlockedUsers: 'blocked-users'},
+              screens: {
+                Profile: 'profile',
+                BlockedUsers: 'blocked-users',
+                Settings: 'settings',
+              },
             },
           },
         },

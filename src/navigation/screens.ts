@@ -17,6 +17,8 @@ import {PlaceDetailScreen} from '../components/PlaceDetail/PlaceDetailScreen';
 import {PaywallScreen} from '../components/Pro/PaywallScreen';
 import {RecommendationsScreen} from '../components/Recommendations/RecommendationsScreen';
 import {SearchScreen} from '../components/Search/SearchScreen';
+import {DeleteAccountScreen} from '../components/Settings/DeleteAccountScreen';
+import {SettingsScreen} from '../components/Settings/SettingsScreen';
 import {UnsentChangesScreen} from '../components/Sync/UnsentChangesScreen';
 
 // A screen declares its params with `StaticScreenProps<Params>`; types.ts infers
@@ -28,6 +30,7 @@ export const stackScreens = {
   AddFriend: AddFriendScreen,
   AddListPlaces: AddListPlacesScreen,
   BlockedUsers: BlockedUsersScreen,
+  DeleteAccount: DeleteAccountScreen,
   FriendProfile: FriendProfileScreen,
   FriendRequests: FriendRequestsScreen,
   Friends: FriendsScreen,
@@ -39,6 +42,7 @@ export const stackScreens = {
   PlaceDetail: PlaceDetailScreen,
   Recommendations: RecommendationsScreen,
   Search: SearchScreen,
+  Settings: SettingsScreen,
   UnsentChanges: UnsentChangesScreen,
 };
 

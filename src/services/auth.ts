@@ -1,5 +1,5 @@
-import type {AuthTokens} from '../platform';
-import type {CodeVerificationRequest} from '../types/api';
+import type {AppleCredential, AuthTokens} from '../platform';
+import type {AppleSignInRequest, CodeVerificationRequest} from '../types/api';
 import {zTokensResponse} from '../types/api/zod.gen';
 import type {ApiClient} from './apiClient';
 
@@ -29,6 +29,18 @@ export function verifySignInCode(
   credentials: CodeVerificationRequest,
 ): Promise<AuthTokens> {
   return fetchTokens(api, '/auth/code/verify', credentials);
+}
+
+export function verifyAppleCredential(
+  api: ApiClient,
+  credential: AppleCredential,
+): Promise<AuthTokens> {
+  return fetchTokens(api, '/auth/apple', {
+    identity_token: credential.identityToken,
+    authorization_code: credential.authorizationCode,
+    nonce: credential.nonce,
+    full_name: credential.fullName,
+  } satisfies AppleSignInRequest);
 }
 
 export function exchangeRefreshToken(

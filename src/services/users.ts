@@ -41,3 +41,10 @@ export async function checkHandleAvailability(
   });
   return body.is_available;
 }
+
+export async function deleteAccount(
+  api: ApiClient,
+  handle: string,
+): Promise<void> {
+  await api.request({method: 'DELETE', url: '/me', params: {handle}});
+}

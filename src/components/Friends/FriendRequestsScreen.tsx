@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useFriendRequests} from '../../hooks/useFriends';
+import {PushPermissionBanner} from '../Settings/PushPermissionBanner';
 import {
   EmptyState,
   ItemList,
@@ -19,6 +20,7 @@ export function FriendRequestsScreen() {
   return (
     <Screen>
       <StackHeader title={t('friends.requests.title')} />
+      <PushPermissionBanner />
       <QueryContent query={query}>
         {({received, sent}) =>
           received.length + sent.length === 0 ? (

@@ -4,6 +4,7 @@ import {
   useNotifications,
   useUnreadCount,
 } from '../../hooks/useNotifications';
+import {PushPermissionBanner} from '../Settings/PushPermissionBanner';
 import {
   Button,
   EmptyState,
@@ -30,6 +31,7 @@ export function NotificationsScreen() {
         title={t('notifications.title')}
         actions={hasUnread && <MarkAllReadButton />}
       />
+      <PushPermissionBanner />
       <QueryContent query={query}>
         {notifications =>
           notifications.length === 0 ? (

@@ -1,13 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usePlatform} from '../../context/PlatformProvider';
-import {useActiveEntitlement} from '../../hooks/useEntitlements';
 import {spacing} from '../../theme';
 import {LegalLinks} from '../Legal/LegalLinks';
-import {AppText, Button, Card, Icon, showToast} from '../shared';
-import {getDeviceStore, getStoreName} from './storeName';
+import {AppText, Button, Card, Icon} from '../shared';
 import {usePlanSummary} from './usePlanSummary';
+import {useStoreSubscription} from './useStoreSubscription';
 
 /** The Paywall's content for a user who already has Pro. */
 export function ActivePlan() {
@@ -37,19 +35,15 @@ export function ActivePlan() {
 
 function ManageSubscription() {
   const {t} = useTranslation();
-  const {links} = usePlatform();
-  const entitlement = useActiveEntitlement();
+  const subscription = useStoreSubscription();
 
-  if (!entitlement?.expires_at) {
+  if (!subscription) {
     return null;
   }
-  const hint = t('pro.active.manageHint', {
-    store: getStoreName(entitlement.store),
-  });
-  if (entitlement.store !== getDeviceStore()) {
+  if (!subscription.openInStore) {
     return (
       <AppText color="textSecondary" align="center" style={styles.hint}>
-        {hint}
+        {subscription.hint}
       </AppText>
     );
   }
@@ -58,9 +52,7 @@ function ManageSubscription() {
       label={t('pro.active.manage')}
       variant="text"
       size="medium"
-      onPress={() =>
-        links.openStoreSubscriptions().catch(() => showToast({message: hint}))
-      }
+      onPress={subscription.openInStore}
     />
   );
 }

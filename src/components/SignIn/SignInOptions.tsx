@@ -1,16 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {usePlatform} from '../../context/PlatformProvider';
 import {spacing} from '../../theme';
 import {LegalConsent} from '../Legal/LegalLinks';
 import {Button} from '../shared';
+import {AppleSignInButton} from './AppleSignInButton';
 
 export function SignInOptions() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {appleSignIn} = usePlatform();
 
   return (
     <View style={styles.options}>
+      {appleSignIn.isSupported && <AppleSignInButton />}
       <Button
         label={t('signIn.welcome.continueWithEmail')}
         icon="email-outline"

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {Screen, ScrollContent, StackHeader} from '../shared';
+import {AboutSection} from './AboutSection';
+import {AccountSection} from './AccountSection';
+import {DataSection} from './DataSection';
+
+export function SettingsScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t('settings.title')} />
+      <ScrollContent isFullBleed>
+        <DataSection />
+        <AccountSection />
+        <AboutSection />
+      </ScrollContent>
+    </Screen>
+  );
+}
