@@ -63,6 +63,25 @@
         outline: none;
       }
 
+      /* A phone's switch. react-native-web's ignores `thumbColor` while it is on. */
+      :has(> input[role='switch']) {
+        width: 50px !important;
+        height: 30px !important;
+        > :nth-child(1) {
+          height: 100% !important;
+          border-radius: 15px !important;
+        }
+        > :nth-child(2) {
+          width: 26px !important;
+          height: 26px !important;
+          margin-left: 2px !important;
+          background: white !important;
+        }
+        &:has(> :checked) > :nth-child(2) {
+          margin-left: -28px !important;
+        }
+      }
+
       /* A phone's status bar and home indicator. react-native-safe-area-context reads
          the insets from the padding of this element. */
       body > [style*='safe-area-inset'] {
