@@ -14,6 +14,7 @@ from sqlmodel import (
     func,
     not_,
     select,
+    union,
 )
 
 from forkmark.database import Session
@@ -35,7 +36,8 @@ from forkmark.users.models import User
 from forkmark.users.schemas import UserSummary
 
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid)
-_SHARE_URL = bindparam("public_url", type_=Text) + "/l/" + col(PlaceList.share_token)
+_PUBLIC_URL = bindparam("public_url", type_=Text)
+_SHARE_URL = _PUBLIC_URL + "/l/" + col(PlaceList.share_token)
 _USER_SUMMARY = build_json_object(UserSummary, User, handle=func.coalesce(User.handle, ""))
 
 _ROLE = case(
@@ -93,13 +95,24 @@ _DOCUMENT = build_json_object(
 _DOCUMENTS = select(cast(_DOCUMENT, Text)).select_from(PlaceList)
 
 _IS_IN_SNAPSHOT = is_in_lists_of(_VIEWER_ID)
-# `revision` stands for the list's own fields and its items. People are hashed as they are shown,
-# so that a new name, a block or a deleted account needs no invalidation.
-_LIST_STATE = func.json_build_array(PlaceList.id, PlaceList.revision, _SHARE_URL, _OWNER, _MEMBERS)
+# `revision` stands for a list's own fields, items and memberships. People are hashed as they are
+# shown, so that a new name, a block or a deleted account needs no invalidation.
+_LISTS = select(PlaceList.id, PlaceList.revision, PlaceList.owner_id).where(_IS_IN_SNAPSHOT).cte()
+_USER_IDS = union(
+    select(_LISTS.c.owner_id),
+    select(ListMember.user_id).join(_LISTS, _LISTS.c.id == ListMember.list_id),
+)
+_SNAPSHOT_STATE = func.concat(
+    _PUBLIC_URL,
+    select(
+        build_json_array(func.concat(_LISTS.c.id, _LISTS.c.revision), _LISTS.c.id)
+    ).scalar_subquery(),
+    select(build_json_array(_USER_SUMMARY, User.id))
+    .where(col(User.id).in_(_USER_IDS), not_(is_blocked(_VIEWER_ID, col(User.id))))
+    .scalar_subquery(),
+)
 
-_SNAPSHOT_REVISION_QUERY = select(
-    func.md5(cast(build_json_array(_LIST_STATE, PlaceList.id), Text))
-).where(_IS_IN_SNAPSHOT)
+_SNAPSHOT_REVISION_QUERY = select(func.md5(_SNAPSHOT_STATE))
 _SNAPSHOT_QUERY = _DOCUMENTS.where(_IS_IN_SNAPSHOT).order_by(col(PlaceList.created_at).desc())
 _DOCUMENT_QUERY = _DOCUMENTS.where(
     PlaceList.id == bindparam("list_id"), is_list_visible_to(_VIEWER_ID)

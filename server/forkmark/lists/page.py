@@ -21,6 +21,7 @@ router = APIRouter(include_in_schema=False)
 class PlaceRow:
     name: str
     details: str
+    address: str
     directions_url: str | None
 
 
@@ -48,9 +49,10 @@ async def show_shared_list(token: str, session: SessionDep) -> HTMLResponse:
 
 def _create_place_row(place: Place) -> PlaceRow:
     category = place.category.replace("_", " ").capitalize()
-    location = ", ".join(filter(None, [place.address, place.city]))
-    details = [category if place.category != Category.OTHER else "", location]
-    return PlaceRow(place.name, " · ".join(filter(None, details)), _build_directions_url(place))
+    details = [category if place.category != Category.OTHER else "", place.city]
+    return PlaceRow(
+        place.name, " · ".join(filter(None, details)), place.address, _build_directions_url(place)
+    )
 
 
 def _build_directions_url(place: Place) -> str | None:

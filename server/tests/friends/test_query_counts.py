@@ -1,7 +1,7 @@
 import pytest
-from sqlalchemy import event
 
 from tests.friends.factories import answer_request, rate_place, send_request
+from tests.statements import record_statements
 
 PATHS = [
     "/activity",
@@ -39,16 +39,8 @@ async def networks(factory):
 
 
 async def count_queries(resources, user, url):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(resources.engine.sync_engine, "before_cursor_execute", record_statement)
-    try:
+    with record_statements(resources) as statements:
         assert (await user.get(url)).json()["items"] != []
-    finally:
-        event.remove(resources.engine.sync_engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 

@@ -5,7 +5,8 @@ from sqlmodel import delete
 
 from forkmark.lists.schemas import ListCollection
 from forkmark.users.models import User
-from tests.lists.factories import add_item, create_list, get_list, move_item
+from tests.friends.factories import create_friend
+from tests.lists.factories import add_collaborator, add_item, create_list, get_list, move_item
 
 
 async def watch_snapshot(user):
@@ -50,6 +51,16 @@ async def test_a_members_new_name_changes_the_etag(factory, user, collaborator, 
     has_changed = await watch_snapshot(viewer)
 
     await factory.update_user(renamed, display_name="New name")
+
+    assert await has_changed()
+
+
+async def test_blocking_another_collaborator_changes_the_etag(factory, user, collaborator, list_id):
+    blocked = await create_friend(factory, user)
+    await add_collaborator(user, list_id, blocked)
+    has_changed = await watch_snapshot(blocked)
+
+    await collaborator.put(f"/blocks/{blocked.id}")
 
     assert await has_changed()
 

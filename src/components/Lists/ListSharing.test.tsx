@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {pressControl} from '../../../test/actions';
 import {
   createItems,
@@ -38,6 +38,21 @@ describe('the share link', () => {
       url: SHARE_URL,
       title: 'Date night',
     });
+  });
+
+  it('leaves a collaborator’s screen when the owner turns it off', async () => {
+    const list = createList({
+      role: 'collaborator',
+      visibility: 'link',
+      share_url: SHARE_URL,
+    });
+    const {changeListElsewhere} = await renderListDetail(list);
+    await pressControl('Share link');
+    await screen.findByText(SHARE_URL);
+
+    await changeListElsewhere(list, {visibility: 'private', share_url: null});
+
+    await waitFor(() => expect(screen.queryByText('Copy link')).toBeNull());
   });
 
   it('can be copied once an offline request for it has synced', async () => {

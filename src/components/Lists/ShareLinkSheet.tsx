@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePlatform} from '../../context/PlatformProvider';
@@ -48,6 +49,12 @@ function ShareLinkSheet({list}: {list: PlaceList}) {
   const isDelayed = useEntitySyncStatus(list.id) !== 'synced';
   const url = list.share_url ?? '';
 
+  useEffect(() => {
+    if (list.visibility !== 'link') {
+      closeSheet();
+    }
+  }, [list.visibility, closeSheet]);
+
   function sendLink() {
     share
       .shareLink({url, title: list.name})
@@ -68,7 +75,6 @@ function ShareLinkSheet({list}: {list: PlaceList}) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      closeSheet();
       await editList(list, {visibility: 'private'}).catch(showSaveFailure);
     }
   }

@@ -14,6 +14,7 @@
     <div>
       <h2 dir="auto">{{ place.name }}</h2>
       <p class="secondary">{{ place.details }}</p>
+      <p class="secondary">{{ place.address }}</p>
     </div>
     {% if place.directions_url %}
     <a class="chip" href="{{ place.directions_url }}" aria-label="Directions to {{ place.name }}">Directions</a>

@@ -60,6 +60,7 @@ a:active { opacity: 0.7; }
 
 .cards { display: grid; gap: 8px; padding: 0; list-style: none; }
 .card > div { flex: 1; }
+.card p { font-size: 0.8125rem; }
 
 .card {
   display: flex;
