@@ -1,9 +1,13 @@
 """Every job that the worker runs."""
 
+from dataclasses import replace
 from typing import Any
 
 from arq import cron, func
 from arq.connections import RedisSettings
+from redis import ConnectionError as RedisConnectionError
+from redis.asyncio.retry import Retry
+from redis.backoff import ConstantBackoff
 
 from forkmark.adapters import Adapters
 from forkmark.apple_sign_in.jobs import revoke_apple_tokens
@@ -29,6 +33,16 @@ async def _close_resources(ctx: JobContext) -> None:
     await ctx["resources"].close()
 
 
+def _create_redis_settings(settings: Settings) -> RedisSettings:
+    """Retry every second without limit: ARQ exits on the first error of its polling loop."""
+    return replace(
+        RedisSettings.from_dsn(str(settings.redis_url)),
+        retry=Retry(ConstantBackoff(1), retries=-1),
+        retry_on_error=[RedisConnectionError],
+        retry_on_timeout=True,
+    )
+
+
 def create_worker_settings(settings: Settings, adapters: Adapters) -> dict[str, Any]:
     resources = create_resources(settings, adapters)
     return {
@@ -47,7 +61,7 @@ def create_worker_settings(settings: Settings, adapters: Adapters) -> dict[str, 
         "ctx": {"resources": resources},
         "on_startup": _start_logging,
         "on_shutdown": _close_resources,
-        "redis_settings": RedisSettings.from_dsn(str(settings.redis_url)),
+        "redis_settings": _create_redis_settings(settings),
         "queue_name": resources.redis.default_queue_name,
         "job_serializer": serialize_job,
         "job_deserializer": deserialize_job,
