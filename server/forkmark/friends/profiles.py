@@ -3,31 +3,34 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import Text, cast, col, func, select
 
 from forkmark.database import Session
 from forkmark.friends.models import Friendship, FriendshipStatus
 from forkmark.friends.schemas import FriendRequestResponse, Relationship, UserProfile
 from forkmark.friends.service import MAX_FRIEND_COUNT, find_friendship
 from forkmark.friends.visibility import (
+    VIEWER_ID,
     get_visible_user,
     is_friendship_of,
     is_user_visible_to,
     select_friend_ids,
 )
+from forkmark.sync.snapshots import build_json_object
 from forkmark.users.models import User
 from forkmark.users.schemas import UserSummary
 
 SEARCH_RESULT_COUNT = 20
 
+_FRIEND_DOCUMENTS = (
+    select(cast(build_json_object(UserSummary, User), Text))
+    .where(col(User.id).in_(select_friend_ids(VIEWER_ID)))
+    .order_by(func.lower(User.display_name), col(User.handle))
+)
 
-async def list_friends(session: Session, viewer_id: UUID) -> Sequence[User]:
-    result = await session.exec(
-        select(User)
-        .where(col(User.id).in_(select_friend_ids(viewer_id)))
-        .order_by(func.lower(User.display_name), col(User.handle))
-    )
-    return result.all()
+
+async def read_friend_documents(session: Session, viewer_id: UUID) -> Sequence[str]:
+    return (await session.exec(_FRIEND_DOCUMENTS, params={"viewer_id": viewer_id})).all()
 
 
 async def list_pending_requests(session: Session, viewer_id: UUID) -> list[FriendRequestResponse]:

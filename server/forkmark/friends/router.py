@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 from sqlmodel import col
 
 from forkmark.database import SessionDep
@@ -16,6 +16,7 @@ from forkmark.friends.schemas import (
 from forkmark.friends.visibility import get_visible_user
 from forkmark.places.schemas import QueryText
 from forkmark.resources import ResourcesDep
+from forkmark.sync.snapshots import create_collection_response
 from forkmark.users.models import User
 
 REQUEST_RATE_LIMIT = "60/hour;200/day"
@@ -40,10 +41,9 @@ async def get_user_profile(user_id: UUID, session: SessionDep, user: SocialUser)
     return await profiles.get_profile(session, user.id, user_id)
 
 
-@router.get("/friends")
-async def list_friends(session: SessionDep, user: SocialUser) -> UserSummaryCollection:
-    friends = await profiles.list_friends(session, user.id)
-    return UserSummaryCollection.model_validate({"items": friends})
+@router.get("/friends", response_model=UserSummaryCollection)
+async def list_friends(session: SessionDep, user: SocialUser) -> Response:
+    return create_collection_response(await profiles.read_friend_documents(session, user.id))
 
 
 @router.get("/friends/requests")

@@ -4,13 +4,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, select
+from sqlmodel import and_, bindparam, col, select
 
 from forkmark.clock import get_current_time
 from forkmark.database import Session
 from forkmark.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from forkmark.friends.models import Friendship, FriendshipStatus
-from forkmark.friends.visibility import get_visible_user, is_friendship_of, list_friend_ids
+from forkmark.friends.visibility import VIEWER_ID, count_friends, get_visible_user, is_friendship_of
 from forkmark.lists.members import end_collaboration
 from forkmark.notifications.models import Notification, NotificationType, Resolution
 from forkmark.notifications.service import (
@@ -25,10 +25,18 @@ from forkmark.users.models import User
 MAX_FRIEND_COUNT = 2000
 RESEND_DELAY = timedelta(days=7)
 
+_FRIENDSHIP = select(Friendship).where(is_friendship_of(VIEWER_ID, bindparam("other_id")))
+_LOCKED_USER_IDS = (
+    select(User.id)
+    .where(col(User.id).in_([VIEWER_ID, bindparam("other_id")]))
+    .order_by(col(User.id))
+    .with_for_update(key_share=True)
+)
+
 
 async def find_friendship(session: Session, user_id: UUID, other_id: UUID) -> Friendship | None:
-    query = select(Friendship).where(is_friendship_of(user_id, other_id))
-    return (await session.exec(query)).first()
+    params = {"viewer_id": user_id, "other_id": other_id}
+    return (await session.exec(_FRIENDSHIP, params=params)).first()
 
 
 async def lock_friendship(session: Session, user_id: UUID, other_id: UUID) -> Friendship | None:
@@ -37,12 +45,7 @@ async def lock_friendship(session: Session, user_id: UUID, other_id: UUID) -> Fr
     Locking in id order keeps two users who act on each other from deadlocking. The caller must
     not hold either lock yet, so these routes take a `SocialUser` and never a `WritingUser`.
     """
-    await session.exec(
-        select(User.id)
-        .where(col(User.id).in_([user_id, other_id]))
-        .order_by(col(User.id))
-        .with_for_update(key_share=True)
-    )
+    await session.exec(_LOCKED_USER_IDS, params={"viewer_id": user_id, "other_id": other_id})
     return await find_friendship(session, user_id, other_id)
 
 
@@ -148,7 +151,7 @@ async def _accept_friendship(session: Session, friendship: Friendship) -> None:
 
 
 async def _enforce_friend_limit(session: Session, user_id: UUID, message_start: str) -> None:
-    if len(await list_friend_ids(session, user_id)) >= MAX_FRIEND_COUNT:
+    if await count_friends(session, user_id) >= MAX_FRIEND_COUNT:
         message = f"{message_start} the limit of {MAX_FRIEND_COUNT:,} friends."
         raise ForbiddenError("friend_limit_reached", message)
 

@@ -3,11 +3,11 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, exists, not_, or_, select, union_all
+from sqlmodel import and_, bindparam, col, exists, not_, or_, select, union_all
 
 from forkmark.database import Session
 from forkmark.errors import ForbiddenError, NotFoundError
-from forkmark.friends.visibility import UserId, are_friends, is_blocked
+from forkmark.friends.visibility import VIEWER_ID, UserId, are_friends, is_blocked
 from forkmark.lists.models import (
     ListLinkViewer,
     ListMember,
@@ -65,13 +65,19 @@ def is_list_visible_to(viewer_id: UserId) -> ColumnElement[bool]:
     )
 
 
+_LIST = select(PlaceList).where(PlaceList.id == bindparam("list_id"))
+_LOCKED_LIST = _LIST.with_for_update(key_share=True).execution_options(populate_existing=True)
+_VISIBLE_LIST = _LIST.where(is_list_visible_to(VIEWER_ID))
+_EDITABLE_LIST = _LIST.where(is_list_editable_by(VIEWER_ID))
+
+
 def create_not_found_error() -> NotFoundError:
     return NotFoundError("list_not_found", "This list was deleted, or isn’t shared with you.")
 
 
 async def get_visible_list(session: Session, viewer_id: UUID, list_id: UUID) -> PlaceList:
-    query = select(PlaceList).where(PlaceList.id == list_id, is_list_visible_to(viewer_id))
-    place_list = (await session.exec(query)).first()
+    params = {"viewer_id": viewer_id, "list_id": list_id}
+    place_list = (await session.exec(_VISIBLE_LIST, params=params)).first()
     if place_list is None:
         raise create_not_found_error()
     return place_list
@@ -79,21 +85,23 @@ async def get_visible_list(session: Session, viewer_id: UUID, list_id: UUID) -> 
 
 async def lock_list(session: Session, list_id: UUID) -> PlaceList | None:
     """Serialize the writes to one list until the transaction ends."""
-    return await session.get(
-        PlaceList, list_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return (await session.exec(_LOCKED_LIST, params={"list_id": list_id})).first()
 
 
 async def lock_visible_list(session: Session, user: User, list_id: UUID) -> PlaceList:
-    await lock_list(session, list_id)
+    place_list = await lock_list(session, list_id)
+    if place_list is not None and place_list.owner_id == user.id:
+        return place_list
     # A second statement, so that it sees a removal which committed during the wait for the lock.
     return await get_visible_list(session, user.id, list_id)
 
 
 async def lock_editable_list(session: Session, user: User, list_id: UUID) -> PlaceList:
     place_list = await lock_visible_list(session, user, list_id)
-    is_editable = select(is_list_editable_by(user.id)).where(PlaceList.id == list_id)
-    if not (await session.exec(is_editable)).one():
+    if place_list.owner_id == user.id:
+        return place_list
+    params = {"viewer_id": user.id, "list_id": list_id}
+    if (await session.exec(_EDITABLE_LIST, params=params)).first() is None:
         raise ForbiddenError("not_list_member", "Only this list’s members can change it.")
     return place_list
 

@@ -3,13 +3,18 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlmodel import col, select, update
+from sqlmodel import bindparam, col, select, update
 
 from forkmark.database import Session
 from forkmark.lists.access import CURRENT_MEMBER_STATUSES
 from forkmark.lists.models import ListItem, ListMember, PlaceList
 from forkmark.realtime.events import ListItemAddedEvent, ListItemRemovedEvent, ListUpdatedEvent
 from forkmark.realtime.publishing import publish_event
+from forkmark.sync.revisions import build_next_revision, get_next_revision
+
+_MEMBER_IDS = select(ListMember.user_id).where(
+    ListMember.list_id == bindparam("list_id"), col(ListMember.status).in_(CURRENT_MEMBER_STATUSES)
+)
 
 
 async def announce_list_change(
@@ -22,12 +27,8 @@ async def announce_list_change(
 
     `event`, which defaults to `list.updated`, goes to those who are members at this moment.
     """
-    place_list.revision += 1
-    member_ids = await session.exec(
-        select(ListMember.user_id).where(
-            ListMember.list_id == place_list.id, col(ListMember.status).in_(CURRENT_MEMBER_STATUSES)
-        )
-    )
+    place_list.revision = get_next_revision(place_list.revision)
+    member_ids = await session.exec(_MEMBER_IDS, params={"list_id": place_list.id})
     publish_event(
         session,
         [place_list.owner_id, *member_ids, *other_recipient_ids],
@@ -42,6 +43,6 @@ async def invalidate_lists_with_places(session: Session, place_ids: Sequence[UUI
     await session.exec(
         update(PlaceList)
         .where(col(PlaceList.id).in_(list_ids))
-        .values(revision=PlaceList.revision + 1)
+        .values(revision=build_next_revision(col(PlaceList.revision)))
         .execution_options(synchronize_session=False)
     )

@@ -5,7 +5,14 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.schema import SchemaItem
-from sqlmodel import CheckConstraint, Column, Field, ForeignKeyConstraint, UniqueConstraint
+from sqlmodel import (
+    BigInteger,
+    CheckConstraint,
+    Column,
+    Field,
+    ForeignKeyConstraint,
+    UniqueConstraint,
+)
 
 from forkmark.tables import Table, create_enum_type
 
@@ -41,8 +48,8 @@ class PlaceList(Table, table=True):
     smart_rules: dict[str, Any] | None = Field(
         default=None, sa_column=Column(JSONB(none_as_null=True))
     )
-    # Incremented by every change to the list, its items or its members.
-    revision: int = 0
+    # Advanced by every change to the list, its items or its members.
+    revision: int = Field(default=0, sa_type=BigInteger)
     created_at: datetime
     updated_at: datetime
 

@@ -42,7 +42,15 @@ async def create_list_reader(
     return ListReader(session, user.id, public_url)
 
 
+async def create_write_reader(
+    session: SessionDep, user: WritingUser, public_url: PublicUrl
+) -> ListReader:
+    """Shares the route's `WritingUser`. `CurrentUser` would read the user a second time."""
+    return ListReader(session, user.id, public_url)
+
+
 Reader = Annotated[ListReader, Depends(create_list_reader, scope="function")]
+WriteReader = Annotated[ListReader, Depends(create_write_reader, scope="function")]
 Removal = Annotated[TimedWrite, Query()]
 
 
@@ -54,7 +62,7 @@ async def list_lists(reader: Reader, if_none_match: IfNoneMatch = None) -> Respo
 
 @router.post("/lists", status_code=201, **LIST_WRITE)
 async def create_list(
-    body: ListCreate, session: SessionDep, user: WritingUser, reader: Reader
+    body: ListCreate, session: SessionDep, user: WritingUser, reader: WriteReader
 ) -> Response:
     await service.create_list(session, user, body)
     return create_json_response(await reader.read_document(body.id), 201)
@@ -67,7 +75,7 @@ async def get_list(list_id: UUID, reader: Reader) -> Response:
 
 @router.patch("/lists/{list_id}", **LIST_WRITE)
 async def update_list(
-    list_id: UUID, patch: ListPatch, session: SessionDep, user: WritingUser, reader: Reader
+    list_id: UUID, patch: ListPatch, session: SessionDep, user: WritingUser, reader: WriteReader
 ) -> Response:
     await service.update_list(session, user, list_id, patch)
     return create_json_response(await reader.read_document(list_id))
@@ -82,7 +90,7 @@ async def delete_list(
 
 @router.post("/lists/{list_id}/items", status_code=201, **LIST_WRITE)
 async def add_list_item(
-    list_id: UUID, body: ListItemCreate, session: SessionDep, user: WritingUser, reader: Reader
+    list_id: UUID, body: ListItemCreate, session: SessionDep, user: WritingUser, reader: WriteReader
 ) -> Response:
     await items.add_item(session, user, list_id, body)
     return create_json_response(await reader.read_document(list_id), 201)
@@ -95,7 +103,7 @@ async def remove_list_item(
     removal: Removal,
     session: SessionDep,
     user: WritingUser,
-    reader: Reader,
+    reader: WriteReader,
 ) -> Response:
     await items.remove_item(session, user, list_id, place_id, removal)
     return create_json_response(await reader.read_document(list_id))
@@ -108,7 +116,7 @@ async def move_list_item(
     move: ListItemMove,
     session: SessionDep,
     user: WritingUser,
-    reader: Reader,
+    reader: WriteReader,
 ) -> Response:
     await items.move_item(session, user, list_id, place_id, move)
     return create_json_response(await reader.read_document(list_id))
@@ -120,7 +128,7 @@ async def invite_list_members(
     body: ListInvitationCreate,
     session: SessionDep,
     user: WritingUser,
-    reader: Reader,
+    reader: WriteReader,
 ) -> Response:
     await members.invite_friends(session, user, list_id, body.user_ids)
     return create_json_response(await reader.read_document(list_id))
@@ -135,7 +143,7 @@ async def remove_list_member(
 
 @router.post("/lists/{list_id}/invitation/accept", **LIST_WRITE)
 async def accept_list_invitation(
-    list_id: UUID, session: SessionDep, user: WritingUser, reader: Reader
+    list_id: UUID, session: SessionDep, user: WritingUser, reader: WriteReader
 ) -> Response:
     await members.answer_invitation(session, user, list_id, Resolution.ACCEPTED)
     return create_json_response(await reader.read_document(list_id))

@@ -3,18 +3,18 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, exists, not_, or_, select
+from sqlmodel import bindparam, col, exists, not_, or_, select
 
 from forkmark.database import Session
 from forkmark.errors import NotFoundError
-from forkmark.friends.visibility import are_friends
+from forkmark.friends.visibility import VIEWER_ID, UserId, are_friends
 from forkmark.lists.access import is_list_visible_to
 from forkmark.lists.models import ListItem, PlaceList
 from forkmark.places.models import Place
 from forkmark.saved_places.models import SavedPlace
 
 
-def is_place_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
+def is_place_visible_to(viewer_id: UserId) -> ColumnElement[bool]:
     """Dataset places are public. A user-created place is seen only through a visible record."""
     return or_(
         not_(col(Place.is_user_created)),
@@ -32,9 +32,14 @@ def is_place_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
     )
 
 
+_VISIBLE_PLACE = select(Place).where(
+    Place.id == bindparam("place_id"), is_place_visible_to(VIEWER_ID)
+)
+
+
 async def get_visible_place(session: Session, viewer_id: UUID, place_id: UUID) -> Place:
-    query = select(Place).where(Place.id == place_id, is_place_visible_to(viewer_id))
-    place = (await session.exec(query)).first()
+    params = {"viewer_id": viewer_id, "place_id": place_id}
+    place = (await session.exec(_VISIBLE_PLACE, params=params)).first()
     if place is None:
         raise NotFoundError("place_not_found", "We couldn’t find that place.")
     return place

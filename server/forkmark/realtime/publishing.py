@@ -1,6 +1,7 @@
 """Sends messages to users' sockets in every process, through one Redis channel."""
 
 from collections.abc import Iterable
+from functools import partial
 from typing import Literal
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from pydantic import BaseModel, ConfigDict
 from forkmark.config import Settings
 from forkmark.database import Session
 from forkmark.realtime.events import Event
+from forkmark.resources import Resources
 
 # Not forwarded to the app: each socket checks that its sign-in still exists, or closes.
 REAUTHENTICATE: Literal["reauthenticate"] = "reauthenticate"
@@ -49,12 +51,17 @@ def close_revoked_sockets(session: Session, user_id: UUID) -> None:
 
 
 def _publish_after_commit(session: Session, envelope: Envelope) -> None:
-    scheduled: set[Envelope] = session.info.setdefault("scheduled_envelopes", set())
-    if not envelope.user_ids or envelope in scheduled:
+    if not envelope.user_ids:
         return
-    scheduled.add(envelope)
-    session.run_after_commit(
-        lambda resources: resources.redis.publish(
-            get_channel_name(resources.settings), envelope.model_dump_json()
-        )
-    )
+    envelopes: list[Envelope] = session.info.setdefault("scheduled_envelopes", [])
+    if not envelopes:
+        session.run_after_commit(partial(_publish_envelopes, envelopes))
+    envelopes.append(envelope)
+
+
+async def _publish_envelopes(envelopes: list[Envelope], resources: Resources) -> None:
+    """Publish each distinct envelope in order, in one round trip."""
+    async with resources.redis.pipeline(transaction=False) as pipeline:
+        for envelope in dict.fromkeys(envelopes):
+            pipeline.publish(get_channel_name(resources.settings), envelope.model_dump_json())
+        await pipeline.execute()

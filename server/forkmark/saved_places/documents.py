@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement
-from sqlmodel import Text, cast, col, func, select
+from sqlmodel import Text, bindparam, cast, col, func, select
 
 from forkmark.database import Session
 from forkmark.places.models import Place
@@ -39,6 +39,7 @@ _DOCUMENT = build_json_object(
     tag_ids=TAG_IDS,
 )
 _DOCUMENTS = select(cast(_DOCUMENT, Text)).select_from(SavedPlace).join(Place)
+_DOCUMENT_BY_ID = _DOCUMENTS.where(SavedPlace.id == bindparam("id"))
 
 
 async def read_saved_place_documents(session: Session, user_id: UUID) -> Sequence[str]:
@@ -47,4 +48,4 @@ async def read_saved_place_documents(session: Session, user_id: UUID) -> Sequenc
 
 
 async def read_saved_place_document(session: Session, saved_place: SavedPlace) -> str:
-    return (await session.exec(_DOCUMENTS.where(SavedPlace.id == saved_place.id))).one()
+    return (await session.exec(_DOCUMENT_BY_ID, params={"id": saved_place.id})).one()

@@ -1,6 +1,6 @@
 """The rating rules."""
 
-from sqlmodel import case, col, select
+from sqlmodel import bindparam, case, col, select
 
 from forkmark.database import Session
 from forkmark.errors import InvalidInputError
@@ -13,6 +13,13 @@ NEWEST_VISIT_FIRST = (col(Visit.visited_on).desc(), col(Visit.created_at).desc()
 # Ratings are compared on the ten-point scale.
 TEN_POINT_RATING = col(SavedPlace.current_rating) * case(
     (col(SavedPlace.rating_scale) == RatingScale.FIVE, 2), else_=1
+)
+
+_LATEST_RATED_VISIT = (
+    select(Visit)
+    .where(Visit.saved_place_id == bindparam("id"), col(Visit.rating).is_not(None))
+    .order_by(*NEWEST_VISIT_FIRST)
+    .limit(1)
 )
 
 
@@ -32,12 +39,6 @@ def resolve_rating_scale(
 
 async def update_current_rating(session: Session, saved_place: SavedPlace) -> None:
     """Copy the rating of the most recent visit that has one."""
-    result = await session.exec(
-        select(Visit)
-        .where(Visit.saved_place_id == saved_place.id, col(Visit.rating).is_not(None))
-        .order_by(*NEWEST_VISIT_FIRST)
-        .limit(1)
-    )
-    visit = result.first()
+    visit = (await session.exec(_LATEST_RATED_VISIT, params={"id": saved_place.id})).first()
     saved_place.current_rating = visit.rating if visit else None
     saved_place.rating_scale = visit.rating_scale if visit else None

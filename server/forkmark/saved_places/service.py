@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import func, select
+from sqlmodel import bindparam, func, select
 
 from forkmark.activity.service import record_save_activity
 from forkmark.database import Session
@@ -16,20 +16,25 @@ from forkmark.replaced_texts.service import keep_losing_text, keep_unseen_texts
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
 from forkmark.saved_places.schemas import SavedPlaceCreate, SavedPlacePatch
 from forkmark.sync.conflicts import TimedWrite, reject_stale_write
+from forkmark.sync.revisions import get_next_revision
 from forkmark.tags.assignments import add_tags, replace_tags
 from forkmark.users.models import User
+
+_SAVED_PLACE = select(SavedPlace).where(
+    SavedPlace.user_id == bindparam("user_id"), SavedPlace.place_id == bindparam("place_id")
+)
 
 
 def mark_saved_places_changed(session: Session, user: User) -> None:
     """Call after any change to what `GET /saved-places` returns for `user`."""
-    user.saved_places_revision += 1
+    user.saved_places_revision = get_next_revision(user.saved_places_revision)
     session.add(user)
     publish_event(session, [user.id], SavedPlacesChangedEvent(), exclude_origin=True)
 
 
 async def find_saved_place(session: Session, user: User, place_id: UUID) -> SavedPlace | None:
-    query = select(SavedPlace).where(SavedPlace.user_id == user.id, SavedPlace.place_id == place_id)
-    return (await session.exec(query)).first()
+    params = {"user_id": user.id, "place_id": place_id}
+    return (await session.exec(_SAVED_PLACE, params=params)).first()
 
 
 async def get_saved_place(session: Session, user: User, place_id: UUID) -> SavedPlace:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field, Index
+from sqlmodel import BigInteger, CheckConstraint, Field, Index
 
 from forkmark.clock import get_current_time
 from forkmark.tables import Table, create_enum_type
@@ -38,8 +38,8 @@ class User(Table, table=True):
     avatar_url: str | None = None
     pro_source: ProSource = Field(default=ProSource.NONE, sa_type=create_enum_type(ProSource))
     pro_expires_at: datetime | None = None
-    # Incremented by every change to the user's saved places; it is that snapshot's ETag.
-    saved_places_revision: int = 0
+    # Advanced by every change to the user's saved places; it is that snapshot's ETag.
+    saved_places_revision: int = Field(default=0, sa_type=BigInteger)
     created_at: datetime = Field(default_factory=get_current_time)
 
     @property

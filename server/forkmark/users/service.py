@@ -8,6 +8,7 @@ from sqlmodel import col, select, update
 
 from forkmark.database import Session
 from forkmark.errors import ConflictError, ForbiddenError, UnauthorizedError
+from forkmark.sync.revisions import build_next_revision
 from forkmark.users.models import Tier, User
 
 
@@ -55,6 +56,6 @@ async def invalidate_saved_places_snapshots(
     await session.exec(
         update(User)
         .where(col(User.id).in_(user_ids))
-        .values(saved_places_revision=User.saved_places_revision + 1)
+        .values(saved_places_revision=build_next_revision(col(User.saved_places_revision)))
         .execution_options(synchronize_session=False)
     )

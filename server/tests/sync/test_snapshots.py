@@ -52,3 +52,13 @@ async def test_large_snapshot_is_compressed(user, place):
         await user.log_visit(place, note="x" * 1000)
 
     assert (await user.get("/saved-places")).headers["Content-Encoding"] == "gzip"
+
+
+async def test_write_after_a_restore_does_not_repeat_an_earlier_etag(factory, user, place):
+    await user.save_place(place)
+    headers = await get_conditional_headers(user)
+    await factory.update_user(user, saved_places_revision=0)
+
+    await user.patch(f"/saved-places/{place.id}", json={"note": "After the restore"})
+
+    assert (await user.get("/saved-places", headers=headers)).status_code == 200
