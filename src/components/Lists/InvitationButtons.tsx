@@ -48,7 +48,7 @@ export function InvitationButtons({list, onDecline}: InvitationButtonsProps) {
             action: t(`lists.invite.${answer}`),
             name: list.name,
           })}
-          variant={answer === 'accept' ? 'primary' : 'secondary'}
+          variant={answer === 'accept' ? 'primary' : 'surface'}
           size="small"
           onPress={() => giveAnswer(answer).catch(showSaveFailure)}
         />

@@ -58,7 +58,7 @@ const useStyles = createStyles(({colors}) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: HEIGHT,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -73,5 +73,5 @@ a:active { opacity: 0.7; }
 }
 
 @media (max-width: 359px) {
-  .tile { width: 32px; height: 32px; border-radius: 10px; }
+  .tile { display: none; }
 }
