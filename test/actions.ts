@@ -18,6 +18,12 @@ export async function enterText(label: string | RegExp, text: string) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+/** Drags the slider with this label to `value`. */
+export async function moveSlider(label: string, value: number) {
+  const slider = await screen.findByLabelText(label);
+  await act(async () => fireEvent(slider, 'valueChange', value));
+}
+
 /** Starts the app with `savedPlace` as its only save, on that place's detail screen. */
 export async function renderPlaceDetail(savedPlace, options = {}) {
   const app = await renderApp({savedPlaces: [savedPlace], ...options});

@@ -18,6 +18,7 @@ import {createRefetchQueue} from '../services/refetchQueue';
 import {listsSnapshot} from '../sync/lists/listsSnapshot';
 import {savedPlacesSnapshot} from '../sync/savedPlaces/savedPlacesSnapshot';
 import {getSnapshotQueryKey} from '../sync/snapshotCache';
+import {tagsSnapshot} from '../sync/tags/tagsSnapshot';
 import type {RealtimeEvent} from '../types/api';
 import {usePlatform} from './PlatformProvider';
 
@@ -27,7 +28,10 @@ const STALE_QUERY_KEYS: Partial<Record<RealtimeEvent['type'], QueryKey[]>> = {
   'notification.read': [NOTIFICATIONS_QUERY_KEY],
   'friendship.changed': [SOCIAL_QUERY_KEY, getSnapshotQueryKey(listsSnapshot)],
   'activity.created': [FRIEND_ACTIVITY_QUERY_KEY],
-  'saved_places.changed': [getSnapshotQueryKey(savedPlacesSnapshot)],
+  'saved_places.changed': [
+    getSnapshotQueryKey(savedPlacesSnapshot),
+    getSnapshotQueryKey(tagsSnapshot),
+  ],
 };
 
 function RealtimeConnection() {

@@ -1,6 +1,8 @@
 import {useMemo} from 'react';
 import {v4 as createUuid} from 'uuid';
 
+import {i18n} from '../i18n';
+import {ApiError} from '../services/apiError';
 import {createWrite, type Write} from '../sync/definitions';
 import {
   addItemOperation,
@@ -13,7 +15,11 @@ import {
   editListOperation,
   type ListFields,
 } from '../sync/lists/listOperations';
-import {toListReference, type ListReference} from '../sync/lists/listsSnapshot';
+import {
+  listsSnapshot,
+  toListReference,
+  type ListReference,
+} from '../sync/lists/listsSnapshot';
 import {
   answerInvitationOperation,
   inviteOperation,
@@ -24,6 +30,7 @@ import {getChangedFields} from '../sync/savedPlaces/writes';
 import type {UserSummary} from '../types/api';
 import type {InvitationAnswer, PlaceList} from '../types/lists';
 import type {Place} from '../types/models';
+import {MAX_LIST_COUNT} from '../utils/lists';
 import {useCurrentUser, useSyncEngine} from './useAuth';
 
 export interface NewListInput extends ListFields {
@@ -81,12 +88,19 @@ export function useListWrites() {
 
   return useMemo(
     () => ({
-      /** Resolves with the new list's id. */
+      /** Resolves with the new list's id. Also rejects at the limit, which includes Smart Lists. */
       async createList({
         places = [],
         invitees = [],
         ...fields
       }: NewListInput): Promise<string> {
+        const lists = [...engine.derived.getItems(listsSnapshot).values()];
+        if (
+          lists.filter(({role}) => role === 'owner').length >= MAX_LIST_COUNT
+        ) {
+          const message = i18n.t('lists.listLimit', {limit: MAX_LIST_COUNT});
+          throw new ApiError('list_limit_reached', message);
+        }
         const list = {id: createUuid(), name: fields.name};
         await engine.enqueue(
           createWrite(createListOperation, {
@@ -103,7 +117,10 @@ export function useListWrites() {
       },
 
       async editList(list: PlaceList, fields: Partial<ListFields>) {
-        const changes = getChangedFields<ListFields>(list, fields);
+        const changes = getChangedFields<ListFields>(
+          {...list, smart_rules: list.smart_rules ?? undefined},
+          fields,
+        );
         if (Object.keys(changes).length > 0) {
           await engine.enqueue(
             createWrite(editListOperation, {

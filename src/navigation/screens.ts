@@ -19,7 +19,9 @@ import {RecommendationsScreen} from '../components/Recommendations/Recommendatio
 import {SearchScreen} from '../components/Search/SearchScreen';
 import {DeleteAccountScreen} from '../components/Settings/DeleteAccountScreen';
 import {SettingsScreen} from '../components/Settings/SettingsScreen';
+import {SmartListScreen} from '../components/SmartLists/SmartListScreen';
 import {UnsentChangesScreen} from '../components/Sync/UnsentChangesScreen';
+import {TagsScreen} from '../components/Tags/TagsScreen';
 
 // A screen declares its params with `StaticScreenProps<Params>`; types.ts infers
 // the route types from there. Params hold ids and strings, never whole records.
@@ -43,6 +45,8 @@ export const stackScreens = {
   Recommendations: RecommendationsScreen,
   Search: SearchScreen,
   Settings: SettingsScreen,
+  SmartList: SmartListScreen,
+  Tags: TagsScreen,
   UnsentChanges: UnsentChangesScreen,
 };
 

@@ -14,10 +14,13 @@ import {
 import {savedPlaceOperations} from './savedPlaces/savedPlaceOperations';
 import {savedPlacesSnapshot} from './savedPlaces/savedPlacesSnapshot';
 import {visitOperations} from './savedPlaces/visitOperations';
+import {tagOperations} from './tags/tagOperations';
+import {tagsSnapshot} from './tags/tagsSnapshot';
 
 export const snapshotDefinitions: SnapshotDefinition[] = [
   savedPlacesSnapshot,
   listsSnapshot,
+  tagsSnapshot,
   replacedTextsSnapshot,
   customPlacesSnapshot,
 ];
@@ -28,6 +31,7 @@ const operationDefinitions: OperationDefinition[] = [
   ...listOperations,
   ...itemOperations,
   ...memberOperations,
+  ...tagOperations,
   ...customPlaceOperations,
   dismissReplacedTextOperation,
 ];

@@ -6,7 +6,7 @@ import {foldText} from './textFilter';
 export type SortOrder = 'rating' | 'dateAdded' | 'name' | 'distance';
 
 /** Sorts ascending and stably, calling `getKey` once per item. */
-function sortByKey<Item, Key extends number | string>(
+export function sortByKey<Item, Key extends number | string>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
 ): Item[] {

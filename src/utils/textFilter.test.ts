@@ -1,4 +1,5 @@
 import {createPlace, createSavedPlace, createVisit} from '../../test/factories';
+import {createTag} from '../../test/tagFactories';
 import {filterByText} from './textFilter';
 
 function countMatches(name, text) {
@@ -37,6 +38,15 @@ test.each([
   {visits: [createVisit({note: 'The tiramisù'})]},
 ])('text is found in the user’s notes (%#)', fields => {
   expect(filterByText([createSavedPlace(fields)], 'tiramisu')).toHaveLength(1);
+});
+
+test('text is found in the names of a place’s own tags', () => {
+  const tag = createTag('Terraço');
+  const tagged = createSavedPlace({tag_ids: [tag.id]});
+
+  expect(
+    filterByText([tagged, createSavedPlace()], 'fazer terraco', [tag]),
+  ).toEqual([tagged]);
 });
 
 test('blank text keeps every place', () => {

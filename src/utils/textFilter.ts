@@ -1,3 +1,4 @@
+import type {Tag} from '../types/filters';
 import type {SavedPlace} from '../types/models';
 
 /** Replacements for the characters that Unicode does not decompose. */
@@ -33,17 +34,27 @@ function getSearchableText(savedPlace: SavedPlace): string {
   return text;
 }
 
-/** Keeps the places whose name, city, category and notes contain every word of `text`. */
+/** Keeps the places whose name, city, category, notes and tags contain every word of `text`. */
 export function filterByText(
   savedPlaces: readonly SavedPlace[],
   text: string,
+  tags: readonly Tag[] = [],
 ): SavedPlace[] {
   const words = foldText(text).split(/\s+/).filter(Boolean);
   if (words.length === 0) {
     return [...savedPlaces];
   }
+  const terms = words.map(word => {
+    const tagIds = new Set(
+      tags.filter(tag => foldText(tag.name).includes(word)).map(tag => tag.id),
+    );
+    return {word, isMatchingTag: (tagId: string) => tagIds.has(tagId)};
+  });
   return savedPlaces.filter(savedPlace => {
     const searchableText = foldText(getSearchableText(savedPlace));
-    return words.every(word => searchableText.includes(word));
+    return terms.every(
+      ({word, isMatchingTag}) =>
+        searchableText.includes(word) || savedPlace.tag_ids.some(isMatchingTag),
+    );
   });
 }

@@ -73,7 +73,11 @@ export function registerListRoutes(
   server.on<ListCreate>('POST /lists', ({body}) => {
     const {id, display_name} = server.user;
     return storeList(
-      createList({...body, owner: createUserSummary({id, display_name})}),
+      createList({
+        ...body,
+        is_smart: Boolean(body.smart_rules),
+        owner: createUserSummary({id, display_name}),
+      }),
     );
   });
   for (const pattern of [

@@ -6,6 +6,7 @@ import {registerPlaceRoutes} from './placeRoutes';
 import {registerReplacedTextRoutes} from './replacedTextRoutes';
 import {registerSavedPlaceRoutes} from './savedPlaceRoutes';
 import {registerSocialRoutes} from './socialRoutes';
+import {registerTagRoutes} from './tagRoutes';
 
 /** The routes of every test. Each snapshot in src/sync/registry.ts needs one. */
 export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
@@ -16,4 +17,5 @@ export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
   registerReplacedTextRoutes,
   registerSocialRoutes,
   registerListRoutes,
+  registerTagRoutes,
 ];

@@ -2,14 +2,12 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {useLists} from '../../hooks/useLists';
 import {useListWrites} from '../../hooks/useListWrites';
 import {i18n} from '../../i18n';
-import {ApiError} from '../../services/apiError';
 import {zListVisibility} from '../../types/api/zod.gen';
 import type {PlaceList} from '../../types/lists';
 import type {Place} from '../../types/models';
-import {MAX_LIST_COUNT, MAX_LIST_NAME_LENGTH} from '../../utils/lists';
+import {MAX_LIST_NAME_LENGTH} from '../../utils/lists';
 import {
   Banner,
   FormTextField,
@@ -50,7 +48,6 @@ export function openListForm(props: ListFormProps): void {
 function ListForm({list, places, onCreate}: ListFormProps) {
   const {t} = useTranslation();
   const {createList, editList} = useListWrites();
-  const ownLists = useLists().lists.filter(({role}) => role === 'owner');
   const form = useForm<z.infer<typeof listFormSchema>>({
     resolver: zodResolver(listFormSchema),
     defaultValues: {
@@ -68,10 +65,6 @@ function ListForm({list, places, onCreate}: ListFormProps) {
     if (list) {
       await editList(list, fields);
       return;
-    }
-    if (ownLists.length >= MAX_LIST_COUNT) {
-      const message = t('lists.listLimit', {limit: MAX_LIST_COUNT});
-      throw new ApiError('list_limit_reached', message);
     }
     const listId = await createList({...fields, places});
     onCreate?.(listId);

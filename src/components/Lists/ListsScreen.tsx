@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {useLists} from '../../hooks/useLists';
+import {useSmartLists, type SmartList} from '../../hooks/useSmartLists';
 import {spacing} from '../../theme';
 import type {PlaceList} from '../../types/lists';
 import {getFirstName} from '../../utils/friends';
@@ -18,33 +19,50 @@ import {
   SkeletonList,
   StackHeader,
 } from '../shared';
+import {NewSmartListCard, SmartListCard} from '../SmartLists/SmartListCard';
 import {ListCard} from './ListCard';
 import {openListForm} from './ListForm';
 import {VISIBILITY_ICONS} from './VisibilityOptions';
 
 type Row =
-  | {type: 'section'; key: 'yours' | 'sharedWithYou'}
-  | {type: 'list'; key: string; list: PlaceList};
+  | {
+      type: 'section';
+      key: 'lists.yours' | 'lists.sharedWithYou' | 'smartLists.title';
+    }
+  | {type: 'list'; key: string; list: PlaceList}
+  | {type: 'smartList'; key: string; list: SmartList}
+  | {type: 'newSmartList'; key: string};
 
 function createSection(
-  key: 'yours' | 'sharedWithYou',
+  key: 'lists.yours' | 'lists.sharedWithYou',
   lists: PlaceList[],
 ): Row[] {
   const rows = lists.map((list): Row => ({type: 'list', key: list.id, list}));
   return rows.length > 0 ? [{type: 'section', key}, ...rows] : [];
 }
 
+function createSmartSection(smartLists: SmartList[]): Row[] {
+  return [
+    {type: 'section', key: 'smartLists.title'},
+    ...smartLists.map((list): Row => ({type: 'smartList', key: list.id, list})),
+    {type: 'newSmartList', key: 'newSmartList'},
+  ];
+}
+
 export function ListsScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {lists, isLoading, error, refresh} = useLists();
+  const {smartLists} = useSmartLists();
+  const hasLists = lists.length + smartLists.length > 0;
   const rows = [
     ...createSection(
-      'yours',
+      'lists.yours',
       lists.filter(({role}) => role === 'owner'),
     ),
+    ...createSmartSection(smartLists),
     ...createSection(
-      'sharedWithYou',
+      'lists.sharedWithYou',
       lists.filter(({role}) => role !== 'owner'),
     ),
   ];
@@ -57,6 +75,19 @@ export function ListsScreen() {
       }),
   } as const;
 
+  function renderRow({item: row}: {item: Row}) {
+    switch (row.type) {
+      case 'section':
+        return <SectionLabel label={t(row.key)} style={styles.section} />;
+      case 'list':
+        return <EditableListCard list={row.list} />;
+      case 'smartList':
+        return <SmartListCard list={row.list} />;
+      case 'newSmartList':
+        return <NewSmartListCard />;
+    }
+  }
+
   function renderContent() {
     if (isLoading) {
       return <SkeletonList rowCount={4} style={styles.section} />;
@@ -64,14 +95,17 @@ export function ListsScreen() {
     if (error) {
       return <ErrorState message={error.message} onRetry={refresh} />;
     }
-    if (rows.length === 0) {
+    if (!hasLists) {
       return (
         <EmptyState
           icon="playlist-plus"
           title={t('lists.emptyTitle')}
           message={t('lists.emptyMessage')}
-          action={newListAction}
-        />
+          action={newListAction}>
+          <View style={styles.smartListOffer}>
+            <NewSmartListCard />
+          </View>
+        </EmptyState>
       );
     }
     return (
@@ -79,16 +113,7 @@ export function ListsScreen() {
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
-        renderItem={({item: row}) =>
-          row.type === 'section' ? (
-            <SectionLabel
-              label={t(`lists.${row.key}`)}
-              style={styles.section}
-            />
-          ) : (
-            <EditableListCard list={row.list} />
-          )
-        }
+        renderItem={renderRow}
         onRefresh={refresh}
       />
     );
@@ -99,7 +124,7 @@ export function ListsScreen() {
       <StackHeader
         title={t('lists.title')}
         actions={
-          rows.length > 0 && (
+          hasLists && (
             <Button variant="tinted" size="small" {...newListAction} />
           )
         }
@@ -131,4 +156,7 @@ function EditableListCard({list}: {list: PlaceList}) {
   );
 }
 
-const styles = StyleSheet.create({section: {paddingTop: spacing.gutter}});
+const styles = StyleSheet.create({
+  section: {paddingTop: spacing.gutter},
+  smartListOffer: {alignSelf: 'stretch', marginTop: spacing.gutter},
+});

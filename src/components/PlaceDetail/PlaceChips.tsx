@@ -3,13 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {useTheme} from '../../theme';
 import type {SavedPlace} from '../../types/models';
+import {getCityKey, getPlaceCity} from '../../utils/placeGroups';
 import {rankPlaces} from '../../utils/ranking';
 import {Chip, ChipGroup} from '../shared';
+import {TagChips} from '../Tags/TagChips';
 
 export function PlaceChips({savedPlace}: {savedPlace: SavedPlace}) {
   return (
     <ChipGroup>
       <StatusChip savedPlace={savedPlace} />
+      <TagChips tagIds={savedPlace.tag_ids} />
     </ChipGroup>
   );
 }
@@ -20,13 +23,16 @@ function StatusChip({savedPlace: {place, status}}: {savedPlace: SavedPlace}) {
   const {colors} = useTheme();
   const {savedPlaces} = useSavedPlaces();
   const {id, city} = place;
+  const cityKey = getCityKey(getPlaceCity(place));
   const rank = useMemo(() => {
-    const peers = city
-      ? savedPlaces.filter(other => other.place.city === city)
+    const peers = cityKey
+      ? savedPlaces.filter(
+          other => getCityKey(getPlaceCity(other.place)) === cityKey,
+        )
       : savedPlaces;
     return rankPlaces(peers).find(entry => entry.savedPlace.place.id === id)
       ?.rank;
-  }, [savedPlaces, id, city]);
+  }, [savedPlaces, id, cityKey]);
 
   if (status === 'wishlist') {
     return (

@@ -7,6 +7,7 @@ import {BlockedUsersRow} from '../Moderation/BlockedUsersRow';
 import {PlanCard} from '../Pro/PlanCard';
 import {Screen, ScrollContent, TabHeader} from '../shared';
 import {InviteFriendRow} from '../Social/InviteFriendRow';
+import {TagsRow} from '../Tags/TagsRow';
 import {ProfileIdentity} from './ProfileIdentity';
 import {ProfileStats} from './ProfileStats';
 import {SignOutRow} from './SignOutRow';
@@ -27,6 +28,7 @@ export function ProfileScreen() {
           <TopPlaces />
         </View>
         <ListsRow />
+        <TagsRow />
         <InviteFriendRow />
         <BlockedUsersRow />
         <SignOutRow />

@@ -12,6 +12,7 @@ import {
   Sheet,
   SubmitButton,
 } from '../shared';
+import {TagSelection} from '../Tags/TagSelection';
 import {VisitFields} from '../Visits/VisitFields';
 import {NOTE_LIMIT} from '../Visits/visitForm';
 import {useSaveForm, type SaveDefaults} from './useSaveForm';
@@ -81,6 +82,7 @@ function SavePlaceSheet({place, defaults}: SavePlaceSheetProps) {
           icon="account-voice"
         />
         <ListSelection place={place} />
+        <TagSelection />
         <FormTextField
           control={control}
           name="note"

@@ -7,6 +7,7 @@ export const saveFormSchema = visitFormSchema.extend({
   status: zSavedPlaceStatus,
   sourceNote: noteSchema,
   listChoices: listChoicesSchema,
+  tagIds: z.array(z.string()),
 });
 
 export type SaveFormValues = z.infer<typeof saveFormSchema>;

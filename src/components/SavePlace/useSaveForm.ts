@@ -6,6 +6,7 @@ import {useCurrentUser} from '../../hooks/useAuth';
 import {useSaveLimit} from '../../hooks/useProAccess';
 import {useSavedPlace} from '../../hooks/useSavedPlaces';
 import {useEditSavedPlace, useSavePlace} from '../../hooks/useSavedPlaceWrites';
+import {useTagWrites} from '../../hooks/useTags';
 import type {Place, SavedPlaceStatus} from '../../types/models';
 import {getToday} from '../../utils/calendarDate';
 import {getTierScale} from '../../utils/ratings';
@@ -26,6 +27,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
   const {requireCapacity} = useSaveLimit();
   const savePlace = useSavePlace();
   const editSavedPlace = useEditSavedPlace();
+  const {assignTags} = useTagWrites();
   const applyListChoices = useApplyListChoices(place);
   // Fixed when the sheet opens, so that only the user's own edits count as changes.
   const [savedPlace] = useState(useSavedPlace(place.id));
@@ -38,6 +40,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
         (savedPlace ? savedPlace.source_note : defaults.sourceNote) ?? '',
       note: savedPlace?.note ?? '',
       listChoices: {},
+      tagIds: savedPlace?.tag_ids ?? [],
       visitedOn: getToday(),
       rating: null,
       ratingScale: scale,
@@ -52,6 +55,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
     };
     if (savedPlace) {
       await editSavedPlace(savedPlace, fields);
+      await assignTags(place, values.tagIds, savedPlace.tag_ids);
       await applyListChoices(values.listChoices);
       return;
     }
@@ -60,6 +64,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
         ? toVisitInput({...values, note: ''})
         : undefined;
     await savePlace({place, ...fields, visit});
+    await assignTags(place, values.tagIds);
     showToast({message: t(`savePlace.savedTo.${values.status}`)});
     await applyListChoices(values.listChoices);
   });

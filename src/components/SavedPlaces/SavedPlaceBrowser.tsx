@@ -1,16 +1,22 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSavedPlaces} from '../../hooks/useSavedPlaces';
+import {useFilteredPlaces} from '../../hooks/useFilteredPlaces';
+import {useProAccess} from '../../hooks/useProAccess';
+import {useTags} from '../../hooks/useTags';
 import {useUserPosition} from '../../hooks/useUserPosition';
 import {spacing} from '../../theme';
 import type {SavedPlace} from '../../types/models';
 import {sortSavedPlaces, type SortOrder} from '../../utils/sorting';
 import {filterByText} from '../../utils/textFilter';
-import {ChipBar, ItemList, SearchField} from '../shared';
+import {FiltersChip} from '../Filters/FiltersChip';
+import {NoFilterResults} from '../Filters/NoFilterResults';
+import {ProChip} from '../Filters/ProChip';
+import {useProFilter} from '../Filters/useProFilter';
+import {ChipBar, SearchField} from '../shared';
 import {DistanceSortBanner} from './DistanceSortBanner';
 import {NoMatchesState} from './NoMatchesState';
-import {SavedPlaceRow} from './SavedPlaceRow';
+import {SavedPlaceList} from './SavedPlaceList';
 import {SortChip} from './SortChip';
 
 interface SavedPlaceBrowserProps {
@@ -18,13 +24,17 @@ interface SavedPlaceBrowserProps {
   hasFloatingButton?: boolean;
 }
 
-/** The find field, sort control and list that Wishlist and Visited share. */
+/** The find field, sort, filters and list that Wishlist and Visited share. */
 export function SavedPlaceBrowser({
   savedPlaces,
   hasFloatingButton,
 }: SavedPlaceBrowserProps) {
   const {t} = useTranslation();
-  const {refresh} = useSavedPlaces();
+  const {isPro} = useProAccess();
+  const {tags} = useTags();
+  const [filter, setFilter] = useProFilter();
+  const [isGroupingChosen, setIsGroupingChosen] = useState(false);
+  const isGroupedByCity = isPro && isGroupingChosen;
   const [text, setText] = useState('');
   const [order, setOrder] = useState<SortOrder>('dateAdded');
   const {position, status: positionStatus} = useUserPosition({
@@ -36,10 +46,11 @@ export function SavedPlaceBrowser({
     () => sortSavedPlaces(savedPlaces, order, position),
     [savedPlaces, order, position],
   );
-  const visiblePlaces = useMemo(
-    () => filterByText(sortedPlaces, filterText),
-    [sortedPlaces, filterText],
+  const textMatches = useMemo(
+    () => filterByText(sortedPlaces, filterText, tags),
+    [sortedPlaces, filterText, tags],
   );
+  const visiblePlaces = useFilteredPlaces(textMatches, filter);
   const isDistanceUnknown =
     order === 'distance' &&
     !position &&
@@ -56,23 +67,33 @@ export function SavedPlaceBrowser({
       />
       <ChipBar>
         <SortChip value={order} onChange={setOrder} />
+        <FiltersChip
+          savedPlaces={textMatches}
+          filter={filter}
+          onChange={setFilter}
+        />
+        <ProChip
+          feature="cities"
+          label={t('filters.byCity')}
+          icon="city-variant-outline"
+          isSelected={isGroupedByCity}
+          onPress={() => setIsGroupingChosen(!isGroupedByCity)}
+        />
       </ChipBar>
       {isDistanceUnknown && (
         <DistanceSortBanner isDenied={positionStatus === 'denied'} />
       )}
-      {visiblePlaces.length === 0 ? (
+      {textMatches.length === 0 ? (
         <NoMatchesState text={filterText} onClear={() => setText('')} />
+      ) : visiblePlaces.length === 0 ? (
+        <NoFilterResults onClear={() => setFilter({})} />
       ) : (
-        <ItemList
-          // A new order starts at the top.
-          key={order}
-          data={visiblePlaces}
-          keyExtractor={savedPlace => savedPlace.place.id}
-          renderItem={({item}) => (
-            <SavedPlaceRow savedPlace={item} position={position} />
-          )}
+        <SavedPlaceList
+          savedPlaces={visiblePlaces}
+          order={order}
+          position={position}
+          isGroupedByCity={isGroupedByCity}
           hasFloatingButton={hasFloatingButton}
-          onRefresh={refresh}
         />
       )}
     </>

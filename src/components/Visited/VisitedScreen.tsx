@@ -6,6 +6,7 @@ import {StyleSheet} from 'react-native';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import type {TabStackParamList} from '../../navigation/types';
 import {spacing} from '../../theme';
+import {listCities} from '../../utils/placeGroups';
 import {SavedPlaceBrowser} from '../SavedPlaces/SavedPlaceBrowser';
 import {SavedPlacesBoundary} from '../SavedPlaces/SavedPlacesBoundary';
 import {
@@ -29,9 +30,10 @@ export function VisitedScreen({
     [savedPlaces],
   );
   const segment = route.params?.segment ?? 'all';
-  const cityCount = new Set(
-    visitedPlaces.map(({place}) => place.city).filter(Boolean),
-  ).size;
+  const cityCount = useMemo(
+    () => listCities(visitedPlaces).length,
+    [visitedPlaces],
+  );
   const summary = joinDetails(
     t('savedPlaces.visited.count', {count: visitedPlaces.length}),
     cityCount > 1

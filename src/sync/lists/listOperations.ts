@@ -1,5 +1,6 @@
 import {createList, deleteList, updateList} from '../../services/lists';
 import type {UserSummary} from '../../types/api';
+import type {SmartRules} from '../../types/filters';
 import type {PlaceList} from '../../types/lists';
 import type {OperationDefinition} from '../definitions';
 import {
@@ -11,14 +12,20 @@ import {
   type ListReference,
 } from './listsSnapshot';
 
-export type ListFields = Pick<PlaceList, 'name' | 'description' | 'visibility'>;
+export interface ListFields extends Pick<
+  PlaceList,
+  'name' | 'description' | 'visibility'
+> {
+  /** Only for a Smart List. */
+  smart_rules?: SmartRules;
+}
 
 export const createListOperation: OperationDefinition<
   {id: string; fields: ListFields; owner: UserSummary},
   PlaceList
 > = {
   type: 'list.create',
-  getEntityIds: ({id}) => [id],
+  getEntityIds: ({id, fields}) => [id, ...(fields.smart_rules?.tag_ids ?? [])],
   apply: (editor, {id, fields, owner}, updatedAt) =>
     editor.setItem(
       listsSnapshot,
@@ -27,7 +34,7 @@ export const createListOperation: OperationDefinition<
         existing ?? {
           id,
           share_url: null,
-          is_smart: false,
+          is_smart: fields.smart_rules !== undefined,
           smart_rules: null,
           ...fields,
           role: 'owner',
@@ -54,7 +61,10 @@ export const editListOperation: OperationDefinition<
   PlaceList
 > = {
   type: 'list.edit',
-  getEntityIds: ({list}) => [list.id],
+  getEntityIds: ({list, changes}) => [
+    list.id,
+    ...(changes.smart_rules?.tag_ids ?? []),
+  ],
   apply: (editor, {list, changes}, updatedAt) =>
     editList(editor, list.id, ({visibility, share_url: shareUrl}) => ({
       ...changes,

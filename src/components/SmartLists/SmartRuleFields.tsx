@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSavedPlaces} from '../../hooks/useSavedPlaces';
+import {zCategory} from '../../types/api/zod.gen';
+import type {SmartRules} from '../../types/filters';
+import {formatDistance} from '../../utils/distance';
+import {ChoiceChips} from '../Filters/ChoiceChips';
+import {PlaceRuleFields} from '../Filters/PlaceRuleFields';
+import {RatingLimitSlider} from '../Filters/RatingLimitSlider';
+import {Section, SectionLabel, SegmentedControl} from '../shared';
+
+const RADIUS_OPTIONS_M = [500, 1000, 2000, 5000, 10_000, 25_000];
+
+interface SmartRuleFieldsProps {
+  rules: SmartRules;
+  onChange: (changes: Partial<SmartRules>) => void;
+}
+
+export function SmartRuleFields({rules, onChange}: SmartRuleFieldsProps) {
+  const {t} = useTranslation();
+  const {savedPlaces} = useSavedPlaces();
+
+  return (
+    <>
+      <Section label={t('smartLists.form.status')}>
+        <SegmentedControl
+          options={[
+            {value: 'any', label: t('smartLists.form.anyStatus')},
+            {value: 'wishlist', label: t('tabs.wishlist')},
+            {value: 'visited', label: t('tabs.visited')},
+          ]}
+          value={rules.status ?? 'any'}
+          onChange={value => onChange({status: value === 'any' ? null : value})}
+        />
+      </Section>
+      <View>
+        <SectionLabel label={t('filters.rating')} />
+        <RatingLimitSlider
+          limit="minRating"
+          value={rules.min_rating}
+          onChange={rating => onChange({min_rating: rating})}
+        />
+      </View>
+      <Section label={t('smartLists.form.distance')}>
+        <ChoiceChips
+          options={RADIUS_OPTIONS_M}
+          value={rules.radius_m === null ? [] : [rules.radius_m]}
+          onChange={radii => onChange({radius_m: radii.at(-1) ?? null})}
+          getChoice={radius => ({label: formatDistance(radius)})}
+        />
+      </Section>
+      <PlaceRuleFields
+        savedPlaces={savedPlaces}
+        otherCategories={zCategory.options}
+        rules={rules}
+        onChange={onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+export type {
+  CityReference,
+  SmartRules,
+  TagColor,
+  TagResponse as Tag,
+} from './api';
