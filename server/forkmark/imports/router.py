@@ -36,7 +36,7 @@ async def start_import(
 
 @router.get("")
 async def list_imports(session: SessionDep, user: CurrentUser) -> ImportSummaryCollection:
-    """The imports that are being processed or have unconfirmed rows, newest first."""
+    """The imports that are being processed, have unconfirmed rows or failed, newest first."""
     imports = await service.list_unfinished_imports(session, user)
     return ImportSummaryCollection.model_validate({"items": imports})
 

@@ -13,7 +13,7 @@ from forkmark.database import Session
 from forkmark.errors import NotFoundError, TooLargeError
 from forkmark.imports.jobs import IS_UNFINISHED, enqueue_import
 from forkmark.imports.limits import MAX_FILE_BYTES
-from forkmark.imports.models import Import, ImportFile
+from forkmark.imports.models import Import, ImportFile, ImportStatus
 from forkmark.schemas import UNSTORABLE_CHARACTER_PATTERN
 from forkmark.users.models import User
 
@@ -40,7 +40,8 @@ def _clean_file_name(file_name: str) -> str:
 
 
 async def list_unfinished_imports(session: Session, user: User) -> Sequence[Import]:
-    query = select(Import).where(Import.user_id == user.id, IS_UNFINISHED)
+    has_failed = col(Import.status) == ImportStatus.FAILED
+    query = select(Import).where(Import.user_id == user.id, IS_UNFINISHED | has_failed)
     return (await session.exec(query.order_by(col(Import.created_at).desc()))).all()
 
 

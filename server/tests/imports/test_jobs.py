@@ -86,6 +86,12 @@ async def test_unreadable_file_fails_with_its_cause(importer):
     assert "“01/02/2024” is ambiguous" in review["message"]
 
 
+async def test_failed_import_is_listed(importer, user):
+    await importer.review_file("not a list of places")
+
+    assert [item["status"] for item in await user.list_items("/imports")] == ["failed"]
+
+
 async def test_unprocessed_import_cannot_be_confirmed(importer, import_id):
     assert (await importer.confirm_items({"id": import_id}, [])).status_code == 409
 

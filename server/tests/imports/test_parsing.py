@@ -181,3 +181,12 @@ def test_row_with_only_an_unknown_column_is_no_place():
 def test_coordinates_written_as_text_are_read():
     document = '{"features": [{"geometry": {"coordinates": ["24.9", "60.1"]}}]}'
     assert parse_rows(document)[0].position == (60.1, 24.9)
+
+
+def test_home_address_in_a_takeout_archive_is_skipped():
+    members = {
+        "Takeout/Maps/Labeled places.json": '{"features": [{"properties": {"name": "Home"}}]}',
+        "Takeout/Maps (your places)/Reviews.json": read_sample("Reviews.json"),
+    }
+    rows = parse_file("takeout.zip", create_archive(members)).rows
+    assert [row.name for row in rows] == ["Rymy-Eetu"]

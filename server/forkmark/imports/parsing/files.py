@@ -85,12 +85,21 @@ def _parse_archive(content: bytes) -> ParsedFile:
         except UnknownFormatError:
             merged.notices.append(f"We skipped {quote_value(path.name)}, which lists no places.")
             continue
+        if _is_labeled_places_file(path, parsed):
+            merged.notices.append(f"We skipped {quote_value(path.name)}, with your home and work.")
+            continue
         merged.rows += parsed.rows
         merged.lists += parsed.lists
         merged.tags += parsed.tags
         merged.notices += parsed.notices
         enforce_row_limit(len(merged.rows))
     return merged
+
+
+def _is_labeled_places_file(path: PurePosixPath, parsed: ParsedFile) -> bool:
+    """Friends would see these addresses. The file's name is translated, but only it lacks dates."""
+    is_takeout_json = path.parts[0] == "Takeout" and path.suffix == ".json"
+    return is_takeout_json and bool(parsed.rows) and not any(row.created_at for row in parsed.rows)
 
 
 def _read_members(content: bytes) -> Iterator[tuple[PurePosixPath, bytes]]:

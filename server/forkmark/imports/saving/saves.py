@@ -64,8 +64,9 @@ class SaveWriter:
     def list_notices(self) -> list[str]:
         notices = []
         if self._has_tags_in_notes:
-            reason = "were over a limit" if self._user.tier == Tier.PRO else "come with Pro"
-            notices.append(f"Some tags {reason}, so we wrote them in each place’s note.")
+            is_pro = self._user.tier == Tier.PRO
+            reason = "Some tags were over a limit" if is_pro else "Tags come with Pro"
+            notices.append(f"{reason}, so we wrote them in each place’s note.")
         if self._has_converted_ratings:
             notices.append("Ratings out of 10 became stars. Each visit’s note has the original.")
         if names := list(map(quote_value, self._shortened_names)):
