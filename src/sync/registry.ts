@@ -8,6 +8,11 @@ import {listOperations} from './lists/listOperations';
 import {listsSnapshot} from './lists/listsSnapshot';
 import {memberOperations} from './lists/memberOperations';
 import {
+  notificationSettingsSnapshot,
+  reviewRemindersSnapshot,
+  updateSettingsOperation,
+} from './reminders/reminders';
+import {
   dismissReplacedTextOperation,
   replacedTextsSnapshot,
 } from './replacedTexts/replacedTexts';
@@ -23,6 +28,8 @@ export const snapshotDefinitions: SnapshotDefinition[] = [
   tagsSnapshot,
   replacedTextsSnapshot,
   customPlacesSnapshot,
+  notificationSettingsSnapshot,
+  reviewRemindersSnapshot,
 ];
 
 const operationDefinitions: OperationDefinition[] = [
@@ -34,6 +41,7 @@ const operationDefinitions: OperationDefinition[] = [
   ...tagOperations,
   ...customPlaceOperations,
   dismissReplacedTextOperation,
+  updateSettingsOperation,
 ];
 
 const definitionsByType = new Map(

@@ -3,6 +3,7 @@ import {registerEntitlementRoutes} from './entitlementRoutes';
 import type {InMemoryServer} from './InMemoryServer';
 import {registerListRoutes} from './listRoutes';
 import {registerPlaceRoutes} from './placeRoutes';
+import {registerReminderRoutes} from './reminderRoutes';
 import {registerReplacedTextRoutes} from './replacedTextRoutes';
 import {registerSavedPlaceRoutes} from './savedPlaceRoutes';
 import {registerSocialRoutes} from './socialRoutes';
@@ -14,6 +15,7 @@ export const routeRegistrars: ((server: InMemoryServer) => void)[] = [
   registerEntitlementRoutes,
   registerPlaceRoutes,
   registerSavedPlaceRoutes,
+  registerReminderRoutes,
   registerReplacedTextRoutes,
   registerSocialRoutes,
   registerListRoutes,

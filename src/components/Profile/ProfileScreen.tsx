@@ -3,14 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {spacing} from '../../theme';
 import {ListsRow} from '../Lists/ListsLinks';
-import {BlockedUsersRow} from '../Moderation/BlockedUsersRow';
 import {PlanCard} from '../Pro/PlanCard';
+import {SettingsButton} from '../Settings/SettingsButton';
 import {Screen, ScrollContent, TabHeader} from '../shared';
 import {InviteFriendRow} from '../Social/InviteFriendRow';
 import {TagsRow} from '../Tags/TagsRow';
 import {ProfileIdentity} from './ProfileIdentity';
 import {ProfileStats} from './ProfileStats';
-import {SignOutRow} from './SignOutRow';
 import {TopPlaces} from './TopPlaces';
 
 export function ProfileScreen() {
@@ -19,7 +18,11 @@ export function ProfileScreen() {
 
   return (
     <Screen>
-      <TabHeader title={t('tabs.profile')} subtitle={`@${handle}`} />
+      <TabHeader
+        title={t('tabs.profile')}
+        subtitle={`@${handle}`}
+        actions={<SettingsButton />}
+      />
       <ScrollContent isFullBleed>
         <View style={styles.cards}>
           <ProfileIdentity />
@@ -30,8 +33,6 @@ export function ProfileScreen() {
         <ListsRow />
         <TagsRow />
         <InviteFriendRow />
-        <BlockedUsersRow />
-        <SignOutRow />
       </ScrollContent>
     </Screen>
   );
