@@ -16,6 +16,7 @@ from forkmark.app_links.router import router as app_links_router
 from forkmark.apple_sign_in.router import router as apple_sign_in_router
 from forkmark.auth.router import router as auth_router
 from forkmark.body_limit import MEGABYTE, BodyLimitMessageMiddleware
+from forkmark.cache_control import NoStoreMiddleware
 from forkmark.config import Settings
 from forkmark.entitlements.router import router as entitlements_router
 from forkmark.error_handlers import add_error_handlers
@@ -102,6 +103,7 @@ def create_api() -> FastAPI:
     # `FastAPI(max_body_size=...)` would answer from outside the middleware that words the refusal.
     api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MEGABYTE)
     api.add_middleware(BodyLimitMessageMiddleware)
+    api.add_middleware(NoStoreMiddleware)
     api.add_middleware(AccessLogMiddleware)
     return api
 
