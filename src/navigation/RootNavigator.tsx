@@ -6,16 +6,15 @@ import {
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {LaunchScreen} from '../components/SignIn/LaunchScreen';
-import {usePlatform} from '../context/PlatformProvider';
 import {useAuth} from '../hooks/useAuth';
 import {DeviceNotifications} from '../reminders/DeviceNotifications';
 import {useTheme, type Theme} from '../theme';
-import {createLinking} from './linking';
 import {navigationRef} from './navigationRef';
 import {fullScreens, publicScreens} from './screens';
 import {SignInNavigator} from './SignInNavigator';
 import {renderScreens, Stack, STACK_OPTIONS} from './stack';
 import {TabNavigator} from './TabNavigator';
+import {useLinking} from './useLinking';
 
 function createNavigationTheme({scheme, colors}: Theme): NavigationTheme {
   return {
@@ -33,11 +32,10 @@ function createNavigationTheme({scheme, colors}: Theme): NavigationTheme {
 
 export function RootNavigator() {
   const {status} = useAuth();
-  const {publicUrl} = usePlatform().config;
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const linking = useMemo(() => createLinking(publicUrl), [publicUrl]);
   const isSignedIn = status === 'signedIn';
+  const linking = useLinking(isSignedIn);
 
   if (status === 'loading') {
     return <LaunchScreen />;
@@ -48,10 +46,7 @@ export function RootNavigator() {
       theme={navigationTheme}
       linking={linking}
       fallback={<LaunchScreen />}>
-      <Stack.Navigator
-        screenOptions={STACK_OPTIONS}
-        // Opens a link that arrived while signed out, once the user has signed in.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {isSignedIn ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
