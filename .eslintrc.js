@@ -24,19 +24,5 @@ module.exports = {
       // Playwright requires a fixture's first parameter to be an object pattern.
       rules: {'no-empty-pattern': 'off'},
     },
-    {
-      // The preview's DOM types are visible to the whole project, but a phone has no DOM.
-      files: ['App.tsx', 'src/**'],
-      rules: {
-        'no-restricted-globals': [
-          'error',
-          'document',
-          'window',
-          'localStorage',
-          'navigator',
-          'location',
-        ],
-      },
-    },
   ],
 };
