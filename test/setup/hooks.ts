@@ -1,9 +1,19 @@
 import {format} from 'node:util';
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
+import {timeoutManager} from '@tanstack/react-query';
 import {setUpTests} from 'react-native-reanimated';
 import {clearUserPosition} from '../../src/hooks/userPositionStore';
 
 setUpTests();
+
+// Unmounting a query or mutation starts a five-minute garbage collection timer, which
+// would keep Jest's worker process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 let errorMessages: string[] = [];
 
