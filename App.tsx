@@ -27,9 +27,9 @@ export default function App({platform}: {platform: AppPlatform}) {
                   <RealtimeProvider>
                     <RootNavigator />
                   </RealtimeProvider>
+                  <ToastHost />
+                  <ConfirmationHost />
                 </DataProvider>
-                <ToastHost />
-                <ConfirmationHost />
               </ErrorBoundary>
             </AppThemeProvider>
           </PlatformProvider>

@@ -11,10 +11,14 @@ import {UpdateGate} from '../components/UpdateRequired/UpdateGate';
 import {createQueryClient} from '../services/queryClient';
 import {deviceStorage} from '../sync/deviceStorage';
 import {SERVER_CONFIG_QUERY_KEY, readServerConfig} from '../sync/serverConfig';
+import {clearEtagsAfterUpdate} from '../sync/snapshotStorage';
 import {AuthProvider} from './AuthProvider';
+import {usePlatform} from './PlatformProvider';
 
 /** Reports reconnection and foregrounding to TanStack Query and the sync engine. */
 function observeDeviceState(): () => void {
+  // By default NetInfo polls a Google server on iOS. Only `isConnected` is used here.
+  NetInfo.configure({reachabilityShouldRun: () => false});
   const unsubscribeNetwork = NetInfo.addEventListener(({isConnected}) =>
     onlineManager.setOnline(isConnected !== false),
   );
@@ -29,21 +33,26 @@ function observeDeviceState(): () => void {
 
 /** Provides everything that the data hooks need, unless an update is required. */
 export function DataProvider({children}: PropsWithChildren) {
+  const {appVersion} = usePlatform();
   const [queryClient] = useState(createQueryClient);
-  const [isConfigRead, setIsConfigRead] = useState(false);
+  const [isStorageReady, setIsStorageReady] = useState(false);
 
   useEffect(observeDeviceState, []);
   useEffect(() => {
-    void readServerConfig(deviceStorage).then(config => {
+    void Promise.all([
+      readServerConfig(deviceStorage),
+      // After a failure, the next start tries again.
+      clearEtagsAfterUpdate(deviceStorage, appVersion).catch(() => {}),
+    ]).then(([config]) => {
       queryClient.setQueryData(SERVER_CONFIG_QUERY_KEY, config ?? undefined);
-      setIsConfigRead(true);
+      setIsStorageReady(true);
     });
     return () => queryClient.clear();
-  }, [queryClient]);
+  }, [appVersion, queryClient]);
 
   return (
     <QueryClientProvider client={queryClient}>
-      {isConfigRead && (
+      {isStorageReady && (
         <UpdateGate>
           <AuthProvider>{children}</AuthProvider>
         </UpdateGate>

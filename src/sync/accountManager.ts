@@ -9,6 +9,7 @@ import {AuthSession} from '../services/authSession';
 import {fetchCurrentUser} from '../services/users';
 import {zCurrentUserResponse} from '../types/api/zod.gen';
 import type {CurrentUser} from '../types/models';
+import {createStoredSchema} from './migrations';
 import {
   SERVER_CONFIG_QUERY_KEY,
   getServerTime,
@@ -66,7 +67,7 @@ export class AccountManager {
         (await readCachedValue(
           storage,
           USER_STORAGE_KEY,
-          zCurrentUserResponse,
+          createStoredSchema(USER_STORAGE_KEY, zCurrentUserResponse),
         )) ?? (await fetchCurrentUser(api).catch(() => null));
       if (user) {
         return this.activate(user, api);

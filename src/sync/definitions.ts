@@ -39,7 +39,7 @@ export interface OperationDescription {
 
 /**
  * One type of write. `Payload` is stored as JSON and outlives app updates, so
- * an incompatible change to its shape needs a new `type`.
+ * an incompatible change to its shape needs an entry in migrations.ts.
  */
 export interface OperationDefinition<Payload = unknown, Result = unknown> {
   type: string;

@@ -4,6 +4,7 @@ import {createStore} from 'zustand/vanilla';
 
 import type {ApiError} from '../services/apiError';
 import type {Write} from './definitions';
+import {migrateValue} from './migrations';
 import {findBlockedOperations, zOperation, type Operation} from './operation';
 import {getOperationDefinition, isOperationType} from './registry';
 import {createTaskQueue, parseStoredValue, readValues} from './storage';
@@ -54,6 +55,10 @@ export class Outbox {
     const operations = [...values.values()]
       .flatMap(json => parseStoredValue(zOperation, json) ?? [])
       .filter(operation => isOperationType(operation.type))
+      .map(operation => ({
+        ...operation,
+        payload: migrateValue(operation.type, operation.payload),
+      }))
       .sort((a, b) => a.sequence - b.sequence);
     this.store.setState(operations, true);
   }

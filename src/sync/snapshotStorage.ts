@@ -2,11 +2,13 @@ import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
 
 import type {SnapshotDefinition} from './definitions';
+import {createStoredSchema} from './migrations';
 import {EMPTY_SNAPSHOT, type Snapshot} from './snapshot';
 import {
   createTaskQueue,
   listKeys,
   parseStoredValue,
+  readCachedValue,
   readValues,
   removeKeys,
 } from './storage';
@@ -15,6 +17,9 @@ import {
 // code points, which is 400 KB of UTF-8.
 const MAX_PART_LENGTH = 100_000;
 const PART_PATTERN = new RegExp(`[^]{1,${MAX_PART_LENGTH}}`, 'gu');
+
+const MANIFEST_NAME = 'manifest';
+const APP_VERSION_KEY = 'appVersion';
 
 const zManifest = z.object({
   formatVersion: z.literal(1),
@@ -52,9 +57,11 @@ export class SnapshotStorage {
       return EMPTY_SNAPSHOT;
     }
     const items = new Map<string, unknown>();
+    const {name, itemSchema} = this.definition;
+    const storedSchema = createStoredSchema(name, itemSchema);
     let hasCorruptItem = false;
     for (const json of this.joinParts(values)) {
-      const item = parseStoredValue(this.definition.itemSchema, json);
+      const item = parseStoredValue(storedSchema, json);
       if (item === null) {
         hasCorruptItem = true;
       } else {
@@ -97,7 +104,7 @@ export class SnapshotStorage {
   }
 
   private get manifestKey(): string {
-    return `${this.keyPrefix}manifest`;
+    return `${this.keyPrefix}${MANIFEST_NAME}`;
   }
 
   private listReplacedKeys(stored: Snapshot, snapshot: Snapshot): string[] {
@@ -141,4 +148,28 @@ function serializeManifest({items, etag, isComplete}: Snapshot): string {
     isComplete,
     itemCount: items.size,
   } satisfies z.infer<typeof zManifest>);
+}
+
+/**
+ * Clears every stored ETag if `appVersion` differs from the last start's. An earlier
+ * version dropped the response fields that it did not know, and a 304 would not add them.
+ */
+export async function clearEtagsAfterUpdate(
+  storage: AsyncStorage,
+  appVersion: string,
+): Promise<void> {
+  if ((await storage.getItem(APP_VERSION_KEY)) === appVersion) {
+    return;
+  }
+  const manifestKeys = (await storage.getAllKeys()).filter(key =>
+    key.endsWith(`/${MANIFEST_NAME}`),
+  );
+  const entries: Record<string, string> = {[APP_VERSION_KEY]: appVersion};
+  for (const key of manifestKeys) {
+    const manifest = await readCachedValue(storage, key, zManifest);
+    if (manifest) {
+      entries[key] = JSON.stringify({...manifest, etag: null});
+    }
+  }
+  await storage.setMany(entries);
 }
