@@ -1,5 +1,5 @@
 // Parts of React Native's API that react-native-web lacks.
-import {BackHandler, TextInput} from 'react-native';
+import {AccessibilityInfo, BackHandler, TextInput} from 'react-native';
 
 // A browser has no hardware back button, and react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({remove: () => {}});
@@ -8,3 +8,6 @@ BackHandler.addEventListener = () => ({remove: () => {}});
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+// SheetHeader moves a phone's screen reader focus with this.
+AccessibilityInfo.sendAccessibilityEvent = () => {};

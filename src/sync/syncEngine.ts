@@ -9,6 +9,7 @@ import {nanoid} from 'nanoid';
 import type {ApiClient} from '../services/apiClient';
 import type {Write} from './definitions';
 import {DerivedState} from './derivedState';
+import {DraftStore} from './drafts';
 import {Outbox} from './outbox';
 import {OutboxSender} from './outboxSender';
 import {SnapshotCache} from './snapshotCache';
@@ -36,11 +37,12 @@ export interface SyncEngineOptions {
   getServerTime(): number;
 }
 
-/** The outbox and the snapshots of one signed-in user. See docs/sync.md. */
+/** The outbox, snapshots and drafts of one signed-in user. See docs/sync.md. */
 export class SyncEngine {
   readonly outbox: Outbox;
   readonly snapshots: SnapshotCache;
   readonly derived: DerivedState;
+  readonly drafts: DraftStore;
   private readonly sender: OutboxSender;
   private readonly storage: AsyncStorage;
   private readonly keyPrefix: string;
@@ -59,12 +61,17 @@ export class SyncEngine {
       `${keyPrefix}snapshots/`,
     );
     this.derived = new DerivedState(this.snapshots, this.outbox);
+    this.drafts = new DraftStore(storage, `${keyPrefix}drafts/`);
     this.sender = new OutboxSender(api, this.outbox, this.snapshots);
   }
 
   /** Reads the storage. Needs no connection. */
   async load(): Promise<void> {
-    await Promise.all([this.outbox.load(), this.snapshots.load()]);
+    await Promise.all([
+      this.outbox.load(),
+      this.snapshots.load(),
+      this.drafts.load(),
+    ]);
   }
 
   /** Starts sending and fetching, and again on each reconnection and foregrounding. */
@@ -86,10 +93,10 @@ export class SyncEngine {
   async stop(): Promise<void> {
     this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
     this.sender.stop();
-    await this.snapshots.stop();
+    await Promise.all([this.snapshots.stop(), this.drafts.waitForWrites()]);
   }
 
-  /** Stops, then deletes the user's snapshots and unsent operations. */
+  /** Stops, then deletes the user's snapshots, drafts and unsent operations. */
   async erase(): Promise<void> {
     await this.stop();
     const keys = await listKeys(this.storage, this.keyPrefix);

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {pressControl} from '../e2e/support/actions';
 import {createIdentity, getDevApi} from '../e2e/support/account';
 import {expect, test} from '../e2e/support/fixtures';
@@ -132,4 +134,66 @@ test('loading and error states', async ({openApp, account}) => {
   await page.getByRole('searchbox').fill('ramen');
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await captureScreen(page, 'search-offline');
+});
+
+test('loading skeleton', async ({openApp, account}) => {
+  const page = await openApp(account);
+  await expect(page.getByText('Save your first place')).toBeVisible();
+  await page.route('**/saved-places', () => {});
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', {
+    origin: new URL(page.url()).origin,
+    storageTypes: 'indexeddb',
+  });
+
+  await page.reload();
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
+  await captureScreen(page, 'wishlist-loading');
+});
+
+test('long and Japanese names', async ({openApp, account}) => {
+  const names = [
+    'The Old Harbourmaster’s Smokehouse, Oyster Bar & Beer Garden',
+    '炭火焼鳥と季節の日本酒 とり茶太郎 渋谷道玄坂本店',
+  ];
+  for (const name of names) {
+    const place = {id: randomUUID(), name, category: 'restaurant'};
+    await account.api.post('/places', place);
+    await account.api.post('/saved-places', {
+      place_id: place.id,
+      status: 'visited',
+    });
+    await account.logVisit(place, {rating: 4, note: name});
+  }
+  const page = await openApp(account, {path: '/visited'});
+  await pressControl(page, 'Ranked', 'radio');
+  await captureScreen(page, 'long-names');
+
+  await pressControl(page, /Harbourmaster/);
+  await captureScreen(page, 'long-name-detail');
+  await pressControl(page, 'Edit');
+  await captureScreen(page, 'long-name-sheet');
+});
+
+test('crash screen and restored draft', async ({openApp, account}) => {
+  const page = await openRatedPlace(openApp, account, 'five');
+  await page.evaluate(() => {
+    // React logs the error, and the `openApp` fixture fails on any logged error.
+    console.error = () => {};
+    window.previewPlatform.DatePicker = () => {
+      throw new Error('DatePicker failed to render.');
+    };
+  });
+  await pressControl(page, 'Log visit');
+  await page.getByRole('textbox', {name: 'Note'}).fill('Soup again.');
+  await pressControl(page, 'Pick a date');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'crash');
+
+  await pressControl(page, 'Try again');
+  await pressControl(page, 'Log visit');
+  await expect(page.getByRole('textbox', {name: 'Note'})).toHaveValue(
+    'Soup again.',
+  );
+  await captureScreen(page, 'restored-draft');
 });

@@ -12,11 +12,15 @@ import {
   Sheet,
   showToast,
   SubmitButton,
+  useSheetDraft,
   useSheetSubmit,
 } from '../shared';
 import {CategoryInput} from './CategoryInput';
 import {customPlaceSchema, type CustomPlaceValues} from './customPlaceForm';
 import {PositionInput} from './PositionInput';
+
+/** A draft keeps its own name, as the prefilled one follows the search text. */
+const PINNED_FIELDS = ['name'];
 
 interface CustomPlaceSheetProps {
   /** The place to edit. Without it, the sheet adds one. */
@@ -51,6 +55,7 @@ function CustomPlaceSheet({place, name, mapCenter}: CustomPlaceSheetProps) {
       position: place ? getPlacePosition(place) : null,
     },
   });
+  useSheetDraft(form, `customPlace/${place?.id ?? 'new'}`, PINNED_FIELDS);
   const {control, formState} = form;
   const category = useWatch({control, name: 'category'});
 

@@ -15,6 +15,7 @@ import {
   Sheet,
   showToast,
   SubmitButton,
+  useSheetDraft,
   useSheetSubmit,
 } from '../shared';
 import {NOTE_LIMIT, noteSchema} from '../Visits/visitForm';
@@ -40,6 +41,7 @@ function ReportForm({name, subject, onBlock}: ReportFormProps) {
     resolver: zodResolver(reportFormSchema),
     defaultValues: {details: ''},
   });
+  useSheetDraft(form, `report/${Object.values(subject).join('/')}`);
   const reason = useController({control: form.control, name: 'reason'});
   const submitForm = useSheetSubmit(form, async values => {
     await sendReport({...subject, ...values, details: values.details || null});

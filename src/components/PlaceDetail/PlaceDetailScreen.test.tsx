@@ -12,6 +12,7 @@ import {
   createVisit,
 } from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
+import {OutboxSender} from '../../sync/outboxSender';
 
 async function chooseMenuAction(name) {
   await pressControl('More actions');
@@ -82,4 +83,13 @@ it('restores a removed place with its visits on Undo', async () => {
   await pressControl('Undo');
 
   expect(await screen.findByText('1 visit')).toBeVisible();
+});
+
+it('says so if the removal was sent before Undo', async () => {
+  await renderPlaceDetail(createRatedPlace('Savoy', 4));
+  jest.spyOn(OutboxSender.prototype, 'isUnsent').mockReturnValueOnce(false);
+  await chooseMenuAction('Remove');
+  await pressControl('Undo');
+
+  expect(await screen.findByText(/too late to undo/)).toBeVisible();
 });

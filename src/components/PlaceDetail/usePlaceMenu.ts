@@ -5,6 +5,7 @@ import {
   useEditSavedPlace,
   useRemoveSavedPlace,
 } from '../../hooks/useSavedPlaceWrites';
+import type {Undoable} from '../../sync/syncEngine';
 import type {SavedPlace} from '../../types/models';
 import {openActionMenu, showSaveFailure, showToast} from '../shared';
 
@@ -21,12 +22,21 @@ export function usePlaceMenu(): (savedPlace: SavedPlace) => void {
     showToast({message: t(`placeDetail.movedTo.${status}`)});
   }
 
+  async function undoRemoval(removal: Undoable) {
+    if (!(await removal.undo())) {
+      showToast({message: t('placeDetail.undoExpired')});
+    }
+  }
+
   async function removeWithUndo(savedPlace: SavedPlace) {
-    const {undo} = await removeSavedPlace(savedPlace);
+    const removal = await removeSavedPlace(savedPlace);
     navigation.goBack();
     showToast({
       message: t('placeDetail.removed', {name: savedPlace.place.name}),
-      action: {label: t('common.undo'), onPress: undo},
+      action: {
+        label: t('common.undo'),
+        onPress: () => undoRemoval(removal).catch(showSaveFailure),
+      },
       durationMs: UNDO_DURATION_MS,
     });
   }

@@ -5,7 +5,13 @@ import {z} from 'zod';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {useSetDisplayName} from '../../hooks/useHandle';
 import {i18n} from '../../i18n';
-import {FormTextField, Sheet, SubmitButton, useSheetSubmit} from '../shared';
+import {
+  FormTextField,
+  Sheet,
+  SubmitButton,
+  useSheetDraft,
+  useSheetSubmit,
+} from '../shared';
 
 const MAX_NAME_LENGTH = 50;
 
@@ -24,6 +30,7 @@ export function DisplayNameForm() {
     resolver: zodResolver(nameFormSchema),
     defaultValues: {name: useCurrentUser().display_name},
   });
+  useSheetDraft(form, 'displayName');
   const submitForm = useSheetSubmit(form, ({name}) => setDisplayName(name));
 
   return (

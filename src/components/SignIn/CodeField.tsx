@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {createStyles, radii, spacing, useTheme} from '../../theme';
-import {AppText} from '../shared';
+import {AppText, useAnnouncement} from '../shared';
 
 export const CODE_LENGTH = 6;
 
@@ -16,6 +16,7 @@ export function CodeField({value, onChange, error}: CodeFieldProps) {
   const {t} = useTranslation();
   const {scheme} = useTheme();
   const styles = useStyles();
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

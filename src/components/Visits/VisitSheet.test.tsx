@@ -131,3 +131,11 @@ describe('editing a visit', () => {
     expect(screen.queryByText('Duck')).toBeNull();
   });
 });
+
+it('keeps a note with a NUL character in the form, with an error', async () => {
+  await renderLogVisit();
+  await enterText('Note', 'Soup\0');
+  await pressControl('Save visit');
+
+  expect(await screen.findByText(/Remove the hidden character/)).toBeVisible();
+});

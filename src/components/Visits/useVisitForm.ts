@@ -6,8 +6,13 @@ import {useEditVisit, useLogVisit} from '../../hooks/useSavedPlaceWrites';
 import type {Place, RatingScale, Visit} from '../../types/models';
 import {getToday} from '../../utils/calendarDate';
 import {convertRating, getTierScale} from '../../utils/ratings';
-import {showToast, useSheetSubmit} from '../shared';
-import {toVisitInput, visitFormSchema, type VisitFormValues} from './visitForm';
+import {showToast, useSheetDraft, useSheetSubmit} from '../shared';
+import {
+  PINNED_VISIT_FIELDS,
+  toVisitInput,
+  visitFormSchema,
+  type VisitFormValues,
+} from './visitForm';
 
 function getInitialValues(
   visit: Visit | undefined,
@@ -34,6 +39,11 @@ export function useVisitForm(place: Place, visit: Visit | undefined) {
     resolver: zodResolver(visitFormSchema),
     defaultValues: getInitialValues(visit, scale),
   });
+  useSheetDraft(
+    form,
+    `visit/${place.id}/${visit?.id ?? 'new'}`,
+    PINNED_VISIT_FIELDS,
+  );
   const {dirtyFields} = form.formState;
 
   const submitForm = useSheetSubmit(form, async values => {

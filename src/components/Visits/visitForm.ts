@@ -10,7 +10,9 @@ export const NOTE_LIMIT =
 export const noteSchema = z
   .string()
   .trim()
-  .max(NOTE_LIMIT, i18n.t('common.tooLong', {limit: NOTE_LIMIT}));
+  .max(NOTE_LIMIT, i18n.t('common.tooLong', {limit: NOTE_LIMIT}))
+  // The server refuses a NUL character, but only after the sheet has closed.
+  .refine(text => !text.includes('\0'), i18n.t('common.invalidCharacter'));
 
 export const visitFormSchema = z.object({
   visitedOn: zVisitCreate.shape.visited_on.refine(
@@ -24,6 +26,9 @@ export const visitFormSchema = z.object({
 });
 
 export type VisitFormValues = z.infer<typeof visitFormSchema>;
+
+/** A draft keeps these together: today's date and the tier's scale can both change. */
+export const PINNED_VISIT_FIELDS = ['visitedOn', 'rating', 'ratingScale'];
 
 export function toVisitInput({
   visitedOn,

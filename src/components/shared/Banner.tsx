@@ -3,6 +3,7 @@ import {radii, spacing, tones, useTheme, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -22,6 +23,7 @@ export function Banner({
 }: BannerProps) {
   const {colors} = useTheme();
   const {foreground, background} = tones[tone];
+  useAnnouncement(message);
 
   return (
     <View

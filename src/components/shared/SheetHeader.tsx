@@ -1,6 +1,6 @@
-import type {ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {createStyles, radii, spacing} from '../../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -21,6 +21,14 @@ export function SheetHeader({
 }: SheetHeaderProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const titlesRef = useRef<View>(null);
+
+  // The control that opened the sheet is now hidden from screen readers.
+  useEffect(() => {
+    if (titlesRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titlesRef.current, 'focus');
+    }
+  }, []);
 
   return (
     // The drag gesture needs a native view to attach to.
@@ -28,7 +36,7 @@ export function SheetHeader({
       <View style={styles.handle} />
       <View style={styles.header}>
         {leading}
-        <View style={styles.titles}>
+        <View ref={titlesRef} accessible style={styles.titles}>
           <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
             {title}
           </AppText>

@@ -11,6 +11,7 @@ import {createStyles, radii, spacing} from '../../theme';
 import {AppText} from './AppText';
 import {BaseInput} from './BaseInput';
 import {Icon, type IconName} from './Icon';
+import {useAnnouncement} from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -41,6 +42,7 @@ export function TextField({
   const length = inputProps.value?.length ?? 0;
   const message = error ?? hint;
   const hasCounter = characterLimit !== undefined && length > 0;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

@@ -35,4 +35,6 @@ export * from './TextField';
 export * from './Tiles';
 export * from './Toast';
 export * from './Touchable';
+export * from './useAnnouncement';
+export * from './useSheetDraft';
 export {closeAllSheets, openSheet, useCloseSheet} from './sheetStore';

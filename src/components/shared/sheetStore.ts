@@ -1,6 +1,7 @@
 import {createContext, useCallback, useContext, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {create} from 'zustand';
+import {createEmitter} from '../../platform/emitter';
 
 interface SheetEntry {
   id: number;
@@ -13,6 +14,9 @@ export const useSheetStore = create<{sheets: SheetEntry[]}>(() => ({
 
 /** The id of the enclosing sheet, or null outside one. */
 export const SheetIdContext = createContext<number | null>(null);
+
+/** Emits the id of each sheet that `useCloseSheet` closes. */
+export const sheetCloseEmitter = createEmitter<number | null>();
 
 let nextSheetId = 0;
 
@@ -33,15 +37,17 @@ export function openSheet(element: ReactElement): void {
   });
 }
 
+/** Closes every sheet and keeps their drafts. */
 export function closeAllSheets(): void {
   useSheetStore.setState({sheets: []});
 }
 
-/** Returns a function that closes the enclosing sheet without confirmation. */
+/** Returns a function that closes the enclosing sheet without confirmation, and removes its draft. */
 export function useCloseSheet(): () => void {
   const sheetId = useContext(SheetIdContext);
   return useCallback(() => {
     Keyboard.dismiss();
+    sheetCloseEmitter.emit(sheetId);
     useSheetStore.setState(({sheets}) => ({
       sheets: sheets.filter(sheet => sheet.id !== sheetId),
     }));
