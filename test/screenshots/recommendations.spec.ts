@@ -40,6 +40,8 @@ test('a group with nothing in common', async ({createAccount, openApp}) => {
 test('no friends', async ({createAccount, openApp}) => {
   const page = await openApp(await createAccount());
   await openRecommendations(page);
-  await expect(page.getByText('Better with friends')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Better with friends', exact: true}),
+  ).toBeVisible();
   await captureScreen(page, 'no-friends');
 });
