@@ -5,7 +5,12 @@ import {defineConfig} from '@playwright/test';
 /** Returns undefined if none is on PATH, in which case Playwright uses its own download. */
 function findChromium(): string | undefined {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  return ['chromium', 'chromium-browser', 'google-chrome']
+  return [
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+  ]
     .flatMap(name => directories.map(directory => path.join(directory, name)))
     .find(candidate => fs.existsSync(candidate));
 }
