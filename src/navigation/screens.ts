@@ -3,6 +3,8 @@ import {AddFriendScreen} from '../components/Friends/AddFriendScreen';
 import {FriendProfileScreen} from '../components/Friends/FriendProfileScreen';
 import {FriendRequestsScreen} from '../components/Friends/FriendRequestsScreen';
 import {FriendsScreen} from '../components/Friends/FriendsScreen';
+import {ImportReviewScreen} from '../components/Import/ImportReviewScreen';
+import {ImportScreen} from '../components/Import/ImportScreen';
 import {PrivacyScreen, TermsScreen} from '../components/Legal/LegalScreens';
 import {AddListPlacesScreen} from '../components/Lists/AddListPlacesScreen';
 import {
@@ -36,6 +38,8 @@ export const stackScreens = {
   FriendProfile: FriendProfileScreen,
   FriendRequests: FriendRequestsScreen,
   Friends: FriendsScreen,
+  Import: ImportScreen,
+  ImportReview: ImportReviewScreen,
   ListDetail: ListDetailScreen,
   ListLink: ListLinkScreen,
   ListMap: ListMapScreen,

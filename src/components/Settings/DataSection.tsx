@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useOperations} from '../../hooks/useSyncStatus';
 import {ExportRow} from '../Export/ExportRow';
+import {ImportRow} from '../Import/ImportRow';
 import {ListRow, SectionLabel} from '../shared';
 
 export function DataSection() {
@@ -12,6 +13,7 @@ export function DataSection() {
   return (
     <>
       <SectionLabel isInset label={t('settings.data.title')} />
+      <ImportRow />
       <ExportRow />
       <ListRow
         title={t('settings.data.unsentChanges')}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../shared';
+import {Button, EmptyState} from '../shared';
 
 export function EmptyWishlist({hasSaves}: {hasSaves: boolean}) {
   const {t} = useTranslation();
@@ -16,7 +16,14 @@ export function EmptyWishlist({hasSaves}: {hasSaves: boolean}) {
         label: t('savedPlaces.search'),
         icon: 'magnify',
         onPress: () => navigation.navigate('Search'),
-      }}
-    />
+      }}>
+      <Button
+        label={t('imports.fromGoogleMaps')}
+        icon="tray-arrow-down"
+        variant="text"
+        size="medium"
+        onPress={() => navigation.navigate('Import')}
+      />
+    </EmptyState>
   );
 }

@@ -6,6 +6,7 @@ export {default as customPlace} from './customPlace.json';
 export {default as dataExport} from './dataExport.json';
 export {default as filters} from './filters.json';
 export {default as friends} from './friends.json';
+export {default as imports} from './imports.json';
 export {default as legal} from './legal.json';
 export {default as lists} from './lists.json';
 export {default as location} from './location.json';

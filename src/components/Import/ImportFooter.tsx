@@ -1,0 +1,31 @@
+import type {PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import {createStyles, spacing} from '../../theme';
+import {Banner} from '../shared';
+
+interface ImportFooterProps extends PropsWithChildren {
+  errorMessage?: string;
+}
+
+/** Keeps a screen's main action, and its failure, visible below the scrolling content. */
+export function ImportFooter({errorMessage, children}: ImportFooterProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      {!!errorMessage && (
+        <Banner isRounded tone="error" message={errorMessage} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
