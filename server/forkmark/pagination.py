@@ -6,13 +6,26 @@ from typing import Generic, Self, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel, Field
-from sqlalchemy import ColumnElement, literal, true, tuple_
+from sqlalchemy import BindParameter, ColumnElement, DateTime, Integer, Uuid, bindparam, tuple_
 from sqlalchemy.orm import Mapped
 
 from forkmark.schemas import Collection, ResponseModel
 
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
+# Sorts after every row.
+FIRST_PAGE_CURSOR = f"{'9' * 16}_{'f' * 32}"
+
+FETCH_COUNT: BindParameter[int] = bindparam("fetch_count", type_=Integer)
+
+
+def is_after_cursor(
+    created_at_column: Mapped[datetime], id_column: Mapped[UUID]
+) -> ColumnElement[bool]:
+    """This condition and `FETCH_COUNT` take their values from `PageQuery.to_params`."""
+    return tuple_(created_at_column, id_column) < tuple_(
+        bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
+    )
 
 
 class PageItem(ResponseModel):
@@ -31,20 +44,14 @@ class PageQuery(BaseModel):
     )
     limit: int = Field(default=20, ge=1, le=100)
 
-    @property
-    def fetch_count(self) -> int:
-        """One more than `limit`: the extra row shows that another page exists."""
-        return self.limit + 1
-
-    def is_after_cursor(
-        self, created_at_column: Mapped[datetime], id_column: Mapped[UUID]
-    ) -> ColumnElement[bool]:
-        if self.cursor is None:
-            return true()
-        microseconds, hex_id = self.cursor.split("_")
-        created_at = EPOCH + int(microseconds) * MICROSECOND
-        position = tuple_(literal(created_at), literal(UUID(hex_id)))
-        return tuple_(created_at_column, id_column) < position
+    def to_params(self) -> dict[str, object]:
+        microseconds, hex_id = (self.cursor or FIRST_PAGE_CURSOR).split("_")
+        return {
+            "cursor_time": EPOCH + int(microseconds) * MICROSECOND,
+            "cursor_id": UUID(hex_id),
+            # The extra row shows that another page exists.
+            "fetch_count": self.limit + 1,
+        }
 
 
 class Page(Collection[ItemT], Generic[ItemT]):
@@ -52,7 +59,7 @@ class Page(Collection[ItemT], Generic[ItemT]):
 
     @classmethod
     def from_items(cls, items: Sequence[ItemT], query: PageQuery) -> Self:
-        """`items` holds up to `query.fetch_count` items, in page order."""
+        """`items` holds up to `FETCH_COUNT` items, in page order."""
         if len(items) <= query.limit:
             return cls(items=list(items), next_cursor=None)
         last_item = items[query.limit - 1]

@@ -2,17 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import Subquery, true
+from sqlalchemy import BindParameter, Subquery, true
 from sqlalchemy.orm import aliased
 from sqlmodel import Text, case, cast, col, or_, select
 
 from forkmark.activity.models import Activity, ActivityType
 from forkmark.activity.schemas import ActivityPage, ActivityResponse
 from forkmark.database import Session
-from forkmark.friends.visibility import select_friend_ids
+from forkmark.friends.visibility import VIEWER_ID, select_friend_ids
 from forkmark.lists.models import ListVisibility, PlaceList
 from forkmark.lists.previews import OPTIONAL_LIST_PREVIEW
-from forkmark.pagination import PageQuery
+from forkmark.pagination import FETCH_COUNT, PageQuery, is_after_cursor
 from forkmark.places.models import Place
 from forkmark.places.schemas import PlaceResponse
 from forkmark.saved_places.models import SavedPlace, Visit
@@ -57,24 +57,14 @@ _IS_VISIBLE_TO_FRIENDS = or_(
 )
 
 
-async def read_feed_page(session: Session, viewer_id: UUID, page: PageQuery) -> ActivityPage:
-    # A page of N rows can only come from the N friends whose latest rows are newest. Finding those
-    # friends first reads one index entry per friend, instead of N.
-    friends = select_friend_ids(viewer_id).subquery()
-    latest = _select_newest(friends, page, row_count_per_actor=1)
-    entries = _select_newest(latest, page, row_count_per_actor=page.fetch_count)
-    documents = await session.exec(_DOCUMENTS.join(entries, entries.c.id == Activity.id))
-    return ActivityPage.from_items([*map(ActivityResponse.model_validate_json, documents)], page)
-
-
-def _select_newest(actors: Subquery, page: PageQuery, row_count_per_actor: int) -> Subquery:
+def _select_newest(actors: Subquery, row_count_per_actor: int | BindParameter[int]) -> Subquery:
     """The newest visible activities after the cursor, of the users in `actors`' first column."""
     own_rows = (
         select(Activity.id, Activity.actor_id, Activity.created_at)
         .where(
             Activity.actor_id == actors.c[0],
             _IS_VISIBLE_TO_FRIENDS,
-            page.is_after_cursor(col(Activity.created_at), col(Activity.id)),
+            is_after_cursor(col(Activity.created_at), col(Activity.id)),
         )
         .order_by(*_NEWEST_FIRST)
         .limit(row_count_per_actor)
@@ -84,6 +74,18 @@ def _select_newest(actors: Subquery, page: PageQuery, row_count_per_actor: int) 
         select(own_rows.c.actor_id, own_rows.c.id)
         .select_from(actors.join(own_rows, true()))
         .order_by(own_rows.c.created_at.desc(), own_rows.c.id.desc())
-        .limit(page.fetch_count)
+        .limit(FETCH_COUNT)
         .subquery()
     )
+
+
+# A page of N rows can only come from the N friends whose latest rows are newest. Finding those
+# friends first reads one index entry per friend, instead of N.
+_LATEST = _select_newest(select_friend_ids(VIEWER_ID).subquery(), row_count_per_actor=1)
+_ENTRIES = _select_newest(_LATEST, row_count_per_actor=FETCH_COUNT)
+_PAGE = _DOCUMENTS.join(_ENTRIES, _ENTRIES.c.id == Activity.id)
+
+
+async def read_feed_page(session: Session, viewer_id: UUID, page: PageQuery) -> ActivityPage:
+    documents = await session.exec(_PAGE, params={"viewer_id": viewer_id, **page.to_params()})
+    return ActivityPage.from_items([*map(ActivityResponse.model_validate_json, documents)], page)

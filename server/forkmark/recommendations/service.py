@@ -63,23 +63,20 @@ async def _rank_places(
     """The best open places in the area that someone supports, the nearer first among equals."""
     score = func.sum(_SCORE)
     rank = case((score > 0, func.avg(TEN_POINT_RATING)), else_=-1) if is_by_rating else score
-    candidates = (
-        select(SavedPlace.place_id, func.coalesce(rank, 0).label("rank"))
-        .where(col(SavedPlace.user_id).in_(member_ids), _SCORE != 0)
-        .group_by(col(SavedPlace.place_id))
-        .having(func.max(_SCORE) > 0)
-        .subquery()
-    )
     latitude_span = query.radius_m / METERS_PER_DEGREE
     statement = (
         select(Place)
-        .join(candidates, candidates.c.place_id == Place.id)
+        .join(SavedPlace)
         .where(
+            col(SavedPlace.user_id).in_(member_ids),
+            _SCORE != 0,
             not_(col(Place.is_closed)),
             col(Place.lat).between(query.lat - latitude_span, query.lat + latitude_span),
             text(f"{DISTANCE_SQL} <= :radius_m"),
         )
-        .order_by(candidates.c.rank.desc(), text(DISTANCE_SQL))
+        .group_by(col(Place.id))
+        .having(func.max(_SCORE) > 0)
+        .order_by(func.coalesce(rank, 0).desc(), text(DISTANCE_SQL))
         .limit(MAX_RECOMMENDATION_COUNT)
     )
     if query.category:
