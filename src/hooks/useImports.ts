@@ -49,19 +49,19 @@ export function useStartImport() {
   const {files} = usePlatform();
   return useMutation({
     async mutationFn() {
-      const document = await files.pickDocument().catch(() => {
+      const file = await files.pickDocument().catch(() => {
         throw new ApiError(
           'unreadable_file',
           i18n.t('imports.start.unreadable'),
         );
       });
-      if ((document?.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+      if ((file?.sizeBytes ?? 0) > MAX_FILE_BYTES) {
         throw new ApiError(
           'too_large',
           i18n.t('imports.start.tooLarge', {limit: MAX_FILE_MEGABYTES}),
         );
       }
-      return document && uploadImportFile(api, document);
+      return file && uploadImportFile(api, file);
     },
   });
 }

@@ -19,10 +19,10 @@ const BULK_TIMEOUT_MS = 180_000;
 
 export function uploadImportFile(
   api: ApiClient,
-  document: PickedDocument,
+  file: PickedDocument,
 ): Promise<ImportSummary> {
   const form = new FormData();
-  document.appendToForm(form, 'file');
+  file.appendToForm(form, 'file');
   return api.fetchJson(zImportSummary, {
     method: 'POST',
     url: '/imports',
