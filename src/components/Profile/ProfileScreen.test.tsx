@@ -39,6 +39,7 @@ it('opens Ranked from the top places', async () => {
 
 it('returns to the welcome screen on Sign out', async () => {
   await renderProfile();
+  await pressControl('Settings');
   await pressControl('Sign out');
 
   expect(await screen.findByText('Continue with e-mail')).toBeVisible();

@@ -1,12 +1,17 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useUpdateNotificationSettings} from '../../hooks/useNotificationSettings';
 import {useSnapshot} from '../../hooks/useSnapshot';
+import {useEntitySyncStatus} from '../../hooks/useSyncStatus';
 import {
   notificationSettingsSnapshot,
+  SETTINGS_KEY,
   type NotificationSettings,
 } from '../../sync/reminders/reminders';
+import {spacing} from '../../theme';
 import {Banner, SectionLabel, SkeletonList, SwitchRow} from '../shared';
 import {showStorageError} from '../Sync/showStorageError';
+import {SyncMarker} from '../Sync/SyncMarker';
 import {PushPermissionBanner} from './PushPermissionBanner';
 import {ReminderRows} from './ReminderRows';
 
@@ -18,6 +23,7 @@ export function NotificationSections() {
     refresh,
   } = useSnapshot(notificationSettingsSnapshot);
   const updateSettings = useUpdateNotificationSettings();
+  const isSynced = useEntitySyncStatus(SETTINGS_KEY) === 'synced';
 
   function changeSettings(changes: Partial<NotificationSettings>) {
     updateSettings(changes).catch(showStorageError);
@@ -60,6 +66,15 @@ export function NotificationSections() {
       />
       <SectionLabel isInset label={t('reminders.title')} />
       <ReminderRows settings={settings} onChange={changeSettings} />
+      {!isSynced && (
+        <View style={styles.marker}>
+          <SyncMarker entityId={SETTINGS_KEY} />
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  marker: {paddingHorizontal: spacing.gutter, paddingTop: spacing.md},
+});

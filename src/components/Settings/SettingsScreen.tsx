@@ -3,6 +3,7 @@ import {Screen, ScrollContent, StackHeader} from '../shared';
 import {AboutSection} from './AboutSection';
 import {AccountSection} from './AccountSection';
 import {DataSection} from './DataSection';
+import {NotificationSections} from './NotificationSections';
 
 export function SettingsScreen() {
   const {t} = useTranslation();
@@ -10,6 +11,7 @@ export function SettingsScreen() {
     <Screen>
       <StackHeader title={t('settings.title')} />
       <ScrollContent isFullBleed>
+        <NotificationSections />
         <DataSection />
         <AccountSection />
         <AboutSection />
