@@ -35,10 +35,19 @@ function roundToTens(value: number): number {
   return Math.round(value / 10) * 10;
 }
 
+function getDeviceLocale(): string {
+  return Intl.DateTimeFormat().resolvedOptions().locale;
+}
+
+/** Returns the length of a mile or a kilometer, whichever the device's locale uses. */
+export function getDistanceUnitMeters(): number {
+  return IMPERIAL_LOCALE.test(getDeviceLocale()) ? METERS_PER_MILE : 1000;
+}
+
 /** Formats in the units of `locale`, which defaults to the device's. */
 export function formatDistance(
   meters: number,
-  locale: string = Intl.DateTimeFormat().resolvedOptions().locale,
+  locale: string = getDeviceLocale(),
 ): string {
   const formatValue = (value: number, unit: string): string => {
     const maximumFractionDigits = value < 10 ? 1 : 0;

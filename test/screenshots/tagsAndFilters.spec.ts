@@ -107,6 +107,13 @@ test('empty states', async ({openApp, createAccount}) => {
   await captureScreen(page, 'smart-list-empty');
 });
 
+test('Lists of a new free user', async ({openApp, account}) => {
+  const page = await openApp(account);
+  await pressControl(page, 'Lists');
+  await expect(page.getByText('New Smart List')).toBeVisible();
+  await captureScreen(page, 'lists-empty');
+});
+
 test('after a lapse', async ({openApp}) => {
   const page = await openDemoAccount(openApp, 'lapsed');
   await captureScreen(page, 'lapsed-wishlist');

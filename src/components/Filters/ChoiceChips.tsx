@@ -44,13 +44,14 @@ export function ChoiceChips<Value>({
   return (
     <ChipGroup>
       {shownEntries.map(([key, option]) => {
-        const {icon, ...choice} = getChoice(option);
+        const {label, icon, iconColorValue} = getChoice(option);
         const isSelected = selectedKeys.has(key);
         return (
           <Chip
             key={key}
-            {...choice}
+            label={label}
             icon={isSelected ? 'check' : icon}
+            iconColorValue={isSelected ? undefined : iconColorValue}
             isSelected={isSelected}
             onPress={() =>
               onChange(

@@ -16,6 +16,7 @@ import {createList} from '../../../test/listFactories';
 import {renderAppWithTags} from '../../../test/renderTags';
 import {createRules, createTag} from '../../../test/tagFactories';
 import {clearUserPosition} from '../../hooks/userPositionStore';
+import {getDistanceUnitMeters} from '../../utils/distance';
 
 const FAR_POSITION = {lat: 60.45, lng: 22.27};
 const terrace = createTag('Terrace');
@@ -72,7 +73,7 @@ describe('the editor', () => {
     await enterText('Name', 'Favorites');
     await pressControl('Visited', 'radio');
     await moveSlider('Minimum rating', 8);
-    for (const chip of [/^(2 km|1\.2 mi)$/, 'Ramen', 'Terrace', 'Helsinki']) {
+    for (const chip of [/^2 (km|mi)$/, 'Ramen', 'Terrace', 'Helsinki']) {
       await pressControl(chip);
     }
     await pressControl('Create Smart List');
@@ -83,7 +84,7 @@ describe('the editor', () => {
         smart_rules: {
           status: 'visited',
           min_rating: 8,
-          radius_m: 2000,
+          radius_m: Math.round(2 * getDistanceUnitMeters()),
           categories: ['ramen'],
           tag_ids: [terrace.id],
           cities: [{name: 'Helsinki', country_code: 'FI'}],

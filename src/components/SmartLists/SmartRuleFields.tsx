@@ -3,13 +3,14 @@ import {View} from 'react-native';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {zCategory} from '../../types/api/zod.gen';
 import type {SmartRules} from '../../types/filters';
-import {formatDistance} from '../../utils/distance';
+import {formatDistance, getDistanceUnitMeters} from '../../utils/distance';
 import {ChoiceChips} from '../Filters/ChoiceChips';
 import {PlaceRuleFields} from '../Filters/PlaceRuleFields';
 import {RatingLimitSlider} from '../Filters/RatingLimitSlider';
 import {Section, SectionLabel, SegmentedControl} from '../shared';
 
-const RADIUS_OPTIONS_M = [500, 1000, 2000, 5000, 10_000, 25_000];
+/** In miles or kilometers, so that the labels are round in every locale. */
+const RADIUS_OPTIONS = [0.5, 1, 2, 5, 10, 25];
 
 interface SmartRuleFieldsProps {
   rules: SmartRules;
@@ -19,6 +20,7 @@ interface SmartRuleFieldsProps {
 export function SmartRuleFields({rules, onChange}: SmartRuleFieldsProps) {
   const {t} = useTranslation();
   const {savedPlaces} = useSavedPlaces();
+  const unitMeters = getDistanceUnitMeters();
 
   return (
     <>
@@ -43,7 +45,9 @@ export function SmartRuleFields({rules, onChange}: SmartRuleFieldsProps) {
       </View>
       <Section label={t('smartLists.form.distance')}>
         <ChoiceChips
-          options={RADIUS_OPTIONS_M}
+          options={RADIUS_OPTIONS.map(radius =>
+            Math.round(radius * unitMeters),
+          )}
           value={rules.radius_m === null ? [] : [rules.radius_m]}
           onChange={radii => onChange({radius_m: radii.at(-1) ?? null})}
           getChoice={radius => ({label: formatDistance(radius)})}

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useProAccess} from '../../hooks/useProAccess';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {useTags} from '../../hooks/useTags';
@@ -58,8 +58,7 @@ export function TagsScreen() {
         renderItem={({item: tag}) => (
           <TagCard tag={tag} placeCount={placeCounts.get(tag.id) ?? 0} />
         )}
-        ListHeaderComponent={<></>}
-        ListHeaderComponentStyle={styles.list}
+        ListHeaderComponent={<View style={styles.list} />}
         onRefresh={refresh}
       />
     );
