@@ -3,11 +3,10 @@ import type {AppPlatform} from '../platform';
 import {ApiClient} from '../services/apiClient';
 import {AuthSession} from '../services/authSession';
 import {createQueryClient} from '../services/queryClient';
-import {USER_STORAGE_KEY, type Account} from '../sync/accountManager';
+import {readStoredUser, type Account} from '../sync/accountManager';
 import {deviceStorage} from '../sync/deviceStorage';
-import {createTaskQueue, readCachedValue} from '../sync/storage';
+import {createTaskQueue} from '../sync/storage';
 import {SyncEngine} from '../sync/syncEngine';
-import {zCurrentUserResponse} from '../types/api/zod.gen';
 
 const runExclusively = createTaskQueue();
 let mountedAccount: Account | null = null;
@@ -42,11 +41,7 @@ async function loadStoredAccount({
   tokenStorage,
 }: AppPlatform): Promise<Account | null> {
   const tokens = await tokenStorage.loadTokens();
-  const user = await readCachedValue(
-    deviceStorage,
-    USER_STORAGE_KEY,
-    zCurrentUserResponse,
-  );
+  const user = await readStoredUser(deviceStorage);
   if (!tokens || !user) {
     return null;
   }

@@ -20,6 +20,14 @@ import {SyncEngine} from './syncEngine';
 
 export const USER_STORAGE_KEY = 'currentUser';
 
+/** Returns the cached record of the signed-in user, or null if it is missing or unreadable. */
+export function readStoredUser(
+  storage: AsyncStorage,
+): Promise<CurrentUser | null> {
+  const schema = createStoredSchema(USER_STORAGE_KEY, zCurrentUserResponse);
+  return readCachedValue(storage, USER_STORAGE_KEY, schema);
+}
+
 export interface Account {
   user: CurrentUser;
   api: ApiClient;
@@ -64,11 +72,8 @@ export class AccountManager {
     if (tokens) {
       const api = this.startSession(tokens);
       const user =
-        (await readCachedValue(
-          storage,
-          USER_STORAGE_KEY,
-          createStoredSchema(USER_STORAGE_KEY, zCurrentUserResponse),
-        )) ?? (await fetchCurrentUser(api).catch(() => null));
+        (await readStoredUser(storage)) ??
+        (await fetchCurrentUser(api).catch(() => null));
       if (user) {
         return this.activate(user, api);
       }

@@ -4,7 +4,11 @@ import {HeadlessApp} from '../../test/sync/HeadlessApp';
 import {flushPromises, issueTokens} from '../../test/sync/setUpHeadlessApp';
 import {i18n} from '../i18n';
 import {migrations} from './migrations';
-import {getOperationDefinition, snapshotDefinitions} from './registry';
+import {
+  getOperationDefinition,
+  operationDefinitions,
+  snapshotDefinitions,
+} from './registry';
 
 /** Oldest first. A release that stores a new shape adds a fixture. */
 const RELEASES = [release1];
@@ -87,6 +91,18 @@ describe.each(RELEASES)('offline, with the storage of $version', release => {
 
     expect(errors).toEqual([]);
   });
+});
+
+test('the newest fixture has every snapshot', () => {
+  expect(Object.keys(RELEASES.at(-1).items).sort()).toEqual(
+    snapshotDefinitions.map(({name}) => name).sort(),
+  );
+});
+
+test('the newest fixture has every operation type', () => {
+  expect(Object.keys(RELEASES.at(-1).payloads).sort()).toEqual(
+    operationDefinitions.map(({type}) => type).sort(),
+  );
 });
 
 describe('a migration', () => {

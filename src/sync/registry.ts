@@ -32,7 +32,7 @@ export const snapshotDefinitions: SnapshotDefinition[] = [
   reviewRemindersSnapshot,
 ];
 
-const operationDefinitions: OperationDefinition[] = [
+export const operationDefinitions: OperationDefinition[] = [
   ...savedPlaceOperations,
   ...visitOperations,
   ...listOperations,

@@ -40,6 +40,7 @@ const listFields = {
   description: 'Quiet',
   visibility: 'private',
 };
+const tag = {id: formatId(9), name: 'Walk-in', color: 'teal', ...times};
 const replacedTextId = formatId(6);
 
 const user = {
@@ -86,6 +87,16 @@ const items = {
     text: 'Veranda',
   },
   customPlaces: place,
+  tags: tag,
+  notificationSettings: {
+    friend_requests_enabled: true,
+    list_invitations_enabled: true,
+    nearby_enabled: false,
+    nearby_radius_m: 300,
+    review_enabled: false,
+    review_delay_days: 1,
+  },
+  reviewReminders: {place_id: place.id, due_at: TIME},
 };
 
 /** One payload of each operation, by type. */
@@ -112,6 +123,11 @@ const payloads = {
   'list.removeMember': {list, user: friend},
   'list.leave': {list, userId: owner.id},
   'list.answerInvitation': {list, answer: 'accept'},
+  'tag.create': {id: formatId(8), fields: {name: 'Patio', color: 'red'}},
+  'tag.edit': {tag, changes: {name: 'Patio'}},
+  'tag.delete': {tag},
+  'tag.assign': {place, tagIds: [tag.id]},
+  'notificationSettings.update': {review_delay_days: 2},
 };
 
 const draft = {note: 'Half a sentence'};
