@@ -140,13 +140,15 @@ test('loading skeleton', async ({openApp, account}) => {
   const page = await openApp(account);
   await expect(page.getByText('Save your first place')).toBeVisible();
   await page.route('**/saved-places', () => {});
+  const {origin} = new URL(page.url());
+  await page.goto('about:blank');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Storage.clearDataForOrigin', {
-    origin: new URL(page.url()).origin,
+    origin,
     storageTypes: 'indexeddb',
   });
 
-  await page.reload();
+  await page.goto(origin);
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
   await captureScreen(page, 'wishlist-loading');
 });

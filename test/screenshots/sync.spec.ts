@@ -41,6 +41,7 @@ test('unsent changes', async ({openApp, account}) => {
   await captureScreen(page, 'unsent-changes');
 
   await pressControl(page, 'Profile', 'tab');
+  await pressControl(page, 'Settings');
   await pressControl(page, 'Sign out');
   await expect(page.getByText('Stay signed in')).toBeVisible();
   await captureScreen(page, 'sign-out');

@@ -34,27 +34,36 @@ export function PlaceActions({place, savedPlace}: PlaceActionsProps) {
           style={styles.mainAction}
         />
       )}
-      <AddToListButton place={place} />
-      {savedPlace ? (
-        <Button
-          label={t('common.edit')}
-          variant="secondary"
-          size="medium"
-          onPress={() => openSaveSheet(place)}
-        />
-      ) : (
-        <Button
-          label={t('placeDetail.beenHere')}
-          variant="secondary"
-          size="medium"
-          onPress={() => openSaveSheet(place, {status: 'visited'})}
-        />
-      )}
+      <View style={styles.secondaryActions}>
+        <AddToListButton place={place} />
+        {savedPlace ? (
+          <Button
+            label={t('common.edit')}
+            variant="secondary"
+            size="medium"
+            onPress={() => openSaveSheet(place)}
+          />
+        ) : (
+          <Button
+            label={t('placeDetail.beenHere')}
+            variant="secondary"
+            size="medium"
+            onPress={() => openSaveSheet(place, {status: 'visited'})}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  // On a narrow screen, these move to the next line together.
+  secondaryActions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+  },
   mainAction: {flexGrow: 1},
 });

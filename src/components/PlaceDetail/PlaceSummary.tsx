@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useCurrentUser} from '../../hooks/useAuth';
 import {spacing} from '../../theme';
 import type {Place, SavedPlace} from '../../types/models';
+import {getTierScale} from '../../utils/ratings';
 import {OwnRating} from '../SavedPlaces/OwnRating';
 import {AppText, joinDetails} from '../shared';
 
@@ -13,9 +15,10 @@ interface PlaceSummaryProps {
 export function PlaceSummary({place, savedPlace}: PlaceSummaryProps) {
   const {t} = useTranslation();
   const address = [place.address, place.city].filter(Boolean).join(', ');
+  const hasStars = getTierScale(useCurrentUser().tier) === 'five';
 
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, hasStars && styles.wrapping]}>
       <View style={styles.lines}>
         <AppText role="heading" variant="detailTitle" selectable>
           {place.name}
@@ -36,6 +39,8 @@ export function PlaceSummary({place, savedPlace}: PlaceSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  lines: {flex: 1, gap: 2},
+  summary: {flexDirection: 'row', alignItems: 'center', columnGap: spacing.md},
+  // Stars move below a long name, which they would otherwise squeeze.
+  wrapping: {flexWrap: 'wrap', rowGap: spacing.xs},
+  lines: {flexGrow: 1, flexShrink: 1, gap: 2},
 });
