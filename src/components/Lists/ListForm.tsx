@@ -14,6 +14,7 @@ import {
   openSheet,
   Sheet,
   SubmitButton,
+  useSheetDraft,
   useSheetSubmit,
 } from '../shared';
 import {NOTE_LIMIT, noteSchema} from '../Visits/visitForm';
@@ -56,6 +57,7 @@ function ListForm({list, places, onCreate}: ListFormProps) {
       visibility: list?.visibility ?? 'private',
     },
   });
+  useSheetDraft(form, `list/${list?.id ?? 'new'}`);
   const {control, formState} = form;
   const {field: visibility} = useController({control, name: 'visibility'});
   const {name, description} = formState.dirtyFields;

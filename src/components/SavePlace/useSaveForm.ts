@@ -11,8 +11,8 @@ import type {Place, SavedPlaceStatus} from '../../types/models';
 import {getToday} from '../../utils/calendarDate';
 import {getTierScale} from '../../utils/ratings';
 import {useApplyListChoices} from '../Lists/ListSelection';
-import {showToast, useSheetSubmit} from '../shared';
-import {toVisitInput} from '../Visits/visitForm';
+import {showToast, useSheetDraft, useSheetSubmit} from '../shared';
+import {PINNED_VISIT_FIELDS, toVisitInput} from '../Visits/visitForm';
 import {saveFormSchema, type SaveFormValues} from './saveForm';
 
 export interface SaveDefaults {
@@ -46,6 +46,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
       ratingScale: scale,
     },
   });
+  useSheetDraft(form, `savedPlace/${place.id}`, PINNED_VISIT_FIELDS);
 
   const submitValues = useSheetSubmit(form, async values => {
     const fields = {

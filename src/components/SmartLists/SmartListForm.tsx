@@ -15,6 +15,7 @@ import {
   openSheet,
   Sheet,
   SubmitButton,
+  useSheetDraft,
   useSheetSubmit,
 } from '../shared';
 import {SmartRuleFields} from './SmartRuleFields';
@@ -44,6 +45,7 @@ function SmartListForm({list, onCreate}: SmartListFormProps) {
       rules: list?.smart_rules ?? EMPTY_RULES,
     },
   });
+  useSheetDraft(form, `smartList/${list?.id ?? 'new'}`);
   const {control, formState} = form;
   const {field, fieldState} = useController({control, name: 'rules'});
   const {matches} = useSmartListMatches(field.value, {prompt: true});

@@ -96,7 +96,8 @@ test('an unsent change survives a required update', async () => {
   const {server, platform, restartApp} = await renderOfflineEdit();
   server.minSupportedVersion = '2.0.0';
   server.isReachable = true;
-  server.refuseNext(EDIT, 503, 'unavailable', 'Try later.');
+  // Never answered, so that no backoff timer can send the edit a second time.
+  server.interceptNext(EDIT, () => new Promise(() => {}));
   await reopenApp();
   await screen.findByText('Time for an update');
   expect(getServerNote(server)).toBe(saved.note);
@@ -160,6 +161,7 @@ test.each([
 describe('signing out with an unsent change', () => {
   async function pressSignOut() {
     await press(/Profile/, 'tab');
+    await press('Settings');
     await press('Sign out');
   }
 

@@ -18,6 +18,7 @@ import {
   openSheet,
   Sheet,
   SubmitButton,
+  useSheetDraft,
   useSheetSubmit,
 } from '../shared';
 import {DeleteTagButton} from './DeleteTagButton';
@@ -68,6 +69,7 @@ function TagForm({tag, onCreate}: TagFormProps) {
       color: tag?.color ?? getLeastUsedColor(otherTags),
     },
   });
+  useSheetDraft(form, `tag/${tag?.id ?? 'new'}`);
   const {control, formState} = form;
   const {field: color} = useController({control, name: 'color'});
 

@@ -12,6 +12,7 @@ import {
   spacing,
 } from '../../theme';
 import {AppText} from './AppText';
+import {useSheetStore} from './sheetStore';
 import {Touchable} from './Touchable';
 
 const DEFAULT_DURATION_MS = 4000;
@@ -45,6 +46,7 @@ export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {toast} = useToastStore();
+  const hasOpenSheet = useSheetStore(({sheets}) => sheets.length > 0);
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -65,8 +67,13 @@ export function ToastHost() {
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
+      enabled={!hasOpenSheet}
       offset={{opened: bottom - spacing.gutter}}
-      style={[styles.container, {bottom}]}>
+      // At the bottom, the toast would cover an open sheet's fields.
+      style={[
+        styles.container,
+        hasOpenSheet ? {top: insets.top + spacing.sm} : {bottom},
+      ]}>
       <View pointerEvents={action ? 'auto' : 'none'} style={styles.toast}>
         <AppText color="onInverseSurface" style={styles.message}>
           {message}

@@ -107,3 +107,19 @@ it.each([
 
   expect((await deviceStorage.getAllKeys()).join()).not.toContain('/drafts/');
 });
+
+it('does not revert another device’s change to an untouched field', async () => {
+  const {server, restartApp} = await renderPlaceDetail(savedPlace);
+  await pressControl('Edit');
+  await enterText('Note', NOTE);
+  const {id} = savedPlace.place;
+  server.savedPlaces.set(id, {...savedPlace, source_note: 'Maya'});
+  await restartApp();
+  await reopenSheet('Edit');
+  await pressControl('Save changes');
+
+  expect(server.savedPlaces.get(id)).toMatchObject({
+    note: NOTE,
+    source_note: 'Maya',
+  });
+});
