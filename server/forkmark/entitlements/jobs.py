@@ -9,7 +9,7 @@ from sqlmodel import col, select
 from forkmark.clock import get_current_time
 from forkmark.database import open_transaction
 from forkmark.entitlements.models import Entitlement
-from forkmark.entitlements.service import RETRY_INTERVAL, get_verifier, record_purchase
+from forkmark.entitlements.service import RETRY_INTERVAL, fetch_purchase, record_purchase
 from forkmark.errors import ApiError
 from forkmark.jobs.context import JobContext
 from forkmark.resources import Resources
@@ -24,17 +24,17 @@ async def recheck_due_entitlements(ctx: JobContext) -> None:
     resources: Resources = ctx["resources"]
     semaphore = asyncio.Semaphore(MAX_CONCURRENT_CHECKS)
 
-    async def recheck_in_turn(entitlement: Entitlement) -> None:
+    async def recheck_with_semaphore(entitlement: Entitlement) -> None:
         async with semaphore:
             await recheck_entitlement(resources, entitlement)
 
-    await asyncio.gather(*map(recheck_in_turn, await _lease_due_entitlements(resources)))
+    await asyncio.gather(*map(recheck_with_semaphore, await _lease_due_entitlements(resources)))
 
 
 async def recheck_entitlement(resources: Resources, entitlement: Entitlement) -> None:
     """A failed check changes nothing, so neither an outage nor a wrong setting ends a purchase."""
     try:
-        purchase = await get_verifier(resources, entitlement.store).fetch_purchase(entitlement)
+        purchase = await fetch_purchase(resources, entitlement)
     except ApiError as error:
         logger.warning("entitlement_check_failed", id=str(entitlement.id), code=error.code)
         return

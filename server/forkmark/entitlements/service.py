@@ -44,6 +44,19 @@ async def verify_receipt(resources: Resources, store: Store, receipt: str) -> Pu
     return purchase
 
 
+async def fetch_purchase(resources: Resources, entitlement: Entitlement) -> Purchase:
+    """The purchase's current state. A test purchase ends once ACCEPT_TEST_PURCHASES is off."""
+    if entitlement.is_test and not resources.settings.accept_test_purchases:
+        return Purchase(
+            id=entitlement.purchase_id,
+            product=entitlement.product,
+            state=PurchaseState.ENDED,
+            expires_at=entitlement.expires_at,
+            is_test=True,
+        )
+    return await get_verifier(resources, entitlement.store).fetch_purchase(entitlement)
+
+
 async def claim_purchase(session: Session, user_id: UUID, store: Store, purchase: Purchase) -> None:
     entitlement = await record_purchase(session, user_id, store, purchase)
     if entitlement.user_id != user_id:

@@ -139,3 +139,17 @@ async def test_cancelled_subscription_ends_exactly_at_its_expiry(factory, user, 
     await run_scheduled_check(factory, user)
 
     assert await get_plan(user) == "free"
+
+
+@pytest.mark.parametrize(("is_accepted", "expected_plan"), [(True, "lifetime"), (False, "free")])
+async def test_sandbox_purchase_lasts_only_while_the_setting_allows_it(
+    factory, store, is_accepted, expected_plan
+):
+    adapters = factory.resources.adapters
+    async with factory.start_variant(adapters, accept_test_purchases=True) as variant:
+        user = await variant.create_user()
+        await verify_purchase(user, store.add_apple_purchase("lifetime", environment="Sandbox"))
+
+        await run_scheduled_check(variant if is_accepted else factory, user)
+
+        assert await get_plan(user) == expected_plan
