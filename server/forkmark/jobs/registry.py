@@ -5,6 +5,8 @@ from typing import Any
 
 from arq import cron, func
 from arq.connections import RedisSettings
+from arq.cron import CronJob
+from arq.typing import WorkerCoroutine
 from redis import ConnectionError as RedisConnectionError
 from redis.asyncio.retry import Retry
 from redis.backoff import ConstantBackoff
@@ -45,18 +47,23 @@ def _create_redis_settings(settings: Settings) -> RedisSettings:
 
 def create_worker_settings(settings: Settings, adapters: Adapters) -> dict[str, Any]:
     resources = create_resources(settings, adapters)
+
+    def create_cron_job(job: WorkerCoroutine, minute: int | None = None) -> CronJob:
+        # ARQ derives a run's id from this name, and enqueues an id once in the whole database.
+        return cron(job, name=f"{settings.redis_key_prefix}:{job.__qualname__}", minute=minute)
+
     return {
         "functions": [
             process_import,
             func(send_due_pushes, name=SEND_JOB_NAME),
         ],
         "cron_jobs": [
-            cron(delete_expired_rows, minute=0),
-            cron(revoke_apple_tokens),
-            cron(recheck_due_entitlements),
-            cron(sweep_imports),
-            cron(send_due_pushes),
-            cron(sweep_review_reminders),
+            create_cron_job(delete_expired_rows, minute=0),
+            create_cron_job(revoke_apple_tokens),
+            create_cron_job(recheck_due_entitlements),
+            create_cron_job(sweep_imports),
+            create_cron_job(send_due_pushes),
+            create_cron_job(sweep_review_reminders),
         ],
         "ctx": {"resources": resources},
         "on_startup": _start_logging,
