@@ -19,6 +19,7 @@ from tests.factories import Factory
 from tests.friends.factories import create_friend
 from tests.realtime.sockets import open_event_socket
 from tests.servers import serve_app
+from tests.smtp import serve_smtp
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -101,3 +102,9 @@ async def open_socket(server_url, resources):
     """`await open_socket(user)` returns an `EventSocket` that closes when the test ends."""
     async with AsyncExitStack() as stack:
         yield lambda user: stack.enter_async_context(open_event_socket(server_url, resources, user))
+
+
+@pytest.fixture
+def smtp_server():
+    with serve_smtp() as server:
+        yield server

@@ -1,35 +1,10 @@
 import pytest
-from aiosmtpd.controller import Controller
 from pydantic import AnyUrl
 
 from forkmark.auth.mailer import SmtpMailer
 from forkmark.errors import UnavailableError
-from tests.ports import find_free_port
 
 SENDER = "Forkmark <no-reply@example.com>"
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.envelopes = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
-        self.envelopes.append(envelope)
-        return "250 OK"
-
-
-@pytest.fixture
-def smtp_server():
-    controller = Controller(
-        RecordingHandler(),
-        hostname="127.0.0.1",
-        port=find_free_port(),
-        auth_require_tls=False,
-        auth_callback=lambda *_credentials: True,
-    )
-    controller.start()
-    yield controller
-    controller.stop()
 
 
 async def test_email_reaches_the_smtp_server(smtp_server):
