@@ -25,7 +25,8 @@ async def age_import(factory, import_id, **fields):
 
 
 async def list_queued_import_ids(factory):
-    return [job.args[0] for job in await factory.resources.redis.queued_jobs()]
+    queued_jobs = await factory.resources.redis.queued_jobs()
+    return [job.args[0] for job in queued_jobs if job.function == jobs.process_import.__name__]
 
 
 async def count_rows(factory, table, import_id):
