@@ -19,8 +19,8 @@ async def get_notification_settings(
     session: SessionDep, user: CurrentUser, if_none_match: IfNoneMatch = None
 ) -> Response:
     settings = await service.get_notification_settings(session, user.id)
-    item = NotificationSettingsResponse.model_validate(settings)
-    return await create_small_snapshot_response([item], if_none_match)
+    document = NotificationSettingsResponse.model_validate(settings).model_dump_json()
+    return await create_small_snapshot_response([document], if_none_match)
 
 
 @router.patch("", responses=REPEATED_WRITE_RESPONSES)

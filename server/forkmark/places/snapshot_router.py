@@ -1,5 +1,3 @@
-from hashlib import sha256
-
 from fastapi import APIRouter, Response
 from sqlalchemy import Text, cast
 from sqlmodel import col, select
@@ -12,7 +10,7 @@ from forkmark.sync.snapshots import (
     SNAPSHOT_RESPONSES,
     IfNoneMatch,
     build_json_object,
-    create_snapshot_response,
+    create_small_snapshot_response,
 )
 
 router = APIRouter(tags=["places"])
@@ -26,11 +24,5 @@ async def list_custom_places(
 ) -> Response:
     """The places that the caller added, saved or not, which the app searches while offline."""
     statement = select(_DOCUMENT).where(Place.created_by == user.id).order_by(col(Place.id))
-    documents = list(await session.exec(statement))
-
-    async def get_documents() -> list[str]:
-        return documents
-
-    # Most users add few places, so a digest is simpler than a revision counter.
-    revision = sha256("".join(documents).encode()).hexdigest()
-    return await create_snapshot_response(revision, if_none_match, get_documents)
+    documents = (await session.exec(statement)).all()
+    return await create_small_snapshot_response(documents, if_none_match)

@@ -23,7 +23,8 @@ async def list_review_reminders(
 ) -> Response:
     """The banners that a device should schedule, soonest first."""
     reminders = await review.list_review_reminders(session, user)
-    return await create_small_snapshot_response(reminders, if_none_match)
+    documents = [reminder.model_dump_json() for reminder in reminders]
+    return await create_small_snapshot_response(documents, if_none_match)
 
 
 @router.post("/nearby", status_code=204)

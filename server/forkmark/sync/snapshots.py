@@ -4,7 +4,7 @@ Building thousands of models in Python would block the event loop for every othe
 """
 
 import hashlib
-from collections.abc import Awaitable, Callable, Iterable
+from collections.abc import Awaitable, Callable, Iterable, Sequence
 from importlib.metadata import version
 from typing import Annotated, Any
 
@@ -68,12 +68,11 @@ async def create_snapshot_response(
 
 
 async def create_small_snapshot_response(
-    items: Iterable[BaseModel], if_none_match: str | None
+    documents: Sequence[str], if_none_match: str | None
 ) -> Response:
     """For a set that is cheap to read, whose digest can serve as its revision."""
-    documents = [item.model_dump_json() for item in items]
 
-    async def get_documents() -> list[str]:
+    async def get_documents() -> Sequence[str]:
         return documents
 
     digest = hashlib.sha256("".join(documents).encode()).hexdigest()
