@@ -14,6 +14,9 @@ from forkmark.pages.rendering import render_not_found_page, render_page
 from forkmark.places.models import Category, Place
 from forkmark.users.models import User
 
+# An account has no display name until it has a handle.
+UNNAMED_OWNER = "a Forkmark user"
+
 router = APIRouter(include_in_schema=False)
 
 
@@ -40,7 +43,7 @@ async def show_shared_list(token: str, session: SessionDep) -> HTMLResponse:
     return render_page(
         "shared_list.html",
         title=place_list.name,
-        summary=f"A list by {owner.display_name} · {place_count}",
+        summary=f"A list by {owner.display_name or UNNAMED_OWNER} · {place_count}",
         description=place_list.description,
         app_url=f"forkmark://l/{place_list.share_token}",
         places=[_create_place_row(place) for place in places],

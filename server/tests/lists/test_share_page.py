@@ -125,3 +125,10 @@ async def test_revoking_the_link_ends_that_access_for_good(user, other_user, lis
     await set_visibility(user, list_id, "link")
 
     assert (await other_user.get(f"/lists/{list_id}")).status_code == 404
+
+
+async def test_the_page_describes_an_owner_without_a_name(factory, client):
+    owner = await factory.create_user(handle=None)
+    place_list = await get_list(owner, await create_list(owner, visibility="link"))
+
+    assert "A list by a Forkmark user" in (await client.get(place_list["share_url"])).text
