@@ -25,36 +25,38 @@ class Opinion:
 
 
 def describe_opinions(opinions: Sequence[Opinion], group_size: int) -> tuple[str, ReasonKind]:
-    supporters = [opinion for opinion in opinions if opinion.score > 0]
-    wishers = [opinion for opinion in supporters if opinion.status == SavedPlaceStatus.WISHLIST]
-    raters = [opinion for opinion in supporters if opinion.status == SavedPlaceStatus.VISITED]
-    critics = [opinion for opinion in opinions if opinion.score < 0]
+    positive = [opinion for opinion in opinions if opinion.score > 0]
+    wishlist_opinions = [
+        opinion for opinion in positive if opinion.status == SavedPlaceStatus.WISHLIST
+    ]
+    good_ratings = [opinion for opinion in positive if opinion.status == SavedPlaceStatus.VISITED]
+    poor_ratings = [opinion for opinion in opinions if opinion.score < 0]
 
     clauses = []
-    if wishers:
-        verb = "want" if len(wishers) > 1 or wishers[0].is_viewer else "wants"
-        clauses.append(f"{_name_people(wishers, group_size)} {verb} to go")
-    if raters:
-        clauses.append(_describe_ratings(raters, group_size, "highly"))
-    if critics:
-        clauses.append(_describe_ratings(critics, group_size, "poorly"))
+    if wishlist_opinions:
+        verb = "want" if len(wishlist_opinions) > 1 or wishlist_opinions[0].is_viewer else "wants"
+        clauses.append(f"{_name_people(wishlist_opinions, group_size)} {verb} to go")
+    if good_ratings:
+        clauses.append(_describe_ratings(good_ratings, group_size, "highly"))
+    if poor_ratings:
+        clauses.append(_describe_ratings(poor_ratings, group_size, "poorly"))
     reason = " · ".join(clauses)
     # A friend's name keeps its own letter case.
     if reason.startswith((f"{VIEWER_NAME} ", f"{VIEWER_NAME},")):
         reason = reason[0].upper() + reason[1:]
 
-    if critics:
+    if poor_ratings:
         return reason, ReasonKind.POOR_RATING
-    return reason, ReasonKind.RATING if raters else ReasonKind.WISHLIST
+    return reason, ReasonKind.RATING if good_ratings else ReasonKind.WISHLIST
 
 
-def _describe_ratings(raters: Sequence[Opinion], group_size: int, adverb: str) -> str:
+def _describe_ratings(opinions: Sequence[Opinion], group_size: int, adverb: str) -> str:
     """One person's rating is given in the scale that it was entered in."""
-    names = _name_people(raters, group_size)
-    if len(raters) > 1:
+    names = _name_people(opinions, group_size)
+    if len(opinions) > 1:
         return f"{names} rated it {adverb}"
-    rating = raters[0].rating
-    if raters[0].rating_scale == RatingScale.TEN:
+    rating = opinions[0].rating
+    if opinions[0].rating_scale == RatingScale.TEN:
         return f"{names} rated it {rating}"
     return f"{names} gave it {rating} {'star' if rating == 1 else 'stars'}"
 
