@@ -14,18 +14,24 @@ POOL_SIZE = 15
 TIMEOUT_SECONDS = 10
 
 
+async def _open_connection(settings: DatabaseSettings) -> asyncpg.Connection:
+    try:
+        # asyncpg parses the URL itself, so libpq parameters such as sslmode keep their meaning.
+        return await asyncpg.connect(
+            str(settings.database_url),
+            timeout=TIMEOUT_SECONDS,
+            # JIT compilation takes longer than any of our queries takes to run.
+            server_settings={"timezone": "UTC", "jit": "off"},
+        )
+    except OSError as error:
+        # An unknown host, a missing socket file and a host with several addresses raise OSError.
+        raise ConnectionError(str(error)) from error
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    # asyncpg parses the URL itself, so libpq parameters such as sslmode keep their meaning.
-    connect = partial(
-        asyncpg.connect,
-        str(settings.database_url),
-        timeout=TIMEOUT_SECONDS,
-        # JIT compilation takes longer than any of our queries takes to run.
-        server_settings={"timezone": "UTC", "jit": "off"},
-    )
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=connect,
+        async_creator=partial(_open_connection, settings),
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=TIMEOUT_SECONDS,

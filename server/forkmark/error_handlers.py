@@ -25,11 +25,19 @@ DATABASE_OUTAGE_ERRORS = (
     sqlalchemy.exc.TimeoutError,
 )
 
+# PostgreSQL raises these where a concurrent transaction invalidated a check that had passed.
+CONCURRENT_WRITE_SQLSTATES = {
+    asyncpg.DeadlockDetectedError.sqlstate,
+    asyncpg.ForeignKeyViolationError.sqlstate,
+    asyncpg.UniqueViolationError.sqlstate,
+}
+
 # Keyed by Pydantic's error type. No template repeats the input, which may not be encodable.
 VALIDATION_MESSAGES = {
     "json_invalid": "The request is not valid JSON.",
     "missing": "{field} is required.",
     "string_too_short": "{field} can’t be empty.",
+    "too_short": "{field} can’t be empty.",
     "too_long": "{field} can have at most {max_length:,} {unit}.",
     "greater_than_equal": "{field} must be at least {ge}.",
     "less_than_equal": "{field} must be at most {le}.",
@@ -38,10 +46,12 @@ VALIDATION_MESSAGES = {
     "value_error": "{error}",
 }
 
+FIELD_LABELS = {"q": "search text"}
+
 
 def describe_validation_error(error: Mapping[str, Any]) -> str:
     field_names = [part for part in error["loc"] if isinstance(part, str)]
-    field = field_names[-1].replace("_", " ").capitalize()
+    field = FIELD_LABELS.get(field_names[-1], field_names[-1]).replace("_", " ").capitalize()
     template = VALIDATION_MESSAGES.get(error["type"], "{field} is not valid.")
     unit = "characters" if isinstance(error["input"], str) else "entries"
     return template.format(field=field, unit=unit, **error.get("ctx", {}))
@@ -68,6 +78,17 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
         message = "Something went wrong on our side. Please try again."
         return InternalError("internal_error", message).to_response()
+
+    @app.exception_handler(sqlalchemy.exc.DBAPIError)
+    async def handle_concurrent_write(
+        _request: Request, error: sqlalchemy.exc.DBAPIError
+    ) -> Response:
+        sqlstate = getattr(error.orig, "sqlstate", None)
+        if sqlstate not in CONCURRENT_WRITE_SQLSTATES:
+            raise error
+        logger.warning("concurrent_write_rolled_back", sqlstate=sqlstate, exc_info=error)
+        message = "Something else changed at the same moment. Please try again."
+        return UnavailableError("concurrent_write", message).to_response()
 
     async def handle_database_outage(_request: Request, error: Exception) -> Response:
         logger.error("database_unavailable", error_type=type(error).__name__)

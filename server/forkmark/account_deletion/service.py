@@ -11,7 +11,6 @@ from forkmark.lists.changes import announce_list_change
 from forkmark.lists.models import ListItem, ListMember, PlaceList
 from forkmark.notifications.models import Notification
 from forkmark.notifications.service import delete_notifications
-from forkmark.places.changes import announce_place_changes
 from forkmark.places.models import Place
 from forkmark.realtime.events import FriendshipChangedEvent
 from forkmark.realtime.publishing import close_revoked_sockets, publish_event
@@ -36,7 +35,6 @@ async def delete_account(session: Session, user: User, confirmed_handle: str) ->
 async def _notify_other_users(session: Session, user: User) -> None:
     friend_ids = await list_friend_ids(session, user.id)
     publish_event(session, friend_ids, FriendshipChangedEvent(user_id=user.id))
-    await delete_notifications(session, col(Notification.actor_id) == user.id)
 
     affected_lists = await session.exec(
         select(PlaceList)
@@ -52,19 +50,18 @@ async def _notify_other_users(session: Session, user: User) -> None:
     )
     for place_list in affected_lists.all():
         await announce_list_change(session, place_list)
+    # After the lists, which is the order in which an answer to an invitation locks them.
+    await delete_notifications(session, col(Notification.actor_id) == user.id)
 
 
 async def _delete_unshared_places(session: Session, user: User) -> None:
     """A place that the user created stays, with no creator, if another user saved or listed it."""
     await session.exec(delete(SavedPlace).where(col(SavedPlace.user_id) == user.id))
     await session.exec(delete(PlaceList).where(col(PlaceList.owner_id) == user.id))
-    is_created_by_user = col(Place.created_by) == user.id
     await session.exec(
         delete(Place).where(
-            is_created_by_user,
+            col(Place.created_by) == user.id,
             ~exists().where(col(SavedPlace.place_id) == Place.id),
             ~exists().where(col(ListItem.place_id) == Place.id),
         )
     )
-    shared_place_ids = await session.exec(select(Place.id).where(is_created_by_user))
-    await announce_place_changes(session, shared_place_ids.all())

@@ -16,6 +16,7 @@ from forkmark.friends.schemas import (
 from forkmark.friends.visibility import get_visible_user
 from forkmark.places.schemas import QueryText
 from forkmark.resources import ResourcesDep
+from forkmark.sync.idempotency import MULTI_USER_WRITE, REPEATED_WRITE_RESPONSES
 from forkmark.sync.snapshots import create_collection_response
 from forkmark.users.models import User
 
@@ -52,7 +53,12 @@ async def list_friend_requests(session: SessionDep, user: SocialUser) -> FriendR
     return FriendRequestCollection(items=await profiles.list_pending_requests(session, user.id))
 
 
-@router.post("/friends/requests", status_code=201)
+@router.post(
+    "/friends/requests",
+    status_code=201,
+    dependencies=MULTI_USER_WRITE,
+    responses=REPEATED_WRITE_RESPONSES,
+)
 async def send_friend_request(
     body: FriendRequestCreate, session: SessionDep, resources: ResourcesDep, user: SocialUser
 ) -> UserProfile:
@@ -66,21 +72,21 @@ async def send_friend_request(
     return await profiles.get_profile(session, user.id, addressee.id)
 
 
-@router.post("/friends/requests/{user_id}/accept", status_code=204)
+@router.post("/friends/requests/{user_id}/accept", status_code=204, dependencies=MULTI_USER_WRITE)
 async def accept_friend_request(user_id: UUID, session: SessionDep, user: SocialUser) -> None:
     await service.accept_request(session, user.id, user_id)
 
 
-@router.post("/friends/requests/{user_id}/decline", status_code=204)
+@router.post("/friends/requests/{user_id}/decline", status_code=204, dependencies=MULTI_USER_WRITE)
 async def decline_friend_request(user_id: UUID, session: SessionDep, user: SocialUser) -> None:
     await service.decline_request(session, user.id, user_id)
 
 
-@router.delete("/friends/requests/{user_id}", status_code=204)
+@router.delete("/friends/requests/{user_id}", status_code=204, dependencies=MULTI_USER_WRITE)
 async def cancel_friend_request(user_id: UUID, session: SessionDep, user: SocialUser) -> None:
     await service.cancel_request(session, user.id, user_id)
 
 
-@router.delete("/friends/{user_id}", status_code=204)
+@router.delete("/friends/{user_id}", status_code=204, dependencies=MULTI_USER_WRITE)
 async def remove_friend(user_id: UUID, session: SessionDep, user: SocialUser) -> None:
     await service.remove_friend(session, user.id, user_id)

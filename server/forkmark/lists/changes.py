@@ -8,6 +8,7 @@ from sqlmodel import bindparam, col, select, update
 from forkmark.database import Session
 from forkmark.lists.access import CURRENT_MEMBER_STATUSES
 from forkmark.lists.models import ListItem, ListMember, PlaceList
+from forkmark.locks import select_locked_ids
 from forkmark.realtime.events import ListItemAddedEvent, ListItemRemovedEvent, ListUpdatedEvent
 from forkmark.realtime.publishing import publish_event
 from forkmark.sync.revisions import build_next_revision, get_next_revision
@@ -40,9 +41,10 @@ async def announce_list_change(
 async def invalidate_lists_with_places(session: Session, place_ids: Sequence[UUID]) -> None:
     """Change the ETag of every snapshot whose lists contain one of these places."""
     list_ids = select(ListItem.list_id).where(col(ListItem.place_id).in_(place_ids))
+    locked_ids = select_locked_ids(col(PlaceList.id), list_ids)
     await session.exec(
         update(PlaceList)
-        .where(col(PlaceList.id).in_(list_ids))
+        .where(col(PlaceList.id).in_(locked_ids))
         .values(revision=build_next_revision(col(PlaceList.revision)))
         .execution_options(synchronize_session=False)
     )

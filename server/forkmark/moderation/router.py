@@ -8,6 +8,7 @@ from forkmark.friends.schemas import UserSummaryCollection
 from forkmark.moderation import blocks, reports
 from forkmark.moderation.schemas import ReportCreate
 from forkmark.resources import ResourcesDep
+from forkmark.sync.idempotency import MULTI_USER_WRITE
 
 REPORT_RATE_LIMIT = "10/hour;30/day"
 
@@ -20,12 +21,12 @@ async def list_blocked_users(session: SessionDep, user: SocialUser) -> UserSumma
     return UserSummaryCollection.model_validate({"items": blocked_users})
 
 
-@router.put("/blocks/{user_id}", status_code=204)
+@router.put("/blocks/{user_id}", status_code=204, dependencies=MULTI_USER_WRITE)
 async def block_user(user_id: UUID, session: SessionDep, user: SocialUser) -> None:
     await blocks.block_user(session, user.id, user_id)
 
 
-@router.delete("/blocks/{user_id}", status_code=204)
+@router.delete("/blocks/{user_id}", status_code=204, dependencies=MULTI_USER_WRITE)
 async def unblock_user(user_id: UUID, session: SessionDep, user: SocialUser) -> None:
     await blocks.unblock_user(session, user.id, user_id)
 

@@ -10,7 +10,10 @@ from forkmark.users.service import invalidate_saved_places_snapshots
 
 
 async def announce_place_changes(session: Session, place_ids: Sequence[UUID]) -> None:
-    """Invalidate every snapshot that contains a copy of one of these places."""
+    """Invalidate every snapshot that contains a copy of one of these places.
+
+    Locks users and then lists, each in id order, as ending a friendship does.
+    """
     if place_ids:
         user_ids = select(SavedPlace.user_id).where(col(SavedPlace.place_id).in_(place_ids))
         await invalidate_saved_places_snapshots(session, user_ids)

@@ -23,7 +23,7 @@ from forkmark.places.schemas import (
 )
 from forkmark.places.search import service as search
 from forkmark.places.visibility import get_visible_place
-from forkmark.sync.idempotency import REPEATED_WRITE_RESPONSES, WritingUser
+from forkmark.sync.idempotency import MULTI_USER_WRITE, REPEATED_WRITE_RESPONSES, WritingUser
 
 router = APIRouter(prefix="/places", tags=["places"])
 
@@ -91,9 +91,9 @@ async def get_place(place_id: UUID, session: SessionDep, user: CurrentUser) -> P
     return PlaceResponse.model_validate(await get_visible_place(session, user.id, place_id))
 
 
-@router.patch("/{place_id}", responses=REPEATED_WRITE_RESPONSES)
+@router.patch("/{place_id}", dependencies=MULTI_USER_WRITE, responses=REPEATED_WRITE_RESPONSES)
 async def update_place(
-    place_id: UUID, patch: PlacePatch, session: SessionDep, user: WritingUser
+    place_id: UUID, patch: PlacePatch, session: SessionDep, user: CurrentUser
 ) -> PlaceResponse:
     """Edit a place that the caller added. Null for both coordinates removes its position."""
     place = await user_places.update_user_place(session, user, place_id, patch)

@@ -9,6 +9,8 @@ from forkmark.places.cities import find_city_at
 from forkmark.places.models import USER_PROVIDER_PREFIX, Place
 from forkmark.places.schemas import PlaceCreate, PlacePatch
 from forkmark.places.visibility import get_visible_place
+from forkmark.realtime.events import SavedPlacesChangedEvent
+from forkmark.realtime.publishing import publish_event
 from forkmark.sync.conflicts import reject_stale_write
 from forkmark.users.models import User
 
@@ -22,7 +24,7 @@ async def create_user_place(session: Session, user: User, body: PlaceCreate) -> 
     """Repeating the call with the same `body.id` returns the stored place unchanged."""
     if existing := await session.get(Place, body.id):
         if existing.created_by != user.id:
-            raise ConflictError("id_taken", "We couldn’t add this place. Please add it again.")
+            raise ConflictError("id_in_use", "We couldn’t add this place. Please add it again.")
         return existing
     place = Place(
         **body.model_dump(),
@@ -38,9 +40,11 @@ async def create_user_place(session: Session, user: User, body: PlaceCreate) -> 
 async def update_user_place(
     session: Session, user: User, place_id: UUID, patch: PlacePatch
 ) -> Place:
+    """Locks the place, then the users who saved it, so `user`'s row must not be locked yet."""
     place = await get_visible_place(session, user.id, place_id)
     if place.created_by != user.id:
         raise ForbiddenError("not_place_creator", "You can only edit places that you added.")
+    await session.refresh(place, with_for_update={"key_share": True})
     if place.updated_at:
         reject_stale_write(patch, place.updated_at)
     previous_position = place.position
@@ -48,4 +52,5 @@ async def update_user_place(
     if place.position != previous_position:
         await _update_locality(session, place)
     await announce_place_changes(session, [place.id])
+    publish_event(session, [user.id], SavedPlacesChangedEvent())
     return place

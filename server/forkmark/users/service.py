@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select
@@ -8,6 +7,7 @@ from sqlmodel import col, select, update
 
 from forkmark.database import Session
 from forkmark.errors import ConflictError, ForbiddenError, UnauthorizedError
+from forkmark.locks import select_locked_ids
 from forkmark.sync.revisions import build_next_revision
 from forkmark.users.models import Tier, User
 
@@ -49,13 +49,12 @@ async def set_handle(session: Session, user: User, handle: str) -> None:
         raise ConflictError("handle_taken", "That handle is taken.") from None
 
 
-async def invalidate_saved_places_snapshots(
-    session: Session, user_ids: Sequence[UUID] | Select[UUID]
-) -> None:
+async def invalidate_saved_places_snapshots(session: Session, user_ids: Select[UUID]) -> None:
     """Change the ETag of these users' saved places, for example after a place was renamed."""
+    locked_ids = select_locked_ids(col(User.id), user_ids)
     await session.exec(
         update(User)
-        .where(col(User.id).in_(user_ids))
+        .where(col(User.id).in_(locked_ids))
         .values(saved_places_revision=build_next_revision(col(User.saved_places_revision)))
         .execution_options(synchronize_session=False)
     )

@@ -1,3 +1,5 @@
+from urllib.parse import quote
+
 from tests.ports import find_free_port
 
 
@@ -19,3 +21,11 @@ async def test_server_without_postgresql_is_healthy_but_not_ready(factory):
         health, readiness = await client.get("/health"), await client.get("/ready")
 
     assert (health.status_code, readiness.status_code) == (204, 503)
+
+
+async def test_missing_postgresql_socket_is_an_outage(factory, tmp_path):
+    database_url = f"postgresql://{quote(str(tmp_path), safe='')}/forkmark"
+    async with factory.start_variant(database_url=database_url) as variant:
+        response = await variant.create_client().get("/config")
+
+    assert response.status_code == 503

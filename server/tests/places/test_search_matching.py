@@ -101,13 +101,14 @@ async def test_category_finds_places_without_it_in_their_name(dataset, user, que
 @pytest.mark.parametrize(
     ("params", "expected_message"),
     [
-        ({"q": "x" * 201}, "Q can have at most 200 characters."),
+        ({"q": "x" * 201}, "Search text can have at most 200 characters."),
+        ({"q": ""}, "Search text can’t be empty."),
         ({"q": "a\0"}, "The text contains a character that can’t be saved."),
         ({"q": "a", "lat": 60}, "A position needs both a latitude and a longitude."),
         ({"q": "a", "lat": "nan", "lng": 0}, "Lat is not valid."),
         ({"q": "a", "limit": 51}, "Limit must be at most 50."),
     ],
-    ids=["long text", "NUL", "half a position", "NaN", "large limit"],
+    ids=["long text", "empty text", "NUL", "half a position", "NaN", "large limit"],
 )
 async def test_invalid_search_is_refused(user, params, expected_message):
     response = await user.get("/places/search", params=params)

@@ -1,5 +1,7 @@
 import asyncio
 
+from tests.friends.factories import create_friendship, list_friend_ids, send_request
+
 
 async def test_repeated_key_changes_nothing(user, place):
     user.headers["Idempotency-Key"] = "save"
@@ -34,3 +36,21 @@ async def test_keys_of_different_users_do_not_collide(user, other_user, place):
     await other_user.save_place(place)
 
     assert (await user.save_place(place)).status_code == 201
+
+
+async def test_concurrent_friend_requests_with_one_key_all_succeed(user, other_user):
+    user.headers["Idempotency-Key"] = "request"
+
+    responses = await asyncio.gather(*(send_request(user, other_user) for _ in range(5)))
+
+    assert sorted(response.status_code for response in responses) == [201] + [204] * 4
+
+
+async def test_repeated_removal_of_a_friend_leaves_a_new_friendship(factory, user, friend):
+    user.headers["Idempotency-Key"] = "remove"
+    await user.delete(f"/friends/{friend.id}")
+    await create_friendship(factory, user, friend)
+
+    await user.delete(f"/friends/{friend.id}")
+
+    assert await list_friend_ids(user) == [friend.id]
