@@ -42,7 +42,6 @@ export function createPlace(overrides: Partial<Place> = {}): Place {
     category: 'cafe',
     website: null,
     phone: null,
-    created_by: null,
     ...overrides,
   };
 }

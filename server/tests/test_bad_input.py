@@ -50,3 +50,10 @@ async def test_streamed_body_over_the_limit_is_refused(user):
     response = await user.post("/saved-places", content=generate_chunks(), headers=JSON_HEADERS)
 
     assert (response.status_code, response.json()["code"]) == (413, "too_large")
+
+
+@pytest.mark.parametrize("path", ["/places/search", "/places/nearby"])
+async def test_coordinate_near_zero_does_not_underflow(user, place, path):
+    response = await user.get(path, params={"q": place.name, "lat": 5e-324, "lng": 5e-324})
+
+    assert response.status_code == 200

@@ -15,6 +15,7 @@ import {useIsOnline} from '../hooks/useIsOnline';
 import {useRefreshList} from '../hooks/useLists';
 import {connectRealtime} from '../services/realtime';
 import {createRefetchQueue} from '../services/refetchQueue';
+import {customPlacesSnapshot} from '../sync/customPlaces/customPlaces';
 import {listsSnapshot} from '../sync/lists/listsSnapshot';
 import {savedPlacesSnapshot} from '../sync/savedPlaces/savedPlacesSnapshot';
 import {getSnapshotQueryKey} from '../sync/snapshotCache';
@@ -31,6 +32,7 @@ const STALE_QUERY_KEYS: Partial<Record<RealtimeEvent['type'], QueryKey[]>> = {
   'saved_places.changed': [
     getSnapshotQueryKey(savedPlacesSnapshot),
     getSnapshotQueryKey(tagsSnapshot),
+    getSnapshotQueryKey(customPlacesSnapshot),
   ],
 };
 

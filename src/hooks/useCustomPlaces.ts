@@ -7,7 +7,7 @@ import {
   type CustomPlaceFields,
 } from '../sync/customPlaces/customPlaces';
 import type {Place} from '../types/models';
-import {useCurrentUser} from './useAuth';
+import {CUSTOM_PROVIDER_PREFIX} from '../utils/customPlaces';
 import {useEnqueue} from './useEnqueue';
 import {useSnapshot, useSnapshotItem} from './useSnapshot';
 
@@ -24,7 +24,6 @@ export function useCustomPlace(placeId: string): Place | undefined {
 export function useCreatePlace(): (
   fields: CustomPlaceFields,
 ) => Promise<Place> {
-  const user = useCurrentUser();
   const enqueuePlace = useEnqueue(createPlaceWrite);
 
   return async fields => {
@@ -32,13 +31,12 @@ export function useCreatePlace(): (
     const place = {
       ...fields,
       id,
-      provider_id: `user:${id}`,
+      provider_id: `${CUSTOM_PROVIDER_PREFIX}${id}`,
       // The server derives both from the position.
       city: '',
       country_code: '',
       website: null,
       phone: null,
-      created_by: user.id,
     };
     await enqueuePlace(place);
     return place;

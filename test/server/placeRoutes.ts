@@ -5,6 +5,7 @@ import type {
   PlacePatch,
 } from '../../src/types/api';
 import type {Place} from '../../src/types/models';
+import {isCustomPlace} from '../../src/utils/customPlaces';
 import {foldText} from '../../src/utils/textFilter';
 import {createPlace} from '../factories';
 import {createErrorResponse, createSnapshotResponse} from './http';
@@ -41,7 +42,7 @@ export function registerPlaceRoutes(server: InMemoryServer): void {
     ),
   }));
   server.on('GET /places/nearby', () => ({
-    items: [...server.places.values()].filter(place => !place.created_by),
+    items: [...server.places.values()].filter(place => !isCustomPlace(place)),
   }));
   server.on('GET /places/area', (): AreaResponse => ({
     city: HELSINKI,
@@ -55,13 +56,11 @@ export function registerPlaceRoutes(server: InMemoryServer): void {
   server.on('GET /custom-places', request =>
     createSnapshotResponse(
       request,
-      [...server.places.values()].filter(
-        place => place.created_by === server.user.id,
-      ),
+      [...server.places.values()].filter(isCustomPlace),
     ),
   );
   server.on<PlaceCreate>('POST /places', ({body}) => {
-    const place = createPlace({...body, created_by: server.user.id});
+    const place = createPlace({...body, provider_id: `user:${body.id}`});
     server.places.set(place.id, place);
     return place;
   });

@@ -24,7 +24,6 @@ const place = {
   category: 'cafe',
   website: null,
   phone: null,
-  created_by: owner.id,
 };
 const visit = {
   id: formatId(4),

@@ -1,7 +1,7 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import MISSING, BaseModel, Field, StringConstraints, model_validator
+from pydantic import MISSING, AfterValidator, BaseModel, Field, StringConstraints, model_validator
 
 from forkmark.places.models import Category
 from forkmark.schemas import Collection, Name, ResponseModel, Text
@@ -9,9 +9,19 @@ from forkmark.sync.conflicts import TimedWrite
 
 MAX_QUERY_LENGTH = 200
 INCOMPLETE_POSITION_MESSAGE = "A position needs both a latitude and a longitude."
+# About 0.1 mm.
+MIN_NONZERO_DEGREES = 1e-9
 
-Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
-Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
+
+def _prevent_underflow(degrees: float) -> float:
+    """PostgreSQL raises an error where a step of the distance formula underflows to zero."""
+    return degrees if abs(degrees) >= MIN_NONZERO_DEGREES else 0.0
+
+
+_NO_UNDERFLOW = AfterValidator(_prevent_underflow)
+
+Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False), _NO_UNDERFLOW]
+Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False), _NO_UNDERFLOW]
 PlaceName = Annotated[Name, StringConstraints(max_length=200)]
 Address = Annotated[Text, StringConstraints(strip_whitespace=True, max_length=300)]
 QueryText = Annotated[Text, StringConstraints(min_length=1, max_length=MAX_QUERY_LENGTH)]
@@ -43,6 +53,8 @@ class PlacePatch(TimedWrite, OptionalPosition):
 
 
 class PlaceResponse(ResponseModel):
+    """Omits the creator: a user-created place can reach people who may not see that user."""
+
     id: UUID
     provider_id: str
     name: str
@@ -54,7 +66,6 @@ class PlaceResponse(ResponseModel):
     category: Category
     website: str | None
     phone: str | None
-    created_by: UUID | None
 
 
 PLACE_COLUMNS_SQL = ", ".join(PlaceResponse.model_fields)

@@ -60,7 +60,8 @@ async def test_row_that_is_not_found_becomes_an_own_place_without_a_pin(importer
 
     save = (await importer.get_saves_by_name())["Blue Door Supper Club"]
     assert save["note"] == "Not in any dataset"
-    assert (save["place"]["created_by"], save["place"]["lat"]) == (user.id, None)
+    assert save["place"]["lat"] is None
+    assert save["place"] in await user.list_items("/custom-places")
 
 
 @pytest.mark.parametrize(

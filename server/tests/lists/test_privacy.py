@@ -160,3 +160,17 @@ async def test_a_former_members_notification_no_longer_shows_the_list(user, coll
 
     [notification] = await collaborator.list_items("/notifications")
     assert notification["list"] is None
+
+
+async def test_link_viewer_does_not_learn_which_collaborator_created_a_place(
+    factory, user, friend, other_user
+):
+    list_id = await create_list(user, visibility="link")
+    await add_collaborator(user, list_id, friend)
+    place = await factory.create_place(is_user_created=True, created_by=friend.id)
+    await add_item(friend, list_id, place)
+
+    response = await open_link(other_user, await get_share_token(user, list_id))
+
+    assert str(place.id) in response.text
+    assert friend.id not in response.text

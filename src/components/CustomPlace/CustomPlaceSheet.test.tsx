@@ -5,11 +5,7 @@ import {
   pressControl,
   renderPlaceDetail,
 } from '../../../test/actions';
-import {
-  createPlace,
-  createSavedPlace,
-  createUser,
-} from '../../../test/factories';
+import {createPlace, createSavedPlace} from '../../../test/factories';
 import {createList} from '../../../test/listFactories';
 import {renderApp} from '../../../test/renderApp';
 import {renderListDetail} from '../../../test/renderLists';
@@ -34,9 +30,8 @@ async function renderAddSheet({isOnline = true} = {}) {
 }
 
 async function renderEditSheet() {
-  const user = createUser();
-  const place = createPlace({name: 'Blue Door', created_by: user.id});
-  const app = await renderPlaceDetail(createSavedPlace({place}), {user});
+  const place = createPlace({name: 'Blue Door', provider_id: 'user:1'});
+  const app = await renderPlaceDetail(createSavedPlace({place}));
   await pressControl('Edit place details');
   return app;
 }
@@ -187,10 +182,9 @@ describe('editing', () => {
   });
 
   it('renames the place in a list at once while offline', async () => {
-    const user = createUser();
-    const place = createPlace({name: 'Blue Door', created_by: user.id});
+    const place = createPlace({name: 'Blue Door', provider_id: 'user:1'});
     const list = createList({items: [{place, added_by: null}]});
-    const {setOnline} = await renderListDetail(list, {user});
+    const {setOnline} = await renderListDetail(list, {places: [place]});
     await setOnline(false);
     await pressControl('Blue Door');
     await pressControl('Edit place details');
@@ -202,8 +196,8 @@ describe('editing', () => {
     expect(screen.getByText('Red Door')).toBeVisible();
   });
 
-  it("is not offered for another user's place", async () => {
-    const place = createPlace({created_by: createUser().id});
+  it('is not offered for a place that the user did not add', async () => {
+    const place = createPlace();
 
     await renderPlaceDetail(createSavedPlace({place}));
 

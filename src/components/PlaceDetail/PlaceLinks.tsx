@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useCurrentUser} from '../../hooks/useAuth';
+import {useCustomPlace} from '../../hooks/useCustomPlaces';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import type {Place} from '../../types/models';
 import {getPhoneUrl, getWebsiteUrl} from '../../utils/placeLinks';
@@ -10,7 +10,7 @@ import {Chip, ChipGroup} from '../shared';
 export function PlaceLinks({place}: {place: Place}) {
   const {t} = useTranslation();
   const openUrl = useOpenUrl();
-  const isCreator = useCurrentUser().id === place.created_by;
+  const isCreator = useCustomPlace(place.id) !== undefined;
   const websiteUrl = getWebsiteUrl(place.website);
   const phoneUrl = getPhoneUrl(place.phone);
 

@@ -1,6 +1,7 @@
 import {addListItem, moveListItem, removeListItem} from '../../services/lists';
 import type {PlaceList} from '../../types/lists';
 import type {Place} from '../../types/models';
+import {isCustomPlace} from '../../utils/customPlaces';
 import {containsPlace, moveAfterPredecessor} from '../../utils/lists';
 import type {OperationDefinition} from '../definitions';
 import {editList, mergeList, type ListReference} from './listsSnapshot';
@@ -27,7 +28,7 @@ export const addItemOperation: OperationDefinition<
   // An item needs no save, so it waits only for a place that may not have been created yet.
   getEntityIds: payload => [
     ...getItemEntityIds(payload),
-    ...(payload.place.created_by === payload.userId ? [payload.place.id] : []),
+    ...(isCustomPlace(payload.place) ? [payload.place.id] : []),
   ],
   apply: (editor, {list, place, userId}) =>
     editList(editor, list.id, current =>
