@@ -46,6 +46,15 @@ async function saveAndGetRows({server}) {
   return server.getRequests(CONFIRM_ROUTE)[0].body.rows;
 }
 
+it('opens from Settings', async () => {
+  const {server} = await renderApp();
+  registerImportRoutes(server, createImport([]));
+  await pressControl('Profile', 'tab');
+  await pressControl('Settings');
+  await pressControl('Import places');
+  expect(await screen.findByText('Bring your places')).toBeVisible();
+});
+
 describe('choosing a file', () => {
   it('uploads nothing when the picker is cancelled', async () => {
     const {server} = await openImport(createImport([]));
