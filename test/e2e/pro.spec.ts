@@ -1,6 +1,12 @@
+import fs from 'node:fs/promises';
+
 import {pressControl} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {openPaywallFromProfile, saveNearbyPlaces} from './support/pro';
+import {
+  openExportSheet,
+  openPaywallFromProfile,
+  saveNearbyPlaces,
+} from './support/pro';
 
 const FREE_LIMIT = 50;
 
@@ -90,6 +96,24 @@ test('acceptance check 5: repeat visits', async ({openApp, createAccount}) => {
   await expect
     .poll(async () => (await listSavedPlaces(account))[0].current_rating)
     .toBe(6);
+});
+
+test('acceptance check 12: export', async ({openApp, createAccount}) => {
+  const account = await createAccount({tier: 'pro'});
+  await saveNearbyPlaces(account, 3);
+  const page = await openApp(account);
+  await openExportSheet(page);
+
+  const download = page.waitForEvent(
+    'download',
+    item => item.suggestedFilename() === 'saved_places.csv',
+  );
+  await pressControl(page, 'Export and share');
+
+  const text = await fs.readFile(await (await download).path(), 'utf8');
+  const [header, ...rows] = text.trimEnd().split('\r\n');
+  expect(header).toMatch(/^\uFEFF"name",/);
+  expect(rows).toHaveLength(3);
 });
 
 test('a subscription is bought, lapses and is restored', async ({

@@ -1,6 +1,7 @@
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
 import {
+  openExportSheet,
   openPaywallFromProfile,
   saveNearbyPlaces,
   setPurchaseOutcome,
@@ -78,6 +79,25 @@ test('a lapse', async ({openApp, createAccount}) => {
 
   await pressControl(page, 'Profile', 'tab');
   await captureWithText(page, 'Saving more needs Pro', 'profile-lapsed');
+});
+
+test('export', async ({openApp, createAccount}) => {
+  const page = await openApp(await createAccount({tier: 'pro'}));
+  await openExportSheet(page);
+  await captureWithText(page, 'Export and share', 'export');
+
+  const heldRoute = new Promise(resolve => {
+    page.route('**/export?file=visits.csv', resolve);
+  });
+  await pressControl(page, 'Export and share');
+  await captureWithText(page, 'Preparing your files', 'export-running');
+  await (
+    await heldRoute
+  ).fulfill({
+    status: 502,
+    headers: {'Access-Control-Allow-Origin': '*'},
+  });
+  await captureWithText(page, 'Something went wrong', 'export-failed');
 });
 
 test('Terms and Privacy', async ({openApp}) => {
