@@ -86,7 +86,7 @@ def add_error_handlers(app: FastAPI) -> None:
         sqlstate = getattr(error.orig, "sqlstate", None)
         if sqlstate not in CONCURRENT_WRITE_SQLSTATES:
             raise error
-        logger.warning("concurrent_write_rolled_back", sqlstate=sqlstate, exc_info=error)
+        logger.warning("concurrent_write_rolled_back", sqlstate=sqlstate)
         message = "Something else changed at the same moment. Please try again."
         return UnavailableError("concurrent_write", message).to_response()
 
