@@ -40,7 +40,8 @@ def _create_redis_settings(settings: Settings) -> RedisSettings:
     return replace(
         RedisSettings.from_dsn(str(settings.redis_url)),
         retry=Retry(ConstantBackoff(1), retries=-1),
-        retry_on_error=[RedisConnectionError],
+        # A refused connection raises OSError.
+        retry_on_error=[RedisConnectionError, OSError],
         retry_on_timeout=True,
     )
 
