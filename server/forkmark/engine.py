@@ -1,12 +1,15 @@
 """The PostgreSQL connection pool."""
 
-from functools import partial
+import asyncio
+from functools import cached_property, partial
 
 import asyncpg
 from sqlalchemy import event
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.pool import AsyncAdaptedQueuePool, PoolProxiedConnection
+from sqlalchemy.util import await_
 
 from forkmark.config import DatabaseSettings
 
@@ -28,10 +31,34 @@ async def _open_connection(settings: DatabaseSettings) -> asyncpg.Connection:
         raise ConnectionError(str(error)) from error
 
 
+class FairPool(AsyncAdaptedQueuePool):
+    """Serves checkouts in order of arrival.
+
+    The base class lets a new request take a returned connection ahead of those that wait, so
+    under load some wait until the timeout while most are served at once.
+    """
+
+    @cached_property
+    def _checkout_lock(self) -> asyncio.Lock:
+        return asyncio.Lock()
+
+    async def _acquire_checkout_lock(self) -> None:
+        async with asyncio.timeout(self.timeout()):
+            await self._checkout_lock.acquire()
+
+    def connect(self) -> PoolProxiedConnection:
+        await_(self._acquire_checkout_lock())
+        try:
+            return super().connect()
+        finally:
+            self._checkout_lock.release()
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(_open_connection, settings),
+        poolclass=FairPool,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=TIMEOUT_SECONDS,
