@@ -57,3 +57,13 @@ async def test_area_tells_whether_the_dataset_covers_it(dataset, user, position,
     await dataset.add_places(create_record("Savoy"))
 
     assert (await user.get("/places/area", params=position)).json()["has_places"] is has_places
+
+
+@pytest.mark.parametrize("path", ["/places/area", "/places/nearby"])
+@pytest.mark.parametrize("coordinate", [1e-230, 5e-324])
+async def test_coordinate_next_to_zero_does_not_underflow(dataset, user, path, coordinate):
+    await dataset.add_places(create_record("Null Island", {"lat": 0, "lng": 0}))
+
+    response = await user.get(path, params={"lat": coordinate, "lng": coordinate})
+
+    assert response.status_code == 200
