@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {replaceEqualDeep} from '@tanstack/react-query';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -47,16 +48,16 @@ function SmartListForm({list, onCreate}: SmartListFormProps) {
   });
   useSheetDraft(form, `smartList/${list?.id ?? 'new'}`);
   const {control, formState} = form;
-  const {field, fieldState} = useController({control, name: 'rules'});
+  const {field} = useController({control, name: 'rules'});
   const {matches} = useSmartListMatches(field.value, {prompt: true});
-  const hasChangedRules = fieldState.isDirty;
 
   const submitForm = useSheetSubmit(form, async ({name, rules}) => {
     if (list) {
-      await editList(
-        list,
-        hasChangedRules ? {name, smart_rules: rules} : {name},
-      );
+      // Equal rules keep their identity, so a rename does not send them.
+      await editList(list, {
+        name,
+        smart_rules: replaceEqualDeep(list.smart_rules, rules),
+      });
       return;
     }
     const listId = await createList({

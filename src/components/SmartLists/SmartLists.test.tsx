@@ -115,6 +115,19 @@ describe('the editor', () => {
     expect(getVisibleNames()).toEqual(['Kumo']);
   });
 
+  it('keeps unsaved rules across a restart', async () => {
+    const {getList, restartApp} = await renderSmartList({status: 'visited'});
+    await pressControl('Edit rules');
+    await pressControl('Wishlist', 'radio');
+
+    await restartApp();
+    for (const name of ['Lists', /Favorites/, 'Edit rules', 'Save']) {
+      await pressControl(name);
+    }
+
+    expect(getList().smart_rules.status).toBe('wishlist');
+  });
+
   it('changes the rules', async () => {
     const {getList} = await renderSmartList({status: 'visited'});
 
