@@ -193,12 +193,19 @@ const stepArbitrary = fc.oneof(
   {weight: 1, arbitrary: fc.record({crashAfterWriteCount: fc.nat({max: 4})})},
 );
 
-test('no sequence of faults loses a write or applies one twice', async () => {
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(stepArbitrary, {maxLength: 30, size: 'max'}),
-      runSequence,
-    ),
-    {numRuns: 1000, seed: 20_250_615},
-  );
-}, 300_000);
+// Ten batches of 100 sequences, so that the timeout holds on a slow machine.
+const SEEDS = Array.from({length: 10}, (_, index) => 20_250_615 + index);
+
+test.each(SEEDS)(
+  'no sequence of faults loses a write or applies one twice (seed %i)',
+  async seed => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(stepArbitrary, {maxLength: 30, size: 'max'}),
+        runSequence,
+      ),
+      {numRuns: 100, seed},
+    );
+  },
+  120_000,
+);
