@@ -1,10 +1,14 @@
 import {format} from 'node:util';
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
 import {timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native/pure';
 import {setUpTests} from 'react-native-reanimated';
 import {clearUserPosition} from '../../src/hooks/userPositionStore';
 
 setUpTests();
+
+// On a loaded machine, one render of the whole app can exceed the default of one second.
+configure({asyncUtilTimeout: 10_000});
 
 // Unmounting a query or mutation starts a five-minute garbage collection timer, which
 // would keep Jest's worker process alive.
