@@ -27,7 +27,7 @@ export function AddFriendScreen({route}: StaticScreenProps<{handle?: string}>) {
   useEffect(() => setText(handle ?? ''), [handle]);
 
   return (
-    <Screen>
+    <Screen isKeyboardAvoiding>
       <StackHeader>
         <SearchField
           icon="at"

@@ -23,7 +23,7 @@ export function FriendsScreen() {
   const [text, setText] = useState('');
 
   return (
-    <Screen>
+    <Screen isKeyboardAvoiding>
       <StackHeader
         title={t('friends.title')}
         actions={<AddFriendButton variant="plain" />}

@@ -48,7 +48,7 @@ export function AddListPlacesScreen({
   return (
     <ListBoundary query={query}>
       {list => (
-        <Screen>
+        <Screen isKeyboardAvoiding>
           <StackHeader
             title={list.name}
             hasDivider={false}

@@ -31,7 +31,7 @@ export function SearchScreen({
   const searchText = text.trim();
 
   return (
-    <Screen>
+    <Screen isKeyboardAvoiding>
       <StackHeader hasDivider={false}>
         <SearchField
           autoFocus

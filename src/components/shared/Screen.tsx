@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {
+  KeyboardAvoidingView,
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
 } from 'react-native-keyboard-controller';
@@ -10,18 +11,30 @@ import {createStyles, spacing} from '../../theme';
 interface ScreenProps {
   /** The edges to inset. The default suits a screen above the tab bar. */
   edges?: Edge[];
+  /** Ends the content above the keyboard, for results below a search field. */
+  isKeyboardAvoiding?: boolean;
   children: ReactNode;
 }
 
 /** The root of every screen: background and safe area. */
 export function Screen({
   edges = ['top', 'left', 'right'],
+  isKeyboardAvoiding = false,
   children,
 }: ScreenProps) {
   const styles = useStyles();
   return (
     <SafeAreaView edges={edges} style={styles.screen}>
-      <View style={styles.screen}>{children}</View>
+      {isKeyboardAvoiding ? (
+        <KeyboardAvoidingView
+          automaticOffset
+          behavior="padding"
+          style={styles.screen}>
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
     </SafeAreaView>
   );
 }
