@@ -60,6 +60,16 @@ describe('items', () => {
       await screen.findAllByRole('button', {name: /, unsaved$/}),
     ).toHaveLength(3);
   });
+
+  it('offers Retry when the map’s tiles fail to load', async () => {
+    await renderListDetail(createFilledList());
+    await pressControl('Map');
+    await act(async () => fireEvent(screen.getByTestId('map'), 'loadError'));
+
+    await pressControl('Retry');
+
+    expect(screen.queryByText(/You’re offline/)).toBeNull();
+  });
 });
 
 describe('reordering', () => {

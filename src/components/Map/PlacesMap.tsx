@@ -6,23 +6,25 @@ import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import type {Place} from '../../types/models';
 import {createPins} from '../../utils/mapPins';
 import {fitCamera} from '../../utils/mapProjection';
+import {Banner} from '../shared';
 import {useOpenPlaces} from './useOpenPlaces';
 
 interface PlacesMapProps {
   /** Memoize the array: each new one resets the camera. */
   places: readonly Place[];
-  isInteractive?: boolean;
   /** Must give the map a size. */
   style: StyleProp<ViewStyle>;
 }
 
 /** A map that fits `places`, with the user's own status on each pin. Empty without a position. */
-export function PlacesMap({places, isInteractive, style}: PlacesMapProps) {
+export function PlacesMap({places, style}: PlacesMapProps) {
   const {t} = useTranslation();
   const {MapView} = usePlatform();
   const {savedPlaces} = useSavedPlaces();
   const openPlaces = useOpenPlaces(places);
   const [{width, height}, setSize] = useState({width: 0, height: 0});
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const [reloadCount, setReloadCount] = useState(0);
 
   const pins = useMemo(() => {
     const statuses = new Map(
@@ -38,6 +40,11 @@ export function PlacesMap({places, isInteractive, style}: PlacesMapProps) {
     return positions.length > 0 ? fitCamera(positions, {width, height}) : null;
   }, [places, width, height]);
 
+  function reloadMap(): void {
+    setHasLoadFailed(false);
+    setReloadCount(count => count + 1);
+  }
+
   return (
     <View
       style={[styles.frame, style]}
@@ -45,12 +52,19 @@ export function PlacesMap({places, isInteractive, style}: PlacesMapProps) {
       {camera && (
         <MapView
           // The first measurement replaces the map, so the camera does not animate from zoom 0.
-          key={String(width > 0)}
+          key={`${width > 0} ${reloadCount}`}
           pins={pins}
           camera={camera}
-          isInteractive={isInteractive}
           accessibilityLabel={t('map.label')}
           onPinsPress={openPlaces}
+          onLoadError={() => setHasLoadFailed(true)}
+        />
+      )}
+      {hasLoadFailed && (
+        <Banner
+          icon="cloud-off-outline"
+          message={t('map.offline')}
+          action={{label: t('common.retry'), onPress: reloadMap}}
         />
       )}
     </View>
