@@ -35,21 +35,27 @@ export function useAuth(): Auth {
   const {files} = usePlatform();
   const status = useStore(manager.store, getAuthStatus);
   const phase = useStore(manager.store, state => state.phase);
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    // Exported files hold private notes.
+    function clearDeviceData(): Promise<void> {
+      clearUserPosition();
+      return files.clearCacheFiles();
+    }
+    return {
       status,
       isSessionExpired: phase === 'expired',
-      signIn: tokens => manager.signIn(tokens),
+      signIn: async tokens => {
+        // An expired sign-in leaves these behind, and `tokens` may be another user's.
+        await clearDeviceData().catch(() => {});
+        await manager.signIn(tokens);
+      },
       signOut: async () => {
         await manager.signOut();
-        clearUserPosition();
-        // Exported files hold private notes.
-        await files.clearCacheFiles();
+        await clearDeviceData();
       },
       updateUser: user => manager.updateUser(user),
-    }),
-    [files, manager, phase, status],
-  );
+    };
+  }, [files, manager, phase, status]);
 }
 
 function useAccountField<Name extends keyof Account>(

@@ -3,6 +3,7 @@ import {enterText, pressControl} from '../../../test/actions';
 import {createUser} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
 import {SIGN_IN_CODE, TAKEN_HANDLE} from '../../../test/server';
+import {useUserPositionStore} from '../../hooks/userPositionStore';
 
 async function renderEmailStep() {
   const app = await renderApp({isSignedIn: false});
@@ -53,6 +54,18 @@ describe('e-mail step', () => {
 });
 
 describe('code step', () => {
+  it('forgets the last city of a user whose sign-in expired', async () => {
+    await renderCodeStep();
+    useUserPositionStore.setState({
+      lastCity: {name: 'Lisbon', country_code: 'PT', lat: 38.7, lng: -9.1},
+    });
+
+    await enterText('Six-digit code', SIGN_IN_CODE);
+
+    await screen.findByText('Save your first place');
+    expect(useUserPositionStore.getState().lastCity).toBeNull();
+  });
+
   it('signs in when the sixth digit is entered', async () => {
     await renderCodeStep();
     await enterText('Six-digit code', SIGN_IN_CODE);
