@@ -2,39 +2,46 @@ import {useTranslation} from 'react-i18next';
 import {categoryStyles} from '../../theme';
 import {zCategory} from '../../types/api/zod.gen';
 import type {Category} from '../../types/models';
-import {formatDistance} from '../../utils/distance';
+import {formatDistance, getDistanceUnitMeters} from '../../utils/distance';
 import {AreaChip, type AreaChipProps} from '../Search/AreaChip';
 import {Chip, ChipGroup, openActionMenu, Section} from '../shared';
 
-export const RADIUS_OPTIONS_METERS = [1000, 3000, 10_000, 30_000];
+/** In miles or kilometers, so that the labels are round in every locale. */
+export const RADIUS_OPTIONS = [1, 3, 10, 30];
+
+export function convertToMeters(radius: number): number {
+  return Math.round(radius * getDistanceUnitMeters());
+}
 
 interface AreaPickerProps extends AreaChipProps {
-  radiusMeters: number;
+  radius: number;
   category: Category | undefined;
-  onRadiusChange(radiusMeters: number): void;
+  onRadiusChange(radius: number): void;
   onCategoryChange(category: Category | undefined): void;
 }
 
 export function AreaPicker({
-  radiusMeters,
+  radius,
   category,
   onRadiusChange,
   onCategoryChange,
   ...areaChipProps
 }: AreaPickerProps) {
   const {t} = useTranslation();
-  const getRadiusLabel = (meters: number) =>
-    t('recommendations.radius', {distance: formatDistance(meters)});
+  const getRadiusLabel = (option: number) =>
+    t('recommendations.radius', {
+      distance: formatDistance(convertToMeters(option)),
+    });
   const getCategoryLabel = (option: Category | undefined) =>
     option ? t(`categories.${option}`) : t('recommendations.anyCategory');
 
   function openRadiusMenu(): void {
     openActionMenu({
       title: t('recommendations.radiusTitle'),
-      actions: RADIUS_OPTIONS_METERS.map(meters => ({
-        label: getRadiusLabel(meters),
-        isSelected: meters === radiusMeters,
-        onPress: () => onRadiusChange(meters),
+      actions: RADIUS_OPTIONS.map(option => ({
+        label: getRadiusLabel(option),
+        isSelected: option === radius,
+        onPress: () => onRadiusChange(option),
       })),
     });
   }
@@ -56,7 +63,7 @@ export function AreaPicker({
       <ChipGroup>
         <AreaChip {...areaChipProps} />
         <Chip
-          label={getRadiusLabel(radiusMeters)}
+          label={getRadiusLabel(radius)}
           icon="chevron-down"
           onPress={openRadiusMenu}
         />

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useOpenPlace} from '../../hooks/useOpenPlace';
 import type {Tone} from '../../theme';
 import type {ReasonKind, Recommendation} from '../../types/api';
 import {
@@ -25,7 +25,7 @@ export function RecommendationRow({
   group,
   origin,
 }: RecommendationRowProps) {
-  const navigation = useNavigation();
+  const openPlace = useOpenPlace();
   const distanceMeters = getPlaceDistance(place, origin);
   const supporterNames = group
     .filter(({id}) => supporter_ids.includes(id))
@@ -43,7 +43,7 @@ export function RecommendationRow({
         />
       }
       trailing={<AvatarStrip names={supporterNames} />}
-      onPress={() => navigation.navigate('PlaceDetail', {placeId: place.id})}
+      onPress={() => openPlace(place)}
     />
   );
 }

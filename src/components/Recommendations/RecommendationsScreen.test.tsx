@@ -5,6 +5,7 @@ import {createPlace} from '../../../test/factories';
 import {renderSocialApp} from '../../../test/renderSocialApp';
 import {createErrorResponse} from '../../../test/server';
 import {createProfile} from '../../../test/socialFactories';
+import {convertToMeters} from './AreaPicker';
 
 const maya = createProfile();
 const place = createPlace({name: 'Cellar Nine'});
@@ -64,7 +65,13 @@ test('with no overlap it offers a wider radius', async () => {
 
   await pressControl('Search wider');
 
-  await expectRequestWith(answerRequest, {radius_m: 10_000});
+  await expectRequestWith(answerRequest, {radius_m: convertToMeters(10)});
+});
+
+test('the radius is a round number in the device’s unit', async () => {
+  await renderRecommendations();
+
+  expect(await screen.findByText(/^Within 3 (mi|km)$/)).toBeVisible();
 });
 
 test('a refusal shows its message', async () => {

@@ -7,11 +7,11 @@ import type {CityResponse, UserSummary} from '../../types/api';
 import type {Category} from '../../types/models';
 import {EmptyState, Screen, ScrollContent, StackHeader} from '../shared';
 import {QueryContent} from '../Social/QueryContent';
-import {AreaPicker, RADIUS_OPTIONS_METERS} from './AreaPicker';
+import {AreaPicker, convertToMeters, RADIUS_OPTIONS} from './AreaPicker';
 import {GroupPicker} from './GroupPicker';
 import {RecommendationResults} from './RecommendationResults';
 
-const DEFAULT_RADIUS_METERS = 3000;
+const DEFAULT_RADIUS = 3;
 
 export function RecommendationsScreen() {
   const {t} = useTranslation();
@@ -46,13 +46,11 @@ function RecommendationForm({friends}: {friends: UserSummary[]}) {
   const {t} = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [chosenCity, setChosenCity] = useState<CityResponse | null>(null);
-  const [radiusMeters, setRadiusMeters] = useState(DEFAULT_RADIUS_METERS);
+  const [radius, setRadius] = useState(DEFAULT_RADIUS);
   const [category, setCategory] = useState<Category>();
   const area = useSearchArea(chosenCity);
   const selectedFriends = friends.filter(({id}) => selectedIds.includes(id));
-  const widerRadius = RADIUS_OPTIONS_METERS.find(
-    meters => meters > radiusMeters,
-  );
+  const widerRadius = RADIUS_OPTIONS.find(option => option > radius);
 
   function renderResults() {
     if (selectedFriends.length === 0) {
@@ -76,8 +74,8 @@ function RecommendationForm({friends}: {friends: UserSummary[]}) {
     return (
       <RecommendationResults
         friends={selectedFriends}
-        area={{...area.origin, radius_m: radiusMeters, category}}
-        onWiden={widerRadius ? () => setRadiusMeters(widerRadius) : undefined}
+        area={{...area.origin, radius_m: convertToMeters(radius), category}}
+        onWiden={widerRadius ? () => setRadius(widerRadius) : undefined}
       />
     );
   }
@@ -92,8 +90,8 @@ function RecommendationForm({friends}: {friends: UserSummary[]}) {
       <AreaPicker
         area={area}
         onCityChange={setChosenCity}
-        radiusMeters={radiusMeters}
-        onRadiusChange={setRadiusMeters}
+        radius={radius}
+        onRadiusChange={setRadius}
         category={category}
         onCategoryChange={setCategory}
       />
