@@ -22,7 +22,7 @@ export function PushPermissionBanner() {
   return (
     <Banner
       icon="bell-outline"
-      tone={permission === 'denied' ? 'warning' : 'primary'}
+      tone={permission === 'denied' ? 'warning' : 'neutral'}
       message={t('reminders.notifications.permission')}
       action={{
         label: t('reminders.notifications.allow'),

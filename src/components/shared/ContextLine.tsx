@@ -20,7 +20,9 @@ export function ContextLine({
   const color = tones[tone].foreground;
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={14} color={color} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={14} color={color} />
+      </View>
       <AppText
         variant="captionStrong"
         color={color}
@@ -33,6 +35,8 @@ export function ContextLine({
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  line: {flexDirection: 'row', gap: spacing.xs},
+  // Centers the icon on the text's first line.
+  icon: {paddingTop: 1},
   text: {flexShrink: 1},
 });
