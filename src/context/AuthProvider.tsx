@@ -11,6 +11,8 @@ import {useStore} from 'zustand';
 import {fetchCurrentUser} from '../services/users';
 import {AccountManager, type Account} from '../sync/accountManager';
 import {deviceStorage} from '../sync/deviceStorage';
+import {isRejected} from '../sync/operation';
+import {setDisplayNameOperation} from '../sync/social/socialOperations';
 import {usePlatform} from './PlatformProvider';
 
 /** Invalidate to refetch the signed-in user. */
@@ -21,9 +23,18 @@ const AccountManagerContext = createContext<AccountManager | null>(null);
 /** Refetches the cached user at start, on foregrounding and on reconnection. */
 function CurrentUserRefresher({account}: {account: Account}) {
   const manager = useAccountManager();
+  const hasUnsentName = useStore(account.engine.outbox.store, operations =>
+    operations.some(
+      operation =>
+        operation.type === setDisplayNameOperation.type &&
+        !isRejected(operation),
+    ),
+  );
   const {data: user, dataUpdatedAt} = useQuery({
     queryKey: [...CURRENT_USER_QUERY_KEY, account.user.id],
     queryFn: () => fetchCurrentUser(account.api),
+    // The server's record has the old name until the new one is sent.
+    enabled: !hasUnsentName,
   });
   useEffect(() => {
     if (user) {

@@ -7,6 +7,7 @@ import {useEffect, useSyncExternalStore, type PropsWithChildren} from 'react';
 
 import {
   FRIEND_ACTIVITY_QUERY_KEY,
+  FRIENDS_QUERY_KEY,
   NOTIFICATIONS_QUERY_KEY,
   SOCIAL_QUERY_KEY,
 } from '../hooks/socialQueryKeys';
@@ -27,7 +28,11 @@ import {usePlatform} from './PlatformProvider';
 const STALE_QUERY_KEYS: Partial<Record<RealtimeEvent['type'], QueryKey[]>> = {
   'notification.created': [NOTIFICATIONS_QUERY_KEY],
   'notification.read': [NOTIFICATIONS_QUERY_KEY],
-  'friendship.changed': [SOCIAL_QUERY_KEY, getSnapshotQueryKey(listsSnapshot)],
+  'friendship.changed': [
+    FRIENDS_QUERY_KEY,
+    SOCIAL_QUERY_KEY,
+    getSnapshotQueryKey(listsSnapshot),
+  ],
   'activity.created': [FRIEND_ACTIVITY_QUERY_KEY],
   'saved_places.changed': [
     getSnapshotQueryKey(savedPlacesSnapshot),

@@ -1,3 +1,8 @@
+import {getSnapshotQueryKey} from '../sync/snapshotCache';
+import {friendsSnapshot} from '../sync/social/friendsSnapshot';
+
+export const FRIENDS_QUERY_KEY = getSnapshotQueryKey(friendsSnapshot);
+
 /** Prefix of everything that depends on who the user's friends are. */
 export const SOCIAL_QUERY_KEY = ['social'];
 

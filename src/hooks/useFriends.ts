@@ -4,23 +4,31 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import {useMemo} from 'react';
 
 import {
   acceptFriendRequest,
   cancelFriendRequest,
   declineFriendRequest,
   fetchFriendRequests,
-  fetchFriends,
   fetchUserProfile,
   removeFriend,
   searchUsers,
   sendFriendRequest,
 } from '../services/friends';
 import {blockUser, unblockUser} from '../services/moderation';
+import {friendsSnapshot} from '../sync/social/friendsSnapshot';
 import type {UserSummary} from '../types/api';
-import {NOTIFICATIONS_QUERY_KEY, SOCIAL_QUERY_KEY} from './socialQueryKeys';
-import {useApi} from './useAuth';
+import {sortByKey} from '../utils/sorting';
+import {foldText} from '../utils/textFilter';
+import {
+  FRIENDS_QUERY_KEY,
+  NOTIFICATIONS_QUERY_KEY,
+  SOCIAL_QUERY_KEY,
+} from './socialQueryKeys';
+import {useApi, useSyncEngine} from './useAuth';
 import {useDebouncedValue} from './useDebouncedValue';
+import {useSnapshot} from './useSnapshot';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -36,13 +44,22 @@ const RELATIONSHIP_CHANGES = {
 
 export type RelationshipChange = keyof typeof RELATIONSHIP_CHANGES;
 
-/** Ordered by name. */
+/** Ordered by name. Has the shape of a query, but needs no connection. */
 export function useFriends() {
-  const api = useApi();
-  return useQuery({
-    queryKey: [...SOCIAL_QUERY_KEY, 'friends'],
-    queryFn: () => fetchFriends(api),
-  });
+  const {snapshots} = useSyncEngine();
+  const {items, isLoading, error, refresh} = useSnapshot(friendsSnapshot);
+  const friends = useMemo(
+    () => sortByKey(items, friend => foldText(friend.display_name)),
+    [items],
+  );
+  return {
+    data: isLoading || error ? undefined : friends,
+    error,
+    async refetch() {
+      await refresh();
+      return {error: snapshots.getError(friendsSnapshot)};
+    },
+  };
 }
 
 /** Pending requests, newest first. */
@@ -97,8 +114,8 @@ export function useRelationshipMutation() {
       error?.isConnectionError
         ? undefined
         : Promise.all(
-            [SOCIAL_QUERY_KEY, NOTIFICATIONS_QUERY_KEY].map(queryKey =>
-              queryClient.invalidateQueries({queryKey}),
+            [FRIENDS_QUERY_KEY, SOCIAL_QUERY_KEY, NOTIFICATIONS_QUERY_KEY].map(
+              queryKey => queryClient.invalidateQueries({queryKey}),
             ),
           ),
   });

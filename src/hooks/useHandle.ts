@@ -1,13 +1,8 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {CURRENT_USER_QUERY_KEY} from '../context/AuthProvider';
-import type {ApiClient} from '../services/apiClient';
-import {
-  checkHandleAvailability,
-  setDisplayName,
-  setHandle,
-} from '../services/users';
-import type {CurrentUser} from '../types/models';
+import {checkHandleAvailability, setHandle} from '../services/users';
+import {FRIENDS_QUERY_KEY} from './socialQueryKeys';
 import {useApi, useAuth} from './useAuth';
 import {useDebouncedValue} from './useDebouncedValue';
 
@@ -36,27 +31,18 @@ export function useHandleAvailability(handle: string): HandleAvailability {
   return isAvailable ? 'available' : 'taken';
 }
 
-/** `update` resolves to the signed-in user's new record. */
-function useUserMutation(
-  update: (api: ApiClient, value: string) => Promise<CurrentUser>,
-) {
+export function useSetHandle() {
   const api = useApi();
   const {updateUser} = useAuth();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (value: string) => update(api, value),
+    mutationFn: (handle: string) => setHandle(api, handle),
     onSuccess: async user => {
       // A read that began earlier would bring back the old value.
       await queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
       updateUser(user);
+      // The server refuses this snapshot until the user has a handle.
+      void queryClient.invalidateQueries({queryKey: FRIENDS_QUERY_KEY});
     },
   });
-}
-
-export function useSetHandle() {
-  return useUserMutation(setHandle);
-}
-
-export function useSetDisplayName() {
-  return useUserMutation(setDisplayName);
 }

@@ -1,52 +1,82 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import {
   fetchNotificationPage,
   fetchUnreadCount,
-  markAllNotificationsRead,
-  markNotificationRead,
 } from '../services/notifications';
+import {createWrite} from '../sync/definitions';
+import {
+  markAllReadOperation,
+  markReadOperation,
+} from '../sync/social/socialOperations';
+import type {NotificationPage, NotificationResponse} from '../types/api';
 import {NOTIFICATIONS_QUERY_KEY} from './socialQueryKeys';
-import {useApi} from './useAuth';
+import {useApi, useSyncEngine} from './useAuth';
 import {usePagedQuery} from './usePagedQuery';
 
-export function useNotifications() {
+const HISTORY_QUERY_KEY = [...NOTIFICATIONS_QUERY_KEY, 'history'];
+const UNREAD_COUNT_QUERY_KEY = [...NOTIFICATIONS_QUERY_KEY, 'unreadCount'];
+
+export function useNotificationHistory() {
   const api = useApi();
-  return usePagedQuery([...NOTIFICATIONS_QUERY_KEY, 'history'], cursor =>
+  return usePagedQuery(HISTORY_QUERY_KEY, cursor =>
     fetchNotificationPage(api, cursor),
   );
 }
 
-/** The server's count, which the app never adjusts itself. Undefined until it arrives. */
+/** Undefined until the server's count arrives. */
 export function useUnreadCount(): number | undefined {
   const api = useApi();
   return useQuery({
-    queryKey: [...NOTIFICATIONS_QUERY_KEY, 'unreadCount'],
+    queryKey: UNREAD_COUNT_QUERY_KEY,
     queryFn: () => fetchUnreadCount(api),
   }).data;
 }
 
-function useRefetchNotifications(): () => Promise<void> {
+function markCachedRead(
+  queryClient: QueryClient,
+  isMatch: (notification: NotificationResponse) => boolean,
+): void {
+  const read_at = new Date().toISOString();
+  const markPageRead = (page: NotificationPage) => ({
+    ...page,
+    items: page.items.map(item => (isMatch(item) ? {...item, read_at} : item)),
+  });
+  queryClient.setQueryData<InfiniteData<NotificationPage>>(
+    HISTORY_QUERY_KEY,
+    history => history && {...history, pages: history.pages.map(markPageRead)},
+  );
+}
+
+/**
+ * Each function queues its write and changes the cached history and count. The
+ * `notification.read` event that follows the write replaces both with the server's.
+ */
+export function useNotificationWrites() {
+  const engine = useSyncEngine();
   const queryClient = useQueryClient();
-  return () =>
-    queryClient.invalidateQueries({queryKey: NOTIFICATIONS_QUERY_KEY});
-}
 
-/** Without a connection it waits, and is sent when the device is back online. */
-export function useMarkNotificationRead() {
-  const api = useApi();
-  return useMutation({
-    mutationFn: (notificationId: string) =>
-      markNotificationRead(api, notificationId),
-    networkMode: 'online',
-    onSuccess: useRefetchNotifications(),
-  });
-}
+  return {
+    async markRead(notificationId: string) {
+      await engine.enqueue(createWrite(markReadOperation, {notificationId}));
+      markCachedRead(queryClient, ({id}) => id === notificationId);
+      queryClient.setQueryData<number>(
+        UNREAD_COUNT_QUERY_KEY,
+        count => count && count - 1,
+      );
+    },
 
-export function useMarkAllNotificationsRead() {
-  const api = useApi();
-  return useMutation({
-    mutationFn: () => markAllNotificationsRead(api),
-    onSuccess: useRefetchNotifications(),
-  });
+    async markAllRead(newest: NotificationResponse) {
+      await engine.enqueue(
+        createWrite(markAllReadOperation, {until: newest.created_at}),
+      );
+      markCachedRead(queryClient, ({read_at}) => read_at === null);
+      queryClient.setQueryData<number>(UNREAD_COUNT_QUERY_KEY, 0);
+    },
+  };
 }

@@ -7,13 +7,8 @@ import {
   zFriendRequestCollection,
   zUserProfile,
   zUserProfileCollection,
-  zUserSummaryCollection,
 } from '../types/api/zod.gen';
 import type {ApiClient} from './apiClient';
-
-export async function fetchFriends(api: ApiClient): Promise<UserSummary[]> {
-  return (await api.fetchJson(zUserSummaryCollection, {url: '/friends'})).items;
-}
 
 export async function fetchFriendRequests(
   api: ApiClient,

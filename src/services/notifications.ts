@@ -29,6 +29,14 @@ export async function markNotificationRead(
   });
 }
 
-export async function markAllNotificationsRead(api: ApiClient): Promise<void> {
-  await api.request({method: 'POST', url: '/notifications/read'});
+/** Leaves the notifications that were created after `until` unread. */
+export async function markAllNotificationsRead(
+  api: ApiClient,
+  until: string,
+): Promise<void> {
+  await api.request({
+    method: 'POST',
+    url: '/notifications/read',
+    params: {until},
+  });
 }

@@ -20,11 +20,11 @@ export function setHandle(
   });
 }
 
-export function setDisplayName(
+export async function setDisplayName(
   api: ApiClient,
   displayName: string,
-): Promise<CurrentUser> {
-  return api.fetchJson(zCurrentUserResponse, {
+): Promise<void> {
+  await api.request({
     method: 'PATCH',
     url: '/me',
     data: {display_name: displayName},

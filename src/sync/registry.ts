@@ -19,6 +19,8 @@ import {
 import {savedPlaceOperations} from './savedPlaces/savedPlaceOperations';
 import {savedPlacesSnapshot} from './savedPlaces/savedPlacesSnapshot';
 import {visitOperations} from './savedPlaces/visitOperations';
+import {friendsSnapshot} from './social/friendsSnapshot';
+import {socialOperations} from './social/socialOperations';
 import {tagOperations} from './tags/tagOperations';
 import {tagsSnapshot} from './tags/tagsSnapshot';
 
@@ -30,6 +32,7 @@ export const snapshotDefinitions: SnapshotDefinition[] = [
   customPlacesSnapshot,
   notificationSettingsSnapshot,
   reviewRemindersSnapshot,
+  friendsSnapshot,
 ];
 
 export const operationDefinitions: OperationDefinition[] = [
@@ -40,6 +43,7 @@ export const operationDefinitions: OperationDefinition[] = [
   ...memberOperations,
   ...tagOperations,
   ...customPlaceOperations,
+  ...socialOperations,
   dismissReplacedTextOperation,
   updateSettingsOperation,
 ];

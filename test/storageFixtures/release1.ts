@@ -87,6 +87,7 @@ const items = {
   },
   customPlaces: place,
   tags: tag,
+  friends: friend,
   notificationSettings: {
     friend_requests_enabled: true,
     list_invitations_enabled: true,
@@ -126,6 +127,9 @@ const payloads = {
   'tag.edit': {tag, changes: {name: 'Patio'}},
   'tag.delete': {tag},
   'tag.assign': {place, tagIds: [tag.id]},
+  'notification.markRead': {notificationId: formatId(8)},
+  'notification.markAllRead': {until: TIME},
+  'user.setDisplayName': {displayName: 'Ann Lee'},
   'notificationSettings.update': {review_delay_days: 2},
 };
 

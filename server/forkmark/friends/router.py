@@ -17,7 +17,7 @@ from forkmark.friends.visibility import get_visible_user
 from forkmark.places.schemas import QueryText
 from forkmark.resources import ResourcesDep
 from forkmark.sync.idempotency import MULTI_USER_WRITE, REPEATED_WRITE_RESPONSES
-from forkmark.sync.snapshots import create_collection_response
+from forkmark.sync.snapshots import SNAPSHOT_RESPONSES, IfNoneMatch, create_small_snapshot_response
 from forkmark.users.models import User
 
 REQUEST_RATE_LIMIT = "60/hour;200/day"
@@ -42,9 +42,12 @@ async def get_user_profile(user_id: UUID, session: SessionDep, user: SocialUser)
     return await profiles.get_profile(session, user.id, user_id)
 
 
-@router.get("/friends", response_model=UserSummaryCollection)
-async def list_friends(session: SessionDep, user: SocialUser) -> Response:
-    return create_collection_response(await profiles.read_friend_documents(session, user.id))
+@router.get("/friends", response_model=UserSummaryCollection, responses=SNAPSHOT_RESPONSES)
+async def list_friends(
+    session: SessionDep, user: SocialUser, if_none_match: IfNoneMatch = None
+) -> Response:
+    documents = await profiles.read_friend_documents(session, user.id)
+    return await create_small_snapshot_response(documents, if_none_match)
 
 
 @router.get("/friends/requests")

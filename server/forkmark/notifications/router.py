@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from pydantic import AwareDatetime
 from sqlmodel import col
 
 from forkmark.auth.dependencies import CurrentUser
@@ -30,8 +31,12 @@ async def get_unread_count(session: SessionDep, user: CurrentUser) -> UnreadCoun
 
 
 @router.post("/read", status_code=204)
-async def mark_all_notifications_read(session: SessionDep, user: WritingUser) -> None:
-    await mark_notifications_read(session, col(Notification.user_id) == user.id)
+async def mark_all_notifications_read(
+    session: SessionDep, user: WritingUser, until: AwareDatetime | None = None
+) -> None:
+    """Leaves those created after `until` unread, for a request that was queued offline."""
+    conditions = [] if until is None else [col(Notification.created_at) <= until]
+    await mark_notifications_read(session, col(Notification.user_id) == user.id, *conditions)
 
 
 @router.post("/{notification_id}/read", status_code=204)

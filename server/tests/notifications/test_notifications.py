@@ -72,6 +72,14 @@ async def test_mark_all_read_clears_only_the_callers_badge(factory, user, other_
     assert (await get_unread_count(user), await get_unread_count(other_user)) == (0, 1)
 
 
+async def test_mark_all_read_leaves_notifications_after_until_unread(factory, user, place):
+    await create_reminders(factory, user, place, 1)
+    [seen] = await user.list_items("/notifications")
+    await create_reminders(factory, user, place, 2)
+    await user.post("/notifications/read", params={"until": seen["created_at"]})
+    assert await get_unread_count(user) == 2
+
+
 async def test_reminder_names_its_place(factory, user, place):
     await create_reminders(factory, user, place, 1)
     [notification] = await user.list_items("/notifications")

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useOpenPlace} from '../../hooks/useOpenPlace';
 import {useSavedPlace} from '../../hooks/useSavedPlaces';
 import type {Place, RatingScale} from '../../types/models';
 import {SaveButton} from '../SavePlace/SaveButton';
@@ -23,7 +23,7 @@ export function FriendPlaceCard({
   onSave,
 }: FriendPlaceCardProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openPlace = useOpenPlace();
   const isSaved = useSavedPlace(place.id) !== undefined;
   const isRated = rating !== null && scale !== null;
 
@@ -52,7 +52,7 @@ export function FriendPlaceCard({
       rank={rank}
       trailing={isRated && <RatingBadge rating={rating} scale={scale} />}
       action={renderAction()}
-      onPress={() => navigation.navigate('PlaceDetail', {placeId: place.id})}
+      onPress={() => openPlace(place)}
     />
   );
 }

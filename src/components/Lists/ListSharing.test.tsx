@@ -87,6 +87,23 @@ describe('members', () => {
     ]);
   });
 
+  it('offers the friends after a start without a connection', async () => {
+    const list = createList();
+    const {restartApp, setOnline} = await renderListDetail(list, {
+      profiles: [createProfile()],
+    });
+    await setOnline(false);
+    await restartApp();
+    await pressControl('Lists');
+    await pressControl(new RegExp(list.name));
+
+    await pressControl('Invite');
+
+    expect(
+      await screen.findByRole('checkbox', {name: /Maya Reyes/}),
+    ).toBeVisible();
+  });
+
   it('offers nobody past 20 collaborators', async () => {
     const members = Array.from({length: 20}, () => ({
       user: createUserSummary(),

@@ -1,11 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useMarkNotificationRead} from '../../hooks/useNotifications';
+import {useNotificationWrites} from '../../hooks/useNotifications';
 import {createStyles, radii, spacing} from '../../theme';
 import type {NotificationResponse} from '../../types/api';
 import {RelationshipButtons} from '../Friends/RelationshipButtons';
 import {InvitationButtons} from '../Lists/InvitationButtons';
-import {Avatar, ContextLine, IconTile, Touchable} from '../shared';
+import {
+  Avatar,
+  ContextLine,
+  IconTile,
+  showSaveFailure,
+  Touchable,
+} from '../shared';
 import {EmphasizedText} from '../Social/EmphasizedText';
 import {RelativeTime} from '../Social/RelativeTime';
 import {openNotificationTarget} from './openNotificationTarget';
@@ -19,13 +25,13 @@ interface NotificationProps {
 export function NotificationRow({notification}: NotificationProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {mutate: markRead} = useMarkNotificationRead();
+  const {markRead} = useNotificationWrites();
   const {type, actor, place, list, resolution} = notification;
   const isUnread = notification.read_at === null;
 
   function openNotification() {
     if (isUnread) {
-      markRead(notification.id);
+      markRead(notification.id).catch(showSaveFailure);
     }
     openNotificationTarget(notification);
   }

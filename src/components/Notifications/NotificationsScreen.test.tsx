@@ -116,6 +116,31 @@ test('Mark all read clears every unread mark', async () => {
   await waitUntilAllRead();
 });
 
+test('Mark all read clears the marks at once while offline', async () => {
+  const {setOnline} = await renderNotifications([createNotification()]);
+  await screen.findByLabelText('Unread');
+  await setOnline(false);
+
+  await pressControl('Mark all read');
+
+  await waitUntilAllRead();
+});
+
+test('a queued Mark all read names the newest notification that the user saw', async () => {
+  const notification = createNotification();
+  const {server, setOnline} = await renderNotifications([notification]);
+  await screen.findByLabelText('Unread');
+  await setOnline(false);
+  await pressControl('Mark all read');
+
+  await setOnline(true);
+
+  await waitFor(() => expect(notification.read_at).not.toBeNull());
+  expect(server.getRequests('POST /notifications/read').at(-1).params).toEqual({
+    until: notification.created_at,
+  });
+});
+
 test('a failed load offers Retry', async () => {
   const {server} = await renderSocialApp({
     notifications: [createNotification()],

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {
-  useMarkAllNotificationsRead,
-  useNotifications,
+  useNotificationHistory,
+  useNotificationWrites,
   useUnreadCount,
 } from '../../hooks/useNotifications';
 import {PushPermissionBanner} from '../Settings/PushPermissionBanner';
@@ -10,7 +10,7 @@ import {
   EmptyState,
   ItemList,
   Screen,
-  showToast,
+  showSaveFailure,
   StackHeader,
 } from '../shared';
 import {
@@ -22,14 +22,26 @@ import {NotificationRow} from './NotificationRow';
 
 export function NotificationsScreen() {
   const {t} = useTranslation();
-  const query = useNotifications();
+  const query = useNotificationHistory();
   const hasUnread = !!useUnreadCount();
+  const {markAllRead} = useNotificationWrites();
+  const newest = query.data?.at(0);
 
   return (
     <Screen>
       <StackHeader
         title={t('notifications.title')}
-        actions={hasUnread && <MarkAllReadButton />}
+        actions={
+          hasUnread &&
+          newest && (
+            <Button
+              label={t('notifications.markAllRead')}
+              variant="text"
+              size="small"
+              onPress={() => markAllRead(newest).catch(showSaveFailure)}
+            />
+          )
+        }
       />
       <PushPermissionBanner />
       <QueryContent query={query}>
@@ -53,22 +65,5 @@ export function NotificationsScreen() {
         }
       </QueryContent>
     </Screen>
-  );
-}
-
-function MarkAllReadButton() {
-  const {t} = useTranslation();
-  const {mutate: markAllRead, isPending} = useMarkAllNotificationsRead();
-
-  return (
-    <Button
-      label={t('notifications.markAllRead')}
-      variant="text"
-      size="small"
-      disabled={isPending}
-      onPress={() =>
-        markAllRead(undefined, {onError: ({message}) => showToast({message})})
-      }
-    />
   );
 }

@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useCurrentUser} from '../../hooks/useAuth';
-import {useSetDisplayName} from '../../hooks/useHandle';
+import {useSetDisplayName} from '../../hooks/useDisplayName';
 import {i18n} from '../../i18n';
 import {
   FormTextField,
@@ -25,7 +25,7 @@ const nameFormSchema = z.object({
 
 export function DisplayNameForm() {
   const {t} = useTranslation();
-  const {mutateAsync: setDisplayName} = useSetDisplayName();
+  const setDisplayName = useSetDisplayName();
   const form = useForm({
     resolver: zodResolver(nameFormSchema),
     defaultValues: {name: useCurrentUser().display_name},

@@ -1,7 +1,4 @@
-import type {
-  UseInfiniteQueryResult,
-  UseQueryResult,
-} from '@tanstack/react-query';
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
@@ -38,7 +35,7 @@ export function QueryContent<Data>({
 
 /** Pull to refresh: refetches `queries`, and says so if that fails. */
 export async function refreshQueries(
-  ...queries: Pick<UseQueryResult, 'refetch'>[]
+  ...queries: {refetch(): Promise<{error: ApiError | null}>}[]
 ): Promise<void> {
   const results = await Promise.all(queries.map(query => query.refetch()));
   const error = results.find(result => result.error)?.error;

@@ -148,3 +148,42 @@ test('the display name can be edited on Profile', async () => {
 
   expect(await screen.findByText('Ann Lee')).toBeVisible();
 });
+
+test('a place in the feed opens while offline', async () => {
+  const {setOnline} = await renderSocial({activity: [createActivity({place})]});
+  await screen.findByText(place.name);
+  await setOnline(false);
+
+  await pressControl(place.name);
+
+  expect(await screen.findByRole('heading', {name: place.name})).toBeVisible();
+});
+
+describe('a display name that is edited offline', () => {
+  async function renameOffline() {
+    const app = await renderSocialApp();
+    await app.setOnline(false);
+    await pressControl('Profile', 'tab');
+    await pressControl(/^Ann/);
+    await enterText('Name', 'Ann Lee');
+    await pressControl('Save');
+    return app;
+  }
+
+  test('survives a restart', async () => {
+    const {restartApp} = await renameOffline();
+
+    await restartApp();
+    await pressControl('Profile', 'tab');
+
+    expect(await screen.findByText('Ann Lee')).toBeVisible();
+  });
+
+  test('is sent on reconnection', async () => {
+    const {server, setOnline} = await renameOffline();
+
+    await setOnline(true);
+
+    await waitFor(() => expect(server.user.display_name).toBe('Ann Lee'));
+  });
+});
