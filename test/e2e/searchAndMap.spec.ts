@@ -18,7 +18,7 @@ test('a pin opens its place', async ({openApp, account}) => {
     ({lat, lng}) => window.previewPlatform.location.moveTo({lat, lng}),
     place,
   );
-  await pressControl(page, 'Centre on my location');
+  await pressControl(page, 'Center on my location');
 
   await pressControl(page, `${place.name}, wishlist`);
 

@@ -28,7 +28,7 @@ test('a group with nothing in common', async ({createAccount, openApp}) => {
   const page = await openApp(account);
   await openRecommendations(page);
   await pressControl(page, friend.handle);
-  await expect(page.getByText('Your group’s favourites')).toBeVisible();
+  await expect(page.getByText('Your group’s favorites')).toBeVisible();
   await captureScreen(page, 'no-overlap');
 
   await pressControl(page, 'Any food');

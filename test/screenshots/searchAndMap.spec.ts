@@ -23,7 +23,7 @@ test('map', async ({openApp, demoAccount}) => {
   await captureWhenVisible(page, 'Nearest 30 places', 'map-results');
 
   await pressControl(page, 'Nearest 30 places');
-  await captureWhenVisible(page, /Nearest to the centre/, 'map-list');
+  await captureWhenVisible(page, /Nearest to the center/, 'map-list');
 
   await pressControl(page, 'Close');
   await page.evaluate(() => window.previewPlatform.location.setDenied(true));
@@ -38,7 +38,7 @@ test('uncovered area', async ({openApp, account}) => {
   await page.evaluate(() =>
     window.previewPlatform.location.moveTo({lat: 38.72, lng: -9.14}),
   );
-  await pressControl(page, 'Centre on my location');
+  await pressControl(page, 'Center on my location');
   await captureWhenVisible(page, /Nothing is listed/, 'map-uncovered');
 
   await openSearch(page);

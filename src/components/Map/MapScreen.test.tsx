@@ -143,7 +143,7 @@ describe('camera', () => {
     const {platform} = await renderMap();
     await act(async () => platform.location.moveTo(LISBON_CAMERA.center));
 
-    await pressControl('Centre on my location');
+    await pressControl('Center on my location');
 
     expect(getMap().props.camera.center).toEqual(LISBON_CAMERA.center);
   });
