@@ -25,6 +25,8 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Phones do not hint fonts. Hinting would space the letters of screenshots unevenly.
+      args: ['--font-render-hinting=none'],
     },
     viewport: {width: 390, height: 844},
     locale: 'en-US',
