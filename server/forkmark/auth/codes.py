@@ -27,6 +27,8 @@ ADDRESS_RATE_LIMIT = "5/10 minutes;20/day"
 # OWASP's minimum Argon2id cost. Two threads bound the CPU and memory that sign-ins can take.
 _code_hasher = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19_456, parallelism=1)])
 _hashing_executor = ThreadPoolExecutor(max_workers=2)
+# A burst of sign-ins waits here, instead of ahead of other requests for a database connection.
+_sign_in_semaphore = asyncio.Semaphore(2)
 
 
 class ExpiredCodeError(ApiError):
@@ -36,20 +38,21 @@ class ExpiredCodeError(ApiError):
 
 async def send_code(resources: Resources, email: str) -> None:
     """Replace any earlier code for `email`. Nothing here depends on whether it has an account."""
-    await resources.rate_limiter.enforce(ADDRESS_RATE_LIMIT, "code-request-address", email)
-    code = f"{secrets.randbelow(1_000_000):06}"
-    loop = asyncio.get_running_loop()
-    values = SignInCode(
-        email=email,
-        code_hash=await loop.run_in_executor(_hashing_executor, _code_hasher.hash, code),
-        expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
-    ).model_dump()
-    async with open_transaction(resources) as session:
-        await session.exec(
-            insert(SignInCode)
-            .values(values)
-            .on_conflict_do_update(index_elements=["email"], set_=values)
-        )
+    async with _sign_in_semaphore:
+        await resources.rate_limiter.enforce(ADDRESS_RATE_LIMIT, "code-request-address", email)
+        code = f"{secrets.randbelow(1_000_000):06}"
+        loop = asyncio.get_running_loop()
+        values = SignInCode(
+            email=email,
+            code_hash=await loop.run_in_executor(_hashing_executor, _code_hasher.hash, code),
+            expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+        ).model_dump()
+        async with open_transaction(resources) as session:
+            await session.exec(
+                insert(SignInCode)
+                .values(values)
+                .on_conflict_do_update(index_elements=["email"], set_=values)
+            )
     await resources.adapters.mailer.send_email(
         email,
         f"{code} is your Forkmark code",
@@ -61,15 +64,18 @@ async def send_code(resources: Resources, email: str) -> None:
 
 async def redeem_code(resources: Resources, session: Session, email: str, code: str) -> None:
     """Consume the code in `session`, which must not have started its transaction yet."""
-    code_hash = await _reserve_attempt(resources, email)
-    loop = asyncio.get_running_loop()
-    if not await loop.run_in_executor(_hashing_executor, _code_hasher.verify, code, code_hash):
-        raise ApiError("code_incorrect", "That code isn’t right. Check the e-mail and try again.")
-    result = await session.exec(
-        delete(SignInCode).where(
-            col(SignInCode.email) == email, col(SignInCode.code_hash) == code_hash
+    async with _sign_in_semaphore:
+        code_hash = await _reserve_attempt(resources, email)
+        loop = asyncio.get_running_loop()
+        if not await loop.run_in_executor(_hashing_executor, _code_hasher.verify, code, code_hash):
+            raise ApiError(
+                "code_incorrect", "That code isn’t right. Check the e-mail and try again."
+            )
+        result = await session.exec(
+            delete(SignInCode).where(
+                col(SignInCode.email) == email, col(SignInCode.code_hash) == code_hash
+            )
         )
-    )
     if result.rowcount == 0:
         raise ExpiredCodeError
 
