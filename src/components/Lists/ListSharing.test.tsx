@@ -52,7 +52,9 @@ describe('the share link', () => {
 
     await changeListElsewhere(list, {visibility: 'private', share_url: null});
 
-    await waitFor(() => expect(screen.queryByText('Copy link')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Copy link')).not.toBeOnTheScreen(),
+    );
   });
 
   it('can be copied once an offline request for it has synced', async () => {

@@ -92,7 +92,9 @@ test('returning to the tab drops an entry that was removed', async () => {
 
   await pressControl('Social', 'tab');
 
-  await waitFor(() => expect(screen.queryByText(place.name)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(place.name)).not.toBeOnTheScreen(),
+  );
 });
 
 test('the end of the feed loads the next page', async () => {
