@@ -1,16 +1,10 @@
 import {z} from 'zod';
 import {i18n} from '../../i18n';
 import {zCategory} from '../../types/api/zod.gen';
+import {createTextSchema} from '../../utils/textSchemas';
 
 const NAME_LIMIT = 200;
 const ADDRESS_LIMIT = 300;
-
-function createTextSchema(limit: number) {
-  return z
-    .string()
-    .trim()
-    .max(limit, {error: () => i18n.t('common.tooLong', {limit})});
-}
 
 export const customPlaceSchema = z.object({
   name: createTextSchema(NAME_LIMIT).min(1, {

@@ -6,12 +6,12 @@ import {useUserSearch} from '../../hooks/useFriends';
 import {
   EmptyState,
   ItemList,
+  QueryContent,
   Screen,
   SearchField,
   SkeletonList,
   StackHeader,
 } from '../shared';
-import {QueryContent} from '../Social/QueryContent';
 import {useInviteFriend} from '../Social/useInviteFriend';
 import {RelationshipRow} from './RelationshipRow';
 

@@ -10,8 +10,14 @@ import {
   sortByLastVisit,
 } from '../../utils/friends';
 import {FriendLists} from '../Lists/FriendLists';
-import {EmptyState, ItemList, SegmentedControl, StatsCard} from '../shared';
-import {QueryContent, refreshQueries} from '../Social/QueryContent';
+import {
+  EmptyState,
+  ItemList,
+  QueryContent,
+  refreshQueries,
+  SegmentedControl,
+  StatsCard,
+} from '../shared';
 import {FriendPlaceCard} from './FriendPlaceCard';
 import {UserIdentity} from './UserIdentity';
 import {useSaveFromFriend} from './useSaveFromFriend';

@@ -7,11 +7,11 @@ import {getFirstName} from '../../utils/friends';
 import {
   AppText,
   EmptyState,
+  QueryContent,
   Screen,
   ScrollContent,
   StackHeader,
 } from '../shared';
-import {QueryContent} from '../Social/QueryContent';
 import {FriendPlaces} from './FriendPlaces';
 import {RelationshipButtons} from './RelationshipButtons';
 import {UserIdentity} from './UserIdentity';

@@ -5,11 +5,12 @@ import {PushPermissionBanner} from '../Settings/PushPermissionBanner';
 import {
   EmptyState,
   ItemList,
+  QueryContent,
+  refreshQueries,
   Screen,
   SectionLabel,
   StackHeader,
 } from '../shared';
-import {QueryContent, refreshQueries} from '../Social/QueryContent';
 import {RelationshipRow} from './RelationshipRow';
 
 export function FriendRequestsScreen() {

@@ -8,11 +8,12 @@ import {filterUsers} from '../../utils/friends';
 import {
   EmptyState,
   ItemList,
+  QueryContent,
+  refreshQueries,
   Screen,
   SearchField,
   StackHeader,
 } from '../shared';
-import {QueryContent, refreshQueries} from '../Social/QueryContent';
 import {AddFriendButton} from './AddFriendButton';
 import {UserRow} from './UserRow';
 

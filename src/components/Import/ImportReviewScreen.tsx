@@ -10,11 +10,11 @@ import {
   askConfirmation,
   EmptyState,
   IconButton,
+  QueryContent,
   Screen,
   showToast,
   StackHeader,
 } from '../shared';
-import {QueryContent} from '../Social/QueryContent';
 import {ImportOutcome} from './ImportOutcome';
 import {ImportProgress} from './ImportProgress';
 import {ImportReview} from './ImportReview';

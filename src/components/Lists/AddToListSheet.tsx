@@ -3,8 +3,14 @@ import {View} from 'react-native';
 import {useLists} from '../../hooks/useLists';
 import type {Place} from '../../types/models';
 import {containsPlace, toListPreview} from '../../utils/lists';
-import {AppText, Button, openSheet, Sheet, showSaveFailure} from '../shared';
-import {QueryContent} from '../Social/QueryContent';
+import {
+  AppText,
+  Button,
+  openSheet,
+  QueryContent,
+  Sheet,
+  showSaveFailure,
+} from '../shared';
 import {ChoiceRow} from './ChoiceRow';
 import {ListCover} from './ListCover';
 import {openListForm} from './ListForm';

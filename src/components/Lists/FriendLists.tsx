@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useFriendLists} from '../../hooks/useLists';
 import type {UserSummary} from '../../types/api';
 import {getFirstName} from '../../utils/friends';
-import {EmptyState, ItemList} from '../shared';
-import {QueryContent, refreshQueries} from '../Social/QueryContent';
+import {EmptyState, ItemList, QueryContent, refreshQueries} from '../shared';
 import {ListCard} from './ListCard';
 
 interface FriendListsProps {

@@ -14,13 +14,13 @@ import {
   Banner,
   Button,
   EmptyState,
+  QueryContent,
   SearchField,
   Sheet,
   showSaveFailure,
   showToast,
   useCloseSheet,
 } from '../shared';
-import {QueryContent} from '../Social/QueryContent';
 import {ChoiceRow} from './ChoiceRow';
 
 const MIN_FILTERED_FRIEND_COUNT = 7;

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ApiError} from '../../services/apiError';
 import {spacing} from '../../theme';
-import {EmptyState, Screen, StackHeader} from '../shared';
-import {QueryContent} from '../Social/QueryContent';
+import {EmptyState, QueryContent, Screen, StackHeader} from '../shared';
 
 interface ListBoundaryProps<Data> {
   query: {data: Data | undefined; error: ApiError | null; refetch(): unknown};

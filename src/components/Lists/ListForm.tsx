@@ -9,6 +9,11 @@ import type {PlaceList} from '../../types/lists';
 import type {Place} from '../../types/models';
 import {MAX_LIST_NAME_LENGTH} from '../../utils/lists';
 import {
+  createTextSchema,
+  NOTE_LIMIT,
+  noteSchema,
+} from '../../utils/textSchemas';
+import {
   Banner,
   FormTextField,
   openSheet,
@@ -17,16 +22,12 @@ import {
   useSheetDraft,
   useSheetSubmit,
 } from '../shared';
-import {NOTE_LIMIT, noteSchema} from '../Visits/visitForm';
 import {VisibilityOptions} from './VisibilityOptions';
 
-export const listNameSchema = z
-  .string()
-  .trim()
-  .min(1, {error: () => i18n.t('lists.form.nameRequired')})
-  .max(MAX_LIST_NAME_LENGTH, {
-    error: () => i18n.t('common.tooLong', {limit: MAX_LIST_NAME_LENGTH}),
-  });
+export const listNameSchema = createTextSchema(MAX_LIST_NAME_LENGTH).min(
+  1,
+  i18n.t('lists.form.nameRequired'),
+);
 
 const listFormSchema = z.object({
   name: listNameSchema,

@@ -11,10 +11,11 @@ import {
   EmptyState,
   ItemList,
   ListRow,
+  QueryContent,
+  refreshQueries,
   Screen,
   StackHeader,
 } from '../shared';
-import {QueryContent, refreshQueries} from '../Social/QueryContent';
 
 export function BlockedUsersScreen() {
   const {t} = useTranslation();

@@ -5,6 +5,7 @@ import {z} from 'zod';
 import {useSendReport} from '../../hooks/useModeration';
 import type {ReportCreate} from '../../types/api';
 import {zReportReason} from '../../types/api/zod.gen';
+import {NOTE_LIMIT, noteSchema} from '../../utils/textSchemas';
 import {
   AppText,
   Chip,
@@ -18,7 +19,6 @@ import {
   useSheetDraft,
   useSheetSubmit,
 } from '../shared';
-import {NOTE_LIMIT, noteSchema} from '../Visits/visitForm';
 
 const reportFormSchema = z.object({reason: zReportReason, details: noteSchema});
 

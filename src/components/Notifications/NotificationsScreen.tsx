@@ -8,16 +8,14 @@ import {PushPermissionBanner} from '../Settings/PushPermissionBanner';
 import {
   Button,
   EmptyState,
+  getPagingProps,
   ItemList,
+  QueryContent,
+  refreshQueries,
   Screen,
   showSaveFailure,
   StackHeader,
 } from '../shared';
-import {
-  getPagingProps,
-  QueryContent,
-  refreshQueries,
-} from '../Social/QueryContent';
 import {NotificationRow} from './NotificationRow';
 
 export function NotificationsScreen() {

@@ -5,6 +5,7 @@ import {z} from 'zod';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {useSetDisplayName} from '../../hooks/useDisplayName';
 import {i18n} from '../../i18n';
+import {createTextSchema} from '../../utils/textSchemas';
 import {
   FormTextField,
   Sheet,
@@ -16,11 +17,10 @@ import {
 const MAX_NAME_LENGTH = 50;
 
 const nameFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, i18n.t('social.displayName.required'))
-    .max(MAX_NAME_LENGTH, i18n.t('common.tooLong', {limit: MAX_NAME_LENGTH})),
+  name: createTextSchema(MAX_NAME_LENGTH).min(
+    1,
+    i18n.t('social.displayName.required'),
+  ),
 });
 
 export function DisplayNameForm() {

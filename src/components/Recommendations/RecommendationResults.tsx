@@ -10,11 +10,11 @@ import {
   Banner,
   Button,
   EmptyState,
+  QueryContent,
   Section,
   showSaveFailure,
   showToast,
 } from '../shared';
-import {QueryContent} from '../Social/QueryContent';
 import {RecommendationRow} from './RecommendationRow';
 
 interface RecommendationResultsProps {

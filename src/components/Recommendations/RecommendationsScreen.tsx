@@ -5,8 +5,13 @@ import {useFriends} from '../../hooks/useFriends';
 import {useSearchArea} from '../../hooks/useSearchArea';
 import type {CityResponse, UserSummary} from '../../types/api';
 import type {Category} from '../../types/models';
-import {EmptyState, Screen, ScrollContent, StackHeader} from '../shared';
-import {QueryContent} from '../Social/QueryContent';
+import {
+  EmptyState,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  StackHeader,
+} from '../shared';
 import {AreaPicker, convertToMeters, RADIUS_OPTIONS} from './AreaPicker';
 import {GroupPicker} from './GroupPicker';
 import {RecommendationResults} from './RecommendationResults';

@@ -1,6 +1,7 @@
 import {Controller, FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Place} from '../../types/models';
+import {NOTE_LIMIT} from '../../utils/textSchemas';
 import {ListSelection} from '../Lists/ListSelection';
 import {SaveLimitCaption} from '../Pro/SaveLimitCaption';
 import {
@@ -14,7 +15,6 @@ import {
 } from '../shared';
 import {TagSelection} from '../Tags/TagSelection';
 import {VisitFields} from '../Visits/VisitFields';
-import {NOTE_LIMIT} from '../Visits/visitForm';
 import {useSaveForm, type SaveDefaults} from './useSaveForm';
 
 /** Opens the Save sheet for `place`, or its existing record if it is already saved. */

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {zSavedPlaceStatus} from '../../types/api/zod.gen';
+import {noteSchema} from '../../utils/textSchemas';
 import {listChoicesSchema} from '../Lists/ListSelection';
-import {noteSchema, visitFormSchema} from '../Visits/visitForm';
+import {visitFormSchema} from '../Visits/visitForm';
 
 export const saveFormSchema = visitFormSchema.extend({
   status: zSavedPlaceStatus,

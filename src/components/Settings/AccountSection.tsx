@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {BlockedUsersRow} from '../Moderation/BlockedUsersRow';
 import {PlanRow} from '../Pro/PlanRow';
 import {useStoreSubscription} from '../Pro/useStoreSubscription';
-import {SignOutRow} from '../Profile/SignOutRow';
 import {ListRow, SectionLabel} from '../shared';
+import {SignOutRow} from './SignOutRow';
 import {AppearanceRow} from './AppearanceRow';
 
 export function AccountSection() {

@@ -6,9 +6,16 @@ import {useFriendRequests, useFriends} from '../../hooks/useFriends';
 import {collapseActivity} from '../../utils/friends';
 import {AddFriendButton} from '../Friends/AddFriendButton';
 import {useSaveFromFriend} from '../Friends/useSaveFromFriend';
-import {EmptyState, ItemList, Screen, TabHeader} from '../shared';
+import {
+  EmptyState,
+  getPagingProps,
+  ItemList,
+  QueryContent,
+  refreshQueries,
+  Screen,
+  TabHeader,
+} from '../shared';
 import {ActivityRow} from './ActivityRow';
-import {getPagingProps, QueryContent, refreshQueries} from './QueryContent';
 import {SocialOverview} from './SocialOverview';
 import {useInviteFriend} from './useInviteFriend';
 

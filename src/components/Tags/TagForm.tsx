@@ -13,6 +13,7 @@ import {
   MAX_TAG_COUNT,
   MAX_TAG_NAME_LENGTH,
 } from '../../utils/tags';
+import {createTextSchema} from '../../utils/textSchemas';
 import {
   FormTextField,
   openSheet,
@@ -28,14 +29,8 @@ import {TagSwatch} from './TagSwatch';
 function createTagSchema(otherTags: Tag[], t: TFunction) {
   const takenNames = new Set(otherTags.map(tag => foldTagName(tag.name)));
   return z.object({
-    name: z
-      .string()
-      .trim()
+    name: createTextSchema(MAX_TAG_NAME_LENGTH)
       .min(1, t('tags.form.nameRequired'))
-      .max(
-        MAX_TAG_NAME_LENGTH,
-        t('common.tooLong', {limit: MAX_TAG_NAME_LENGTH}),
-      )
       .refine(
         name => !takenNames.has(foldTagName(name)),
         t('tags.form.nameTaken'),

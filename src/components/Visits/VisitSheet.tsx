@@ -2,6 +2,7 @@ import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDeleteVisit} from '../../hooks/useSavedPlaceWrites';
 import type {Place, Visit} from '../../types/models';
+import {NOTE_LIMIT} from '../../utils/textSchemas';
 import {
   askConfirmation,
   Button,
@@ -15,7 +16,6 @@ import {
 } from '../shared';
 import {useVisitForm} from './useVisitForm';
 import {VisitFields} from './VisitFields';
-import {NOTE_LIMIT} from './visitForm';
 
 /** Opens the sheet that logs a visit to a saved `place`, or edits `visit` if given. */
 export function openVisitSheet(place: Place, visit?: Visit): void {

@@ -3,16 +3,7 @@ import type {VisitInput} from '../../hooks/useSavedPlaceWrites';
 import {i18n} from '../../i18n';
 import {zRatingScale, zVisitCreate} from '../../types/api/zod.gen';
 import {isFutureDate} from '../../utils/calendarDate';
-
-export const NOTE_LIMIT =
-  zVisitCreate.shape.note.unwrap().unwrap().maxLength ?? Infinity;
-
-export const noteSchema = z
-  .string()
-  .trim()
-  .max(NOTE_LIMIT, i18n.t('common.tooLong', {limit: NOTE_LIMIT}))
-  // The server refuses a NUL character, but only after the sheet has closed.
-  .refine(text => !text.includes('\0'), i18n.t('common.invalidCharacter'));
+import {noteSchema} from '../../utils/textSchemas';
 
 export const visitFormSchema = z.object({
   visitedOn: zVisitCreate.shape.visited_on.refine(

@@ -1,0 +1,13 @@
+import type {ApiError} from '../../services/apiError';
+import {showToast} from './Toast';
+
+/** Pull to refresh: refetches `queries`, and says so if that fails. */
+export async function refreshQueries(
+  ...queries: {refetch(): Promise<{error: ApiError | null}>}[]
+): Promise<void> {
+  const results = await Promise.all(queries.map(query => query.refetch()));
+  const error = results.find(result => result.error)?.error;
+  if (error) {
+    showToast({message: error.message});
+  }
+}
