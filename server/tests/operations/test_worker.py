@@ -1,9 +1,7 @@
 import asyncio
-import shutil
 import subprocess
 from contextlib import contextmanager
 
-import pytest
 from arq import create_pool
 
 from dev.adapters import create_dev_adapters
@@ -22,7 +20,6 @@ def run_redis_server(port):
             process.terminate()
 
 
-@pytest.mark.skipif(not shutil.which("redis-server"), reason="redis-server is not on PATH")
 async def test_workers_redis_command_waits_for_a_restart():
     port = find_free_port()
     settings = DevSettings(redis_url=f"redis://127.0.0.1:{port}")
