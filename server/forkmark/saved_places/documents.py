@@ -1,6 +1,7 @@
 """Reads saved places as JSON documents in the shape of `SavedPlaceResponse`."""
 
 from collections.abc import Sequence
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
@@ -31,20 +32,24 @@ def build_visits_array(schema: type[BaseModel]) -> ColumnElement[Any]:
     return select(visits).where(Visit.saved_place_id == SavedPlace.id).scalar_subquery()
 
 
-_DOCUMENT = build_json_object(
+_JSON_OBJECT = build_json_object(
     SavedPlaceResponse,
     SavedPlace,
     place=build_json_object(PlaceResponse, Place),
     visits=build_visits_array(VisitResponse),
     tag_ids=TAG_IDS,
 )
-_DOCUMENTS = select(cast(_DOCUMENT, Text)).select_from(SavedPlace).join(Place)
-_DOCUMENT_BY_ID = _DOCUMENTS.where(SavedPlace.id == bindparam("id"))
+_DOCUMENT = cast(_JSON_OBJECT, Text)
+_DOCUMENT_BY_ID = (
+    select(_DOCUMENT).select_from(SavedPlace).join(Place).where(SavedPlace.id == bindparam("id"))
+)
 
 
 async def read_saved_place_documents(session: Session, user_id: UUID) -> Sequence[str]:
-    query = _DOCUMENTS.where(SavedPlace.user_id == user_id)
-    return (await session.exec(query.order_by(col(SavedPlace.created_at).desc()))).all()
+    """Newest first. Sorted here, because PostgreSQL would spill the wide rows to disk to sort."""
+    query = select(SavedPlace.created_at, _DOCUMENT).select_from(SavedPlace).join(Place)
+    rows = await session.exec(query.where(SavedPlace.user_id == user_id))
+    return [document for _, document in sorted(rows, key=itemgetter(0), reverse=True)]
 
 
 async def read_saved_place_document(session: Session, saved_place: SavedPlace) -> str:
