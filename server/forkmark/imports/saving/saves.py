@@ -3,7 +3,8 @@
 import math
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import date, timedelta
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -23,6 +24,9 @@ from forkmark.tags.models import SavedPlaceTag
 from forkmark.users.models import Tier, User
 
 MAX_NAMED_PLACE_COUNT = 3
+
+# One saved place's visits, so that a source visit is compared only with those of its date.
+VisitsByDate = defaultdict[date, list[Visit]]
 
 
 class SaveWriter:
@@ -51,6 +55,8 @@ class SaveWriter:
             self._append_text(saved_place, row.source, row.source.source_note, SOURCE_NOTE_FIRST)
             new_visits += self._merge_visits(saved_place, row.source, visits[saved_place.id])
             assignments += self._list_tag_assignments(saved_place, row.source)
+        for saved_place in saved_places.values():
+            _set_current_rating(saved_place, visits[saved_place.id])
         for place_id, texts in stored_texts.items():
             if (saved_places[place_id].note, saved_places[place_id].source_note) != texts:
                 saved_places[place_id].updated_at = self._now
@@ -83,11 +89,13 @@ class SaveWriter:
         )
         return {save.place_id: save for save in await self._session.exec(query)}
 
-    async def _read_visits(self, saved_place_ids: Sequence[UUID]) -> defaultdict[UUID, list[Visit]]:
-        visits = defaultdict(list)
+    async def _read_visits(
+        self, saved_place_ids: Sequence[UUID]
+    ) -> defaultdict[UUID, VisitsByDate]:
+        visits: defaultdict[UUID, VisitsByDate] = defaultdict(lambda: defaultdict(list))
         query = select(Visit).where(is_any_of(Visit.saved_place_id, saved_place_ids))
         for visit in await self._session.exec(query):
-            visits[visit.saved_place_id].append(visit)
+            visits[visit.saved_place_id][visit.visited_on].append(visit)
         return visits
 
     def _add_saved_place(self, row: ResolvedRow) -> SavedPlace:
@@ -115,21 +123,18 @@ class SaveWriter:
             self._shortened_names[source.name] = None
 
     def _merge_visits(
-        self, saved_place: SavedPlace, source: SourceRow, visits: list[Visit]
+        self, saved_place: SavedPlace, source: SourceRow, visits: VisitsByDate
     ) -> list[Visit]:
         """Add those of `source` to `visits`, the saved place's own, and return the new ones."""
         new_visits = [
             self._create_visit(saved_place, source, source_visit)
             for source_visit in source.visits
-            if not any(_is_same_visit(source_visit, visit) for visit in visits)
+            if not _has_visit(visits, source_visit)
         ]
-        visits += new_visits
+        for visit in new_visits:
+            visits[visit.visited_on].append(visit)
         if source.status == SavedPlaceStatus.VISITED and (new_visits or not source.visits):
             saved_place.status = SavedPlaceStatus.VISITED
-        if rated_visits := [visit for visit in visits if visit.rating]:
-            latest = max(rated_visits, key=lambda visit: (visit.visited_on, visit.created_at))
-            saved_place.current_rating = latest.rating
-            saved_place.rating_scale = latest.rating_scale
         return new_visits
 
     def _create_visit(self, saved_place: SavedPlace, row: SourceRow, source: SourceVisit) -> Visit:
@@ -164,6 +169,19 @@ class SaveWriter:
         ]
 
 
+def _set_current_rating(saved_place: SavedPlace, visits: VisitsByDate) -> None:
+    if rated_visits := [visit for visit in chain(*visits.values()) if visit.rating]:
+        latest = max(rated_visits, key=lambda visit: (visit.visited_on, visit.created_at))
+        saved_place.current_rating = latest.rating
+        saved_place.rating_scale = latest.rating_scale
+
+
+def _has_visit(visits: VisitsByDate, source: SourceVisit) -> bool:
+    """A source visit without a date may be any of `visits`."""
+    date_groups = [visits[source.visited_on]] if source.visited_on else visits.values()
+    return any(_is_same_visit(source, visit) for visit in chain.from_iterable(date_groups))
+
+
 def _get_star_count(visit: SourceVisit | Visit) -> int | None:
     if visit.rating and visit.rating_scale == RatingScale.TEN:
         return math.ceil(visit.rating / 2)
@@ -172,8 +190,6 @@ def _get_star_count(visit: SourceVisit | Visit) -> int | None:
 
 def _is_same_visit(source: SourceVisit, visit: Visit) -> bool:
     """Whether `visit` has all that `source` says, also if it was imported on another tier."""
-    return (
-        source.visited_on in (None, visit.visited_on)
-        and _get_star_count(source) in (None, _get_star_count(visit))
-        and all(part in (visit.note or "") for part in split_text(source.note)[:1])
+    return _get_star_count(source) in (None, _get_star_count(visit)) and all(
+        part in (visit.note or "") for part in split_text(source.note)[:1]
     )
