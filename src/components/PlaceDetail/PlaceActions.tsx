@@ -23,7 +23,7 @@ export function PlaceActions({place, savedPlace}: PlaceActionsProps) {
           icon="plus"
           size="medium"
           onPress={() => openVisitSheet(place)}
-          style={styles.mainAction}
+          style={styles.action}
         />
       ) : (
         <Button
@@ -31,17 +31,20 @@ export function PlaceActions({place, savedPlace}: PlaceActionsProps) {
           icon="bookmark-plus-outline"
           size="medium"
           onPress={() => openSaveSheet(place)}
-          style={styles.mainAction}
+          style={styles.action}
         />
       )}
       <View style={styles.secondaryActions}>
-        <AddToListButton place={place} />
+        <View style={styles.action}>
+          <AddToListButton place={place} />
+        </View>
         {savedPlace ? (
           <Button
             label={t('common.edit')}
             variant="secondary"
             size="medium"
             onPress={() => openSaveSheet(place)}
+            style={styles.action}
           />
         ) : (
           <Button
@@ -49,6 +52,7 @@ export function PlaceActions({place, savedPlace}: PlaceActionsProps) {
             variant="secondary"
             size="medium"
             onPress={() => openSaveSheet(place, {status: 'visited'})}
+            style={styles.action}
           />
         )}
       </View>
@@ -60,10 +64,11 @@ const styles = StyleSheet.create({
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   // On a narrow screen, these move to the next line together.
   secondaryActions: {
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
   },
-  mainAction: {flexGrow: 1},
+  action: {flexGrow: 1},
 });
