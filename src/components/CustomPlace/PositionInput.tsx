@@ -1,9 +1,9 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useUserPosition} from '../../hooks/useUserPosition';
 import type {Position} from '../../platform';
-import {radii} from '../../theme';
+import {createStyles, radii} from '../../theme';
 import type {Category} from '../../types/models';
 import {MiniMap} from '../Map/MiniMap';
 import {AppText, Chip, ChipGroup, openSheet, Section} from '../shared';
@@ -23,6 +23,7 @@ export function PositionInput({
   mapCenter,
 }: PositionInputProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const [isLocating, setIsLocating] = useState(false);
   const {position: userPosition, status} = useUserPosition({
     prompt: isLocating,
@@ -95,6 +96,12 @@ export function PositionInput({
   );
 }
 
-const styles = StyleSheet.create({
-  preview: {height: 110, borderRadius: radii.input, overflow: 'hidden'},
-});
+const useStyles = createStyles(({colors}) => ({
+  preview: {
+    height: 110,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+}));

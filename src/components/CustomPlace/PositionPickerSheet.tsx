@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {usePlatform} from '../../context/PlatformProvider';
 import type {MapPin, Position} from '../../platform';
-import {radii} from '../../theme';
+import {createStyles, radii} from '../../theme';
 import {STREET_ZOOM, WORLD_CAMERA} from '../../utils/mapProjection';
 import {Button, Icon, Sheet, useCloseSheet} from '../shared';
 
@@ -22,6 +22,7 @@ export function PositionPickerSheet({
   onConfirm,
 }: PositionPickerSheetProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {MapView} = usePlatform();
   const closeSheet = useCloseSheet();
   const mapHeight = useWindowDimensions().height / 2;
@@ -58,13 +59,15 @@ export function PositionPickerSheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors}) => ({
   map: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     overflow: 'hidden',
   },
   // The glyph's tip is 10/24 of its size below its center, and must mark the map's center.
   pin: {transform: [{translateY: (-PIN_SIZE * 10) / 24}]},
-});
+}));
