@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePlatform} from '../../context/PlatformProvider';
 import {createStyles, radii, spacing} from '../../theme';
-import {AppText, Button, Card, Chip, ChipBar, showToast} from '../shared';
+import {AppText, Button, Card, Chip, ChipGroup, showToast} from '../shared';
 
 const SOURCES = ['google', 'mapstr', 'spreadsheet', 'forkmark'] as const;
 const STEPS = ['first', 'second', 'third'] as const;
@@ -24,18 +24,16 @@ export function ImportSteps() {
 
   return (
     <>
-      <View style={styles.sources}>
-        <ChipBar>
-          {SOURCES.map(option => (
-            <Chip
-              key={option}
-              label={t(`imports.sources.${option}.name`)}
-              isSelected={option === source}
-              onPress={() => setSource(option)}
-            />
-          ))}
-        </ChipBar>
-      </View>
+      <ChipGroup>
+        {SOURCES.map(option => (
+          <Chip
+            key={option}
+            label={t(`imports.sources.${option}.name`)}
+            isSelected={option === source}
+            onPress={() => setSource(option)}
+          />
+        ))}
+      </ChipGroup>
       <Card style={styles.card}>
         {STEPS.map((step, index) => (
           <View key={step} style={styles.step}>
@@ -64,7 +62,6 @@ export function ImportSteps() {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  sources: {marginHorizontal: -spacing.gutter, marginVertical: -spacing.sm},
   card: {gap: spacing.gutter, padding: spacing.gutter},
   step: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
   number: {
