@@ -16,6 +16,9 @@ export function Touchable({
   disabled,
   ...pressableProps
 }: TouchableProps) {
+  // A busy control's label reports progress, so it keeps its full contrast.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
+
   return (
     <Pressable
       role="button"
@@ -23,7 +26,7 @@ export function Touchable({
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        isDimmed && styles.disabled,
       ]}
       {...pressableProps}
     />
