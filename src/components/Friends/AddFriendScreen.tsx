@@ -28,7 +28,7 @@ export function AddFriendScreen({route}: StaticScreenProps<{handle?: string}>) {
 
   return (
     <Screen isKeyboardAvoiding>
-      <StackHeader>
+      <StackHeader hasDivider={false}>
         <SearchField
           icon="at"
           value={text}

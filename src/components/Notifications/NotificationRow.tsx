@@ -124,7 +124,7 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.primary,
   },
   buttons: {
-    marginTop: -spacing.sm,
+    marginTop: -spacing.xs,
     paddingLeft: spacing.gutter + LEADING_SIZE + spacing.md,
     paddingBottom: spacing.md,
   },
