@@ -70,7 +70,10 @@ export const PlaceCard = memo(function PlaceCardContent({
           <AppText variant="rowTitle" numberOfLines={2}>
             {place.name}
           </AppText>
-          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={variant === 'row' ? 1 : 2}>
             {joinDetails(
               t(`categories.${place.category}`),
               detail ?? place.city,
