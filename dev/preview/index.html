@@ -74,6 +74,7 @@
         > :nth-child(2) {
           width: 26px !important;
           height: 26px !important;
+          margin-top: 2px !important;
           margin-left: 2px !important;
           background: white !important;
         }
