@@ -34,13 +34,18 @@ export const SavedPlaceRow = memo(function SavedPlaceRowContent({
     distanceMeters === null ? null : formatDistance(distanceMeters);
   const isRated = current_rating !== null;
   const isDistanceTrailing = status === 'wishlist' && !isRated;
+  // A non-breaking space keeps the number beside its unit when the line wraps.
+  const inlineDistance = distance?.replace(' ', '\u00A0');
   const ownContext = <SavedPlaceContext savedPlace={savedPlace} />;
 
   return (
     <PlaceCard
       place={place}
       rank={rank}
-      detail={joinDetails(place.city, isDistanceTrailing ? null : distance)}
+      detail={joinDetails(
+        place.city,
+        isDistanceTrailing ? null : inlineDistance,
+      )}
       context={
         <SyncMarker entityId={place.id}>
           {status === 'wishlist' ? (
