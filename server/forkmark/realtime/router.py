@@ -1,6 +1,6 @@
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI, WebSocket
 from fastapi.security.utils import get_authorization_scheme_param
@@ -13,6 +13,8 @@ from forkmark.realtime.events import Event
 from forkmark.realtime.hub import SocketHub
 from forkmark.resources import REDIS_TIMEOUT_SECONDS, ResourcesDep
 
+CANCEL_INTERVAL_SECONDS = 0.1
+
 
 class RealtimeEvent(RootModel[Event]):
     pass
@@ -23,9 +25,9 @@ async def _run_socket_hub(app: FastAPI) -> AsyncIterator[None]:
     app.state.socket_hub = SocketHub(app.state.resources)
     listener = asyncio.create_task(app.state.socket_hub.listen_forever())
     yield
-    listener.cancel()
-    with suppress(asyncio.CancelledError):
-        await listener
+    # Repeated, because on Python 3.11 redis-py's `asyncio.wait_for` can swallow a cancellation.
+    while listener.cancel():
+        await asyncio.wait([listener], timeout=CANCEL_INTERVAL_SECONDS)
 
 
 router = APIRouter(tags=["realtime"], lifespan=_run_socket_hub)
