@@ -30,17 +30,19 @@ function CurrentUserRefresher({account}: {account: Account}) {
         !isRejected(operation),
     ),
   );
-  const {data: user, dataUpdatedAt} = useQuery({
+  useQuery({
     queryKey: [...CURRENT_USER_QUERY_KEY, account.user.id],
-    queryFn: () => fetchCurrentUser(account.api),
+    // Applied here, not in an effect: an effect could run after a newer record was stored.
+    queryFn: async ({signal}) => {
+      const user = await fetchCurrentUser(account.api);
+      if (!signal.aborted) {
+        manager.updateUser(user);
+      }
+      return user;
+    },
     // The server's record has the old name until the new one is sent.
     enabled: !hasUnsentName,
   });
-  useEffect(() => {
-    if (user) {
-      manager.updateUser(user);
-    }
-  }, [manager, user, dataUpdatedAt]);
   return null;
 }
 
