@@ -1,6 +1,9 @@
 """The rating rules."""
 
-from sqlmodel import bindparam, case, col, select
+from collections.abc import Collection
+
+from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
+from sqlmodel import Uuid, any_, bindparam, case, col, select
 
 from forkmark.database import Session
 from forkmark.errors import InvalidInputError
@@ -15,11 +18,14 @@ TEN_POINT_RATING = col(SavedPlace.current_rating) * case(
     (col(SavedPlace.rating_scale) == RatingScale.FIVE, 2), else_=1
 )
 
-_LATEST_RATED_VISIT = (
+_LATEST_RATED_VISITS = (
     select(Visit)
-    .where(Visit.saved_place_id == bindparam("id"), col(Visit.rating).is_not(None))
-    .order_by(*NEWEST_VISIT_FIRST)
-    .limit(1)
+    .ext(distinct_on(col(Visit.saved_place_id)))
+    .where(
+        col(Visit.saved_place_id) == any_(bindparam("ids", type_=ARRAY(Uuid))),
+        col(Visit.rating).is_not(None),
+    )
+    .order_by(col(Visit.saved_place_id), *NEWEST_VISIT_FIRST)
 )
 
 
@@ -37,8 +43,12 @@ def resolve_rating_scale(
     return scale
 
 
-async def update_current_rating(session: Session, saved_place: SavedPlace) -> None:
-    """Copy the rating of the most recent visit that has one."""
-    visit = (await session.exec(_LATEST_RATED_VISIT, params={"id": saved_place.id})).first()
-    saved_place.current_rating = visit.rating if visit else None
-    saved_place.rating_scale = visit.rating_scale if visit else None
+async def update_current_ratings(session: Session, saved_places: Collection[SavedPlace]) -> None:
+    """Give each of `saved_places` the rating of its most recent visit that has one."""
+    ids = [saved_place.id for saved_place in saved_places]
+    result = await session.exec(_LATEST_RATED_VISITS, params={"ids": ids})
+    latest_visits = {visit.saved_place_id: visit for visit in result}
+    for saved_place in saved_places:
+        visit = latest_visits.get(saved_place.id)
+        saved_place.current_rating = visit.rating if visit else None
+        saved_place.rating_scale = visit.rating_scale if visit else None

@@ -14,7 +14,7 @@ from forkmark.errors import ConflictError, NotFoundError
 from forkmark.reminders.review import schedule_review_reminder
 from forkmark.replaced_texts.service import keep_unseen_texts
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
-from forkmark.saved_places.ratings import resolve_rating_scale, update_current_rating
+from forkmark.saved_places.ratings import resolve_rating_scale, update_current_ratings
 from forkmark.saved_places.schemas import VisitCreate, VisitPatch
 from forkmark.saved_places.service import get_saved_place, mark_saved_places_changed
 from forkmark.sync.conflicts import TimedWrite, reject_stale_write
@@ -83,5 +83,5 @@ async def _get_visit(session: Session, user: User, visit_id: UUID) -> tuple[Visi
 
 
 async def _apply_visit_change(session: Session, user: User, saved_place: SavedPlace) -> None:
-    await update_current_rating(session, saved_place)
+    await update_current_ratings(session, [saved_place])
     mark_saved_places_changed(session, user)

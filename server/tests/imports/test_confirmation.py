@@ -1,4 +1,5 @@
 import asyncio
+import json
 from types import SimpleNamespace
 
 from tests.imports.helpers import create_numbered_csv, create_review_json
@@ -54,6 +55,21 @@ async def test_rows_of_one_place_become_one_save_with_the_latest_rating(importer
 
     [save] = await importer.user.list_items("/saved-places")
     assert (len(save["visits"]), save["current_rating"]) == (2, 3)
+
+
+async def test_current_rating_follows_the_visit_log_when_visits_tie(importer):
+    features = [
+        {"properties": {"name": f"Zyx {number}", "date": "2025-06-01", "star_rating": rating}}
+        for number in range(20)
+        for rating in (2, 5)
+    ]
+
+    await importer.import_file(json.dumps({"features": features}))
+
+    saves = await importer.user.list_items("/saved-places")
+    assert [save["current_rating"] for save in saves] == [
+        save["visits"][0]["rating"] for save in saves
+    ]
 
 
 async def test_long_review_continues_in_the_note(importer):

@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, timedelta
 from itertools import chain
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import select
@@ -20,6 +20,7 @@ from forkmark.imports.saving.notes import NOTE_FIRST, SOURCE_NOTE_FIRST, append_
 from forkmark.imports.saving.places import ResolvedRow
 from forkmark.imports.saving.tags import TagWriter
 from forkmark.saved_places.models import RatingScale, SavedPlace, SavedPlaceStatus, Visit
+from forkmark.saved_places.ratings import update_current_ratings
 from forkmark.tags.models import SavedPlaceTag
 from forkmark.users.models import Tier, User
 
@@ -55,13 +56,12 @@ class SaveWriter:
             self._append_text(saved_place, row.source, row.source.source_note, SOURCE_NOTE_FIRST)
             new_visits += self._merge_visits(saved_place, row.source, visits[saved_place.id])
             assignments += self._list_tag_assignments(saved_place, row.source)
-        for saved_place in saved_places.values():
-            _set_current_rating(saved_place, visits[saved_place.id])
         for place_id, texts in stored_texts.items():
             if (saved_places[place_id].note, saved_places[place_id].source_note) != texts:
                 saved_places[place_id].updated_at = self._now
         await self._session.flush()
         self._session.add_all(new_visits)
+        await update_current_ratings(self._session, saved_places.values())
         self.visit_count += len(new_visits)
         if assignments:
             statement = insert(SavedPlaceTag).on_conflict_do_nothing()
@@ -131,7 +131,10 @@ class SaveWriter:
             for source_visit in source.visits
             if not _has_visit(visits, source_visit)
         ]
-        for visit in new_visits:
+        # Ids break ties between visits of the same time, so they ascend in the file's order.
+        visit_ids = sorted(uuid4() for _ in new_visits)
+        for visit, visit_id in zip(new_visits, visit_ids, strict=True):
+            visit.id = visit_id
             visits[visit.visited_on].append(visit)
         if source.status == SavedPlaceStatus.VISITED and (new_visits or not source.visits):
             saved_place.status = SavedPlaceStatus.VISITED
@@ -167,13 +170,6 @@ class SaveWriter:
             {"saved_place_id": saved_place.id, "tag_id": tag_id}
             for tag_id in filter(None, tag_ids.values())
         ]
-
-
-def _set_current_rating(saved_place: SavedPlace, visits: VisitsByDate) -> None:
-    if rated_visits := [visit for visit in chain(*visits.values()) if visit.rating]:
-        latest = max(rated_visits, key=lambda visit: (visit.visited_on, visit.created_at))
-        saved_place.current_rating = latest.rating
-        saved_place.rating_scale = latest.rating_scale
 
 
 def _has_visit(visits: VisitsByDate, source: SourceVisit) -> bool:
