@@ -7,6 +7,7 @@ import App from '../App';
 import {setBackgroundHandlers} from '../src/reminders/backgroundHandlers';
 import {DevApp} from './DevApp';
 import {createDevApi} from './panel/devApi';
+import {setFontScale} from './preview/fontScale';
 import {createPreviewPlatform} from './standIns/browser/createPreviewPlatform';
 
 const {apiUrl, showDevPanel, appVersion} = window.previewSettings;
@@ -21,7 +22,7 @@ const devTools = {
 };
 
 // For end-to-end tests, which drive the stand-ins through `page.evaluate`.
-Object.assign(window, {previewPlatform: platform});
+Object.assign(window, {previewPlatform: platform, setFontScale});
 
 createRoot(document.getElementById('root')!).render(
   showDevPanel ? <DevApp devTools={devTools} /> : <App platform={platform} />,

@@ -4,12 +4,27 @@ import {type Page, test} from '@playwright/test';
 
 import {PROJECT_DIRECTORY} from '../../../dev/script';
 
-const VIEWPORTS = [
-  {width: 390, height: 844},
-  {width: 320, height: 568},
-];
-const COLOR_SCHEMES = ['light', 'dark'] as const;
+const DEFAULT_VARIANT = {
+  name: 'light-390',
+  viewport: {width: 390, height: 844},
+  colorScheme: 'light',
+  fontScale: 1,
+};
+const SMALL_VIEWPORT = {width: 320, height: 568};
+const VARIANTS = [
+  {},
+  {name: 'dark-390', colorScheme: 'dark'},
+  {name: 'light-320', viewport: SMALL_VIEWPORT},
+  {name: 'dark-320', viewport: SMALL_VIEWPORT, colorScheme: 'dark'},
+  {name: 'large-text', fontScale: 2},
+].map(overrides => ({...DEFAULT_VARIANT, ...overrides}));
 const MAX_ATTEMPT_COUNT = 6;
+
+async function applyVariant(page, {viewport, colorScheme, fontScale}) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({colorScheme});
+  await page.evaluate(scale => window.setFontScale(scale), fontScale);
+}
 
 /** Repeats the screenshot until two are equal, so that layout and animations have ended. */
 async function takeStableScreenshot(page) {
@@ -26,7 +41,7 @@ async function takeStableScreenshot(page) {
 
 async function writeContactSheet(browser, images, outputPath) {
   const sheet = await browser.newPage({
-    viewport: {width: 1460, height: 860},
+    viewport: {width: 1858, height: 860},
     deviceScaleFactor: 1,
   });
   const imageTags = images.map(
@@ -41,9 +56,9 @@ async function writeContactSheet(browser, images, outputPath) {
 }
 
 /**
- * Captures the page's current state in both colour schemes at both phone sizes.
- * Writes all four side by side to `screenshots/<spec file>/<name>.png`, and each at full
- * resolution to `single/` beside it.
+ * Captures the page's current state in both colour schemes at both phone sizes, and with
+ * text at 200%. Writes all five side by side to `screenshots/<spec file>/<name>.png`, and
+ * each at full resolution to `single/` beside it.
  */
 export async function captureScreen(page: Page, name: string) {
   const outputDirectory = path.join(
@@ -54,24 +69,16 @@ export async function captureScreen(page: Page, name: string) {
   await fs.mkdir(path.join(outputDirectory, 'single'), {recursive: true});
 
   const images = [];
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({colorScheme});
-      const image = await takeStableScreenshot(page);
-      await fs.writeFile(
-        path.join(
-          outputDirectory,
-          'single',
-          `${name}-${colorScheme}-${viewport.width}.png`,
-        ),
-        image,
-      );
-      images.push(image);
-    }
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    const image = await takeStableScreenshot(page);
+    await fs.writeFile(
+      path.join(outputDirectory, 'single', `${name}-${variant.name}.png`),
+      image,
+    );
+    images.push(image);
   }
-  await page.setViewportSize(VIEWPORTS[0]);
-  await page.emulateMedia({colorScheme: COLOR_SCHEMES[0]});
+  await applyVariant(page, DEFAULT_VARIANT);
 
   await writeContactSheet(
     page.context().browser(),
