@@ -1,4 +1,4 @@
-"""Finds the places that rows may mean. One query over the search index serves a whole batch."""
+"""Finds each row's candidate places. One query over the search index serves a whole batch."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
@@ -16,7 +16,7 @@ from forkmark.places.search import terms
 from forkmark.places.search.filters import ANY_CELL, build_cell_filter, build_word_filters
 from forkmark.places.search.folding import fold_text, split_words
 from forkmark.places.search.keywords import find_keyword
-from forkmark.places.search.service import FILLER_WORDS, MAX_WORD_COUNT
+from forkmark.places.search.service import MAX_WORD_COUNT, STOP_WORDS
 
 POSITION_SEARCH_RADIUS_M = 500
 APPROXIMATE_SEARCH_RADIUS_M = 10_000
@@ -104,7 +104,7 @@ def _create_probe(row: SourceRow, city_names: Sequence[str]) -> _Probe:
 
 def _is_distinctive(words: Iterable[str]) -> bool:
     return any(
-        len(word) > 1 and word not in FILLER_WORDS and not find_keyword(word) for word in words
+        len(word) > 1 and word not in STOP_WORDS and not find_keyword(word) for word in words
     )
 
 
@@ -113,7 +113,7 @@ def _build_name_filter(words: Sequence[str]) -> str:
     filters = [terms.create_exact_name_term(words)]
     words = words[:MAX_WORD_COUNT]
     if _is_distinctive(words):
-        filters.append(build_word_filters([w for w in words if w not in FILLER_WORDS]).name)
+        filters.append(build_word_filters([w for w in words if w not in STOP_WORDS]).name)
     parts = [part for index in range(1, len(words)) for part in (words[:index], words[index:])]
     filters += map(terms.create_exact_name_term, filter(_is_distinctive, parts))
     return "|".join(filters)
@@ -130,7 +130,7 @@ def _build_city_filter(texts: Iterable[str]) -> str:
 async def _find_own_places(
     session: Session, user_id: UUID, rows: Sequence[SourceRow]
 ) -> defaultdict[str, list[Candidate]]:
-    """The places that the user added by hand, by folded name. Links find the imported ones."""
+    """The places that the user added manually, by folded name. Links find the imported ones."""
     places = await session.exec(
         select(Place).where(
             Place.created_by == user_id,

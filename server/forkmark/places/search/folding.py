@@ -31,7 +31,7 @@ def _fold_character(character: str) -> str:
 
 
 class _FoldingTable(dict[int, str]):
-    """A table for `str.translate` that works out each character on first use."""
+    """A table for `str.translate` that folds each character on first use."""
 
     def __missing__(self, code_point: int) -> str:
         self[code_point] = _fold_character(chr(code_point))
@@ -41,14 +41,14 @@ class _FoldingTable(dict[int, str]):
 _FOLDING_TABLE = _FoldingTable()
 
 
-def _split_folded(text: str) -> list[str]:
+def _split_folded_words(text: str) -> list[str]:
     normalized = unicodedata.normalize("NFKC", _TRADEMARK.sub(" ", text))
     return _WORD.findall(normalized.translate(_FOLDING_TABLE))
 
 
 def split_words(text: str) -> list[str]:
     """Words without case, accents or apostrophes: "Ben’s Bœuf-Bar" gives bens, boeuf, bar."""
-    return _split_folded(_APOSTROPHE.sub("", text))
+    return _split_folded_words(_APOSTROPHE.sub("", text))
 
 
 def fold_text(text: str) -> str:
@@ -57,7 +57,7 @@ def fold_text(text: str) -> str:
 
 def list_elided_words(text: str) -> list[str]:
     """The words that follow an apostrophe, other than a possessive: "L’Osteria" gives osteria."""
-    parts = [_split_folded(part) for part in _APOSTROPHE.split(text)[1:]]
+    parts = [_split_folded_words(part) for part in _APOSTROPHE.split(text)[1:]]
     return [words[0] for words in parts if words and len(words[0]) > 1]
 
 

@@ -16,7 +16,7 @@ from forkmark.places.search.folding import is_unspaced
 
 # How many rows a scan without grid cells scores. Any more matches than this are all far away.
 MAX_GLOBAL_CANDIDATE_COUNT = 5_000
-MAX_NAMESAKE_COUNT = 20
+MAX_EXACT_MATCH_COUNT = 20
 
 
 class Ring(NamedTuple):
@@ -35,14 +35,13 @@ class Match(NamedTuple):
 
 
 @dataclass(frozen=True)
-class Scope:
+class SearchScope:
     viewer_id: UUID
     origin: Position | None
-    radius_m: float
     limit: int
 
 
-def _select_best(condition: str, candidate_limit: str, distance_range: str) -> str:
+def _select_best_matches(condition: str, candidate_limit: str, distance_range: str = "true") -> str:
     # A script without spaces has no word starts to prefer.
     # The distance counts as 0 if the query or a user's place has no position.
     return f"""
@@ -77,7 +76,7 @@ def _select_matches(*selects: str) -> TextualSelect:
 # The subqueries hide their values from the planner. It then reuses one plan for every query, and
 # does not take a small limit as a reason to read a large table sequentially.
 # Text and cells are separate conditions, so that GIN can skip ahead in each by the other.
-_BEST_IN_RING = _select_best(
+_BEST_IN_RING = _select_best_matches(
     f"{IS_LISTED_SQL} AND search_terms @@ (SELECT CAST(:any_field AS tsquery))"
     " AND search_terms @@ ring.cell_filter",
     "ring.candidate_limit",
@@ -92,24 +91,26 @@ _BEST_IN_RINGS = f"""
     LATERAL ({_BEST_IN_RING}) AS best
     LIMIT :limit
 """
-_BEST_NAMESAKES = _select_best(
+_BEST_EXACT_MATCHES = _select_best_matches(
     f"{IS_LISTED_SQL} AND search_terms @@ (SELECT CAST(:exact_name AS tsquery))",
-    f"(SELECT {MAX_NAMESAKE_COUNT})",
-    "distance_m < :radius_m",
+    f"(SELECT {MAX_EXACT_MATCH_COUNT})",
 )
-_BEST_OWN_PLACES = _select_best(
+_BEST_OWN_PLACES = _select_best_matches(
     "created_by = :viewer_id AND search_terms @@ CAST(:any_field AS tsquery)",
     "ALL",
-    "distance_m < :radius_m",
 )
 
 # Besides the rings, the first scan finds exact names anywhere and the viewer's own places.
-FIRST_SCAN = _select_matches(_BEST_IN_RINGS, _BEST_NAMESAKES, _BEST_OWN_PLACES)
+FIRST_SCAN = _select_matches(_BEST_IN_RINGS, _BEST_EXACT_MATCHES, _BEST_OWN_PLACES)
 WIDER_SCAN = _select_matches(_BEST_IN_RINGS)
 
 
 async def run_scan(
-    session: Session, scan: TextualSelect, scope: Scope, filters: TextFilters, rings: Sequence[Ring]
+    session: Session,
+    scan: TextualSelect,
+    scope: SearchScope,
+    filters: TextFilters,
+    rings: Sequence[Ring],
 ) -> list[Match]:
     cell_filters = [build_cell_filter(scope.origin, ring.outer_radius_m) for ring in rings]
     lat, lng = scope.origin or (None, None)
@@ -119,7 +120,6 @@ async def run_scan(
         "viewer_id": scope.viewer_id,
         "lat": lat,
         "lng": lng,
-        "radius_m": scope.radius_m,
         "limit": scope.limit,
         "cell_filters": cell_filters,
         "candidate_limits": [

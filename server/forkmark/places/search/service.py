@@ -12,7 +12,7 @@ from forkmark.places.search import scans
 from forkmark.places.search.filters import TextFilters, build_symbol_filters, build_word_filters
 from forkmark.places.search.folding import list_symbols, split_words
 from forkmark.places.search.keywords import find_keyword
-from forkmark.places.search.scans import Match, Ring, Scope
+from forkmark.places.search.scans import Match, Ring, SearchScope
 from forkmark.places.search.typos import find_corrections
 
 DEFAULT_LIMIT = 20
@@ -25,9 +25,9 @@ VISIBLE_RESULT_COUNT = 5
 MAX_NEAR_COST = 3.4
 TYPO_PENALTY = 1.5
 MIN_DISTINCTIVE_NAME_BYTES = 4
-MAX_DISTINCTIVE_NAMESAKE_COUNT = 3
+MAX_DISTINCTIVE_MATCH_COUNT = 3
 # Words that users add to a name although the dataset may lack them.
-FILLER_WORDS = frozenset({"the", "in", "at", "near", "restaurant", "cafe", "bar", "pub"})
+STOP_WORDS = frozenset({"the", "in", "at", "near", "restaurant", "cafe", "bar", "pub"})
 
 
 async def search_places(
@@ -36,23 +36,19 @@ async def search_places(
     query: str,
     *,
     origin: Position | None = None,
-    radius_m: float = math.inf,
     limit: int = DEFAULT_LIMIT,
 ) -> list[PlaceResponse]:
-    """The dataset's places and `viewer_id`'s own that match `query`, best first.
-
-    `radius_m` excludes the places at that distance from `origin` or beyond.
-    """
-    scope = Scope(viewer_id, origin, radius_m, limit)
+    """The dataset's places and `viewer_id`'s own that match `query`, best first."""
+    scope = SearchScope(viewer_id, origin, limit)
     words = split_words(query)[:MAX_WORD_COUNT]
     filters = build_word_filters(words) if words else build_symbol_filters(list_symbols(query))
     if filters is None:
         return []
-    matches = await _search_near(session, scope, filters)
-    if not _is_answered_nearby(matches):
-        matches += await _search_far(session, scope, filters)
+    matches = await _find_near_matches(session, scope, filters)
+    if not _has_enough_near_matches(matches):
+        matches += await _find_far_matches(session, scope, filters)
     if words and _may_contain_typo(words, matches):
-        matches += await _search_loosely(session, scope, words, include_far=not matches)
+        matches += await _find_corrected_matches(session, scope, words, include_far=not matches)
 
     ranked_matches = _rank_matches(matches)
     if _is_distinctive_name(filters.phrase, ranked_matches):
@@ -60,37 +56,37 @@ async def search_places(
     return [PlaceResponse.model_validate_json(match.document) for match in ranked_matches[:limit]]
 
 
-def _list_rings(radii_m: Iterable[float], max_radius_m: float) -> list[Ring]:
-    return [
-        Ring(inner_radius_m, min(outer_radius_m, max_radius_m))
-        for inner_radius_m, outer_radius_m in pairwise(radii_m)
-        if inner_radius_m < max_radius_m
-    ]
+def _list_rings(radii_m: Iterable[float]) -> list[Ring]:
+    return [Ring(*bounds) for bounds in pairwise(radii_m)]
 
 
-async def _search_near(session: Session, scope: Scope, filters: TextFilters) -> list[Match]:
+async def _find_near_matches(
+    session: Session, scope: SearchScope, filters: TextFilters
+) -> list[Match]:
     """Without an origin, every place counts as near."""
-    rings = _list_rings(NEAR_RADII_M if scope.origin else (0, math.inf), scope.radius_m)
+    rings = _list_rings(NEAR_RADII_M if scope.origin else (0, math.inf))
     return await scans.run_scan(session, scans.FIRST_SCAN, scope, filters, rings)
 
 
-async def _search_far(session: Session, scope: Scope, filters: TextFilters) -> list[Match]:
-    rings = _list_rings(FAR_RADII_M if scope.origin else (), scope.radius_m)
+async def _find_far_matches(
+    session: Session, scope: SearchScope, filters: TextFilters
+) -> list[Match]:
+    rings = _list_rings(FAR_RADII_M if scope.origin else ())
     return await scans.run_scan(session, scans.WIDER_SCAN, scope, filters, rings) if rings else []
 
 
-async def _search_loosely(
-    session: Session, scope: Scope, words: list[str], *, include_far: bool
+async def _find_corrected_matches(
+    session: Session, scope: SearchScope, words: list[str], *, include_far: bool
 ) -> list[Match]:
-    """Correct typos, and ignore filler words."""
-    required_words = [word for word in words if word not in FILLER_WORDS] or words
+    """Correct typos, and ignore stop words."""
+    required_words = [word for word in words if word not in STOP_WORDS] or words
     corrections = await find_corrections(session, required_words)
     if not corrections and required_words == words:
         return []
     filters = build_word_filters(required_words, corrections)
-    matches = await _search_near(session, scope, filters)
+    matches = await _find_near_matches(session, scope, filters)
     if include_far and not _list_near_matches(matches):
-        matches += await _search_far(session, scope, filters)
+        matches += await _find_far_matches(session, scope, filters)
     return [Match(match.document, match.cost + TYPO_PENALTY, is_exact=False) for match in matches]
 
 
@@ -106,7 +102,7 @@ def _list_near_matches(matches: Iterable[Match]) -> list[Match]:
     return _rank_matches(match for match in matches if match.cost <= MAX_NEAR_COST)
 
 
-def _is_answered_nearby(matches: Iterable[Match]) -> bool:
+def _has_enough_near_matches(matches: Iterable[Match]) -> bool:
     near_matches = _list_near_matches(matches)
     has_exact_match = any(match.is_exact for match in near_matches)
     return has_exact_match or len(near_matches) >= VISIBLE_RESULT_COUNT
@@ -123,7 +119,7 @@ def _is_distinctive_name(phrase: str, matches: Sequence[Match]) -> bool:
     return (
         len(phrase.encode()) >= MIN_DISTINCTIVE_NAME_BYTES
         and find_keyword(phrase) is None
-        and sum(match.is_exact for match in matches) <= MAX_DISTINCTIVE_NAMESAKE_COUNT
+        and sum(match.is_exact for match in matches) <= MAX_DISTINCTIVE_MATCH_COUNT
     )
 
 

@@ -49,11 +49,15 @@ async def _find_known_words(session: Session, words: Iterable[str]) -> set[str]:
 
 async def find_corrections(session: Session, words: Iterable[str]) -> dict[str, list[str]]:
     """Corrections of the words that no name contains or, if there are none, of every word."""
-    suspects = list(filter(is_correctable, words))
-    if len(suspects) > 1:
-        known_words = await _find_known_words(session, suspects)
-        suspects = [word for word in suspects if word not in known_words] or suspects
-    edits_by_word = {word: list_single_edits(word) for word in suspects[:MAX_CORRECTED_WORD_COUNT]}
+    candidate_words = list(filter(is_correctable, words))
+    if len(candidate_words) > 1:
+        known_words = await _find_known_words(session, candidate_words)
+        candidate_words = [
+            word for word in candidate_words if word not in known_words
+        ] or candidate_words
+    edits_by_word = {
+        word: list_single_edits(word) for word in candidate_words[:MAX_CORRECTED_WORD_COUNT]
+    }
     if not edits_by_word:
         return {}
     known_edits = await _find_known_words(session, chain(*edits_by_word.values()))
