@@ -1,4 +1,4 @@
-"""`python -m dev.prepare` readies the dev database. It is safe to run again."""
+"""`python -m dev.prepare` prepares the dev database. It is safe to run again."""
 
 import asyncio
 import sys

@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from forkmark.access_log import AccessLogMiddleware
 from forkmark.account_deletion.router import router as account_deletion_router
 from forkmark.activity.router import router as activity_router
 from forkmark.adapters import Adapters
@@ -28,7 +29,6 @@ from forkmark.friends.saves_router import router as friend_saves_router
 from forkmark.health.router import router as health_router
 from forkmark.imports.router import router as imports_router
 from forkmark.lists.router import router as lists_router
-from forkmark.logs import AccessLogMiddleware
 from forkmark.moderation.router import router as moderation_router
 from forkmark.notification_settings.router import router as notification_settings_router
 from forkmark.notifications.router import router as notifications_router
@@ -100,7 +100,7 @@ def create_api() -> FastAPI:
     add_error_handlers(api)
     api.add_exception_handler(AlreadyAppliedError, answer_repeated_write)
     api.add_middleware(GZipMiddleware, minimum_size=16_384, compresslevel=1)
-    # `FastAPI(max_body_size=...)` would answer from outside the middleware that words the refusal.
+    # `FastAPI(max_body_size=...)` would answer from outside the middleware that formats the 413.
     api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MEGABYTE)
     api.add_middleware(BodyLimitMessageMiddleware)
     api.add_middleware(NoStoreMiddleware)

@@ -25,30 +25,30 @@ LUNCHES = {Category.PIZZA, Category.BURGER, Category.ASIAN, Category.MEXICAN, Ca
 async def add_demo_lists(
     session: Session, main_user: User, friends: Sequence[User], places: Sequence[Place]
 ) -> None:
-    def pick_places(categories: set[Category]) -> list[Place]:
+    def select_places(categories: set[Category]) -> list[Place]:
         return [place for place in places if place.category in categories][:8]
 
-    dates = _describe_list("Date night", None, ListVisibility.PRIVATE, age_days=20)
-    await _create_shared_list(session, dates, [main_user], pick_places(DINNERS))
+    dinners = _create_list_body("Date night", None, ListVisibility.PRIVATE, age_days=20)
+    await _create_shared_list(session, dinners, [main_user], select_places(DINNERS))
 
-    lunches = _describe_list(
+    lunches = _create_list_body(
         "Team lunches", "Under an hour, door to door.", ListVisibility.FRIENDS, age_days=9
     )
-    await _create_shared_list(session, lunches, [friends[2], main_user], pick_places(LUNCHES))
+    await _create_shared_list(session, lunches, [friends[2], main_user], select_places(LUNCHES))
 
-    weekend = _describe_list(
+    weekend = _create_list_body(
         "Helsinki weekend", "Three days, no bad meals.", ListVisibility.LINK, age_days=4
     )
     await _create_shared_list(session, weekend, [main_user, *friends[:2]], places[:9])
 
-    cafes = _describe_list(
+    cafes = _create_list_body(
         "Cinnamon bun tour", "Ranked by stickiness.", ListVisibility.FRIENDS, age_days=1
     )
-    cafe_list = await _create_shared_list(session, cafes, [friends[0]], pick_places(CAFES))
+    cafe_list = await _create_shared_list(session, cafes, [friends[0]], select_places(CAFES))
     await invite_friends(session, friends[0], cafe_list.id, [main_user.id])
 
 
-def _describe_list(
+def _create_list_body(
     name: str, description: str | None, visibility: ListVisibility, age_days: int
 ) -> ListCreate:
     created_at = get_current_time() - timedelta(days=age_days)

@@ -57,7 +57,9 @@ _IS_VISIBLE_TO_FRIENDS = or_(
 )
 
 
-def _select_newest(actors: Subquery, row_count_per_actor: int | BindParameter[int]) -> Subquery:
+def _select_newest_activities(
+    actors: Subquery, row_count_per_actor: int | BindParameter[int]
+) -> Subquery:
     """The newest visible activities after the cursor, of the users in `actors`' first column."""
     own_rows = (
         select(Activity.id, Activity.actor_id, Activity.created_at)
@@ -81,8 +83,8 @@ def _select_newest(actors: Subquery, row_count_per_actor: int | BindParameter[in
 
 # A page of N rows can only come from the N friends whose latest rows are newest. Finding those
 # friends first reads one index entry per friend, instead of N.
-_LATEST = _select_newest(select_friend_ids(VIEWER_ID).subquery(), row_count_per_actor=1)
-_ENTRIES = _select_newest(_LATEST, row_count_per_actor=FETCH_COUNT)
+_LATEST = _select_newest_activities(select_friend_ids(VIEWER_ID).subquery(), row_count_per_actor=1)
+_ENTRIES = _select_newest_activities(_LATEST, row_count_per_actor=FETCH_COUNT)
 _PAGE = _DOCUMENTS.join(_ENTRIES, _ENTRIES.c.id == Activity.id)
 
 

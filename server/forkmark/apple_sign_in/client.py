@@ -21,7 +21,7 @@ from forkmark.errors import ApiError, UnavailableError
 
 APPLE_ISSUER = "https://appleid.apple.com"
 KEY_CACHE_SECONDS = 24 * 3600
-# Tokens with made-up key ids must not cause one request to Apple each.
+# Tokens with unknown key ids must not cause one request to Apple each.
 MIN_KEY_REFETCH_SECONDS = 10
 CLOCK_LEEWAY_SECONDS = 60
 CLIENT_SECRET_LIFETIME_SECONDS = 300

@@ -8,7 +8,7 @@ from forkmark.resources import ResourcesDep
 from forkmark.users.schemas import CurrentUserResponse
 from forkmark.users.service import lock_user
 
-# Each verification spends the app's quota at the store.
+# Each verification counts against the app's API quota at the store.
 VERIFY_RATE_LIMIT = "30/minute;300/day"
 
 router = APIRouter(tags=["entitlements"])

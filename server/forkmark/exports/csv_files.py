@@ -64,7 +64,7 @@ def _format_time(column: Any, label: str) -> ColumnElement[str]:
     return func.to_char(column, "YYYY-MM-DD HH24:MI:SS").label(f"{label}_utc")
 
 
-def _get_top_rating(scale: Any) -> ColumnElement[int]:
+def _build_scale_maximum(scale: Any) -> ColumnElement[int]:
     return case((scale == RatingScale.FIVE, 5), (scale == RatingScale.TEN, 10)).label("out_of")
 
 
@@ -86,7 +86,7 @@ def _select_saved_places(user_id: UUID) -> CsvQuery:
             *_PLACE_COLUMNS,
             col(SavedPlace.status),
             col(SavedPlace.current_rating).label("rating"),
-            _get_top_rating(SavedPlace.rating_scale),
+            _build_scale_maximum(SavedPlace.rating_scale),
             last_visit.label("last_visited_on"),
             tag_names.label("tags"),
             col(SavedPlace.note),
@@ -108,7 +108,7 @@ def _select_visits(user_id: UUID) -> CsvQuery:
             *_PLACE_COLUMNS,
             col(Visit.visited_on),
             col(Visit.rating),
-            _get_top_rating(Visit.rating_scale),
+            _build_scale_maximum(Visit.rating_scale),
             col(Visit.note),
             _format_time(Visit.created_at, "logged_at"),
             _PLACE_ID,

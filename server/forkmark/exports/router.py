@@ -44,6 +44,5 @@ async def download_export(
         headers={
             "Content-Disposition": f'attachment; filename="{file}"',
             "Content-Length": str(await output.tell()),
-            "Cache-Control": "no-store",
         },
     )

@@ -44,9 +44,7 @@ async def list_imports(session: SessionDep, user: CurrentUser) -> ImportSummaryC
 @router.get("/{import_id}", response_model=ImportResponse)
 async def get_import(session: SessionDep, user: CurrentUser, import_id: UUID) -> Response:
     job = await service.get_import(session, user, import_id)
-    response = create_json_response(await render_import(session, job))
-    response.headers["Cache-Control"] = "no-store"
-    return response
+    return create_json_response(await render_import(session, job))
 
 
 @router.post("/{import_id}/confirm", responses=REPEATED_WRITE_RESPONSES)

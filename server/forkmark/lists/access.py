@@ -71,7 +71,7 @@ _VISIBLE_LIST = _LIST.where(is_list_visible_to(VIEWER_ID))
 _EDITABLE_LIST = _LIST.where(is_list_editable_by(VIEWER_ID))
 
 
-def create_not_found_error() -> NotFoundError:
+def create_list_not_found_error() -> NotFoundError:
     return NotFoundError("list_not_found", "This list was deleted, or isn’t shared with you.")
 
 
@@ -79,7 +79,7 @@ async def get_visible_list(session: Session, viewer_id: UUID, list_id: UUID) -> 
     params = {"viewer_id": viewer_id, "list_id": list_id}
     place_list = (await session.exec(_VISIBLE_LIST, params=params)).first()
     if place_list is None:
-        raise create_not_found_error()
+        raise create_list_not_found_error()
     return place_list
 
 

@@ -1,4 +1,4 @@
-"""Tells devices that a list has changed."""
+"""Advances list revisions, and publishes the matching events."""
 
 from collections.abc import Iterable, Sequence
 from uuid import UUID

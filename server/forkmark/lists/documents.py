@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlmodel import (
     Text,
-    Uuid,
     and_,
     bindparam,
     case,
@@ -18,10 +17,10 @@ from sqlmodel import (
 )
 
 from forkmark.database import Session
-from forkmark.friends.visibility import is_blocked
+from forkmark.friends.visibility import VIEWER_ID, is_blocked
 from forkmark.lists.access import (
     CURRENT_MEMBER_STATUSES,
-    create_not_found_error,
+    create_list_not_found_error,
     has_member,
     is_in_lists_of,
     is_list_editable_by,
@@ -35,22 +34,21 @@ from forkmark.sync.snapshots import build_json_array, build_json_object
 from forkmark.users.models import User
 from forkmark.users.schemas import UserSummary
 
-_VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 _PUBLIC_URL = bindparam("public_url", type_=Text)
 _SHARE_URL = _PUBLIC_URL + "/l/" + col(PlaceList.share_token)
 _USER_SUMMARY = build_json_object(UserSummary, User, handle=func.coalesce(User.handle, ""))
 
 _ROLE = case(
-    (col(PlaceList.owner_id) == _VIEWER_ID, ListRole.OWNER),
-    (has_member(_VIEWER_ID, MemberStatus.ACTIVE), ListRole.COLLABORATOR),
-    (has_member(_VIEWER_ID, MemberStatus.INVITED), ListRole.INVITEE),
+    (col(PlaceList.owner_id) == VIEWER_ID, ListRole.OWNER),
+    (has_member(VIEWER_ID, MemberStatus.ACTIVE), ListRole.COLLABORATOR),
+    (has_member(VIEWER_ID, MemberStatus.INVITED), ListRole.INVITEE),
     else_=ListRole.VIEWER,
 )
 _OWNER = select(_USER_SUMMARY).where(User.id == PlaceList.owner_id).scalar_subquery()
 _IS_SHOWN_MEMBER = and_(
     col(ListMember.list_id) == PlaceList.id,
     col(ListMember.status).in_(CURRENT_MEMBER_STATUSES),
-    not_(is_blocked(_VIEWER_ID, col(ListMember.user_id))),
+    not_(is_blocked(VIEWER_ID, col(ListMember.user_id))),
 )
 _MEMBERS = (
     select(
@@ -86,7 +84,7 @@ _ITEMS = (
 _DOCUMENT = build_json_object(
     ListResponse,
     PlaceList,
-    share_url=case((is_list_editable_by(_VIEWER_ID), _SHARE_URL)),
+    share_url=case((is_list_editable_by(VIEWER_ID), _SHARE_URL)),
     role=_ROLE,
     owner=_OWNER,
     members=_MEMBERS,
@@ -94,7 +92,7 @@ _DOCUMENT = build_json_object(
 )
 _DOCUMENTS = select(cast(_DOCUMENT, Text)).select_from(PlaceList)
 
-_IS_IN_SNAPSHOT = is_in_lists_of(_VIEWER_ID)
+_IS_IN_SNAPSHOT = is_in_lists_of(VIEWER_ID)
 # `revision` stands for a list's own fields, items and memberships. People are hashed as they are
 # shown, so that a new name, a block or a deleted account needs no invalidation.
 _LISTS = select(PlaceList.id, PlaceList.revision, PlaceList.owner_id).where(_IS_IN_SNAPSHOT).cte()
@@ -108,14 +106,14 @@ _SNAPSHOT_STATE = func.concat(
         build_json_array(func.concat(_LISTS.c.id, _LISTS.c.revision), _LISTS.c.id)
     ).scalar_subquery(),
     select(build_json_array(_USER_SUMMARY, User.id))
-    .where(col(User.id).in_(_USER_IDS), not_(is_blocked(_VIEWER_ID, col(User.id))))
+    .where(col(User.id).in_(_USER_IDS), not_(is_blocked(VIEWER_ID, col(User.id))))
     .scalar_subquery(),
 )
 
 _SNAPSHOT_REVISION_QUERY = select(func.md5(_SNAPSHOT_STATE))
 _SNAPSHOT_QUERY = _DOCUMENTS.where(_IS_IN_SNAPSHOT).order_by(col(PlaceList.created_at).desc())
 _DOCUMENT_QUERY = _DOCUMENTS.where(
-    PlaceList.id == bindparam("list_id"), is_list_visible_to(_VIEWER_ID)
+    PlaceList.id == bindparam("list_id"), is_list_visible_to(VIEWER_ID)
 )
 
 
@@ -137,5 +135,5 @@ class ListReader:
         params = {**self._params, "list_id": list_id}
         document = (await self._session.exec(_DOCUMENT_QUERY, params=params)).first()
         if document is None:
-            raise create_not_found_error()
+            raise create_list_not_found_error()
         return document

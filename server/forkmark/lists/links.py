@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
 from forkmark.database import Session
-from forkmark.lists.access import create_not_found_error, get_visible_list
+from forkmark.lists.access import create_list_not_found_error, get_visible_list
 from forkmark.lists.models import ListLinkViewer, ListVisibility, PlaceList
 from forkmark.users.models import User
 
@@ -42,7 +42,7 @@ async def open_share_link(session: Session, user: User, token: str) -> PlaceList
     # The lock orders this insertion before or after the deletion in `set_visibility`.
     place_list = await find_list_by_token(session, token, with_lock=True)
     if place_list is None:
-        raise create_not_found_error()
+        raise create_list_not_found_error()
     await session.exec(
         insert(ListLinkViewer)
         .values(list_id=place_list.id, user_id=user.id)

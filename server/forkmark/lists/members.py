@@ -132,7 +132,7 @@ async def _delete_member(session: Session, place_list: PlaceList, member_id: UUI
     member = await session.get(ListMember, (place_list.id, member_id))
     if member is None:
         return
-    # Before the deletion, so that the member's devices are told too.
+    # Before the deletion, so that the member's devices get the event too.
     await announce_list_change(session, place_list)
     await session.delete(member)
     await delete_notifications(

@@ -65,7 +65,7 @@ async def update_list(session: Session, user: User, list_id: UUID, patch: ListPa
     visibility = changes.pop("visibility", place_list.visibility)
     if visibility != ListVisibility.PRIVATE:
         require_curated_list(place_list)
-    # Read first: those who lose access with this change are told too.
+    # Read first: those who lose access with this change get the event too.
     viewer_ids = await _list_viewer_ids(session, place_list)
     place_list.sqlmodel_update(changes)
     if visibility != place_list.visibility:

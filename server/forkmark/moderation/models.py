@@ -31,7 +31,7 @@ class Report(Table, table=True):
     __tablename__ = "reports"
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    # The details are the reporter's text, so a report goes with either user's account.
+    # The details are the reporter's text, so a report is deleted with either user's account.
     reporter_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     reported_user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     # Set if the report is about one of the reported user's lists.

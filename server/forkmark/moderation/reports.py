@@ -6,7 +6,7 @@ from sqlmodel import col, select
 
 from forkmark.database import Session
 from forkmark.errors import InvalidInputError, NotFoundError
-from forkmark.lists.access import create_not_found_error, get_visible_list
+from forkmark.lists.access import create_list_not_found_error, get_visible_list
 from forkmark.lists.models import PlaceList
 from forkmark.moderation.models import Report
 from forkmark.moderation.schemas import ReportCreate
@@ -22,7 +22,7 @@ async def create_report(session: Session, reporter_id: UUID, body: ReportCreate)
     if body.list_id is not None:
         place_list = await get_visible_list(session, reporter_id, body.list_id)
         if place_list.owner_id != body.user_id:
-            raise create_not_found_error()
+            raise create_list_not_found_error()
     session.add(
         Report(
             reporter_id=reporter_id,

@@ -13,7 +13,7 @@ from forkmark.places.search.folding import split_words
 
 MAX_CITY_COUNT = 10
 MAX_TERM_LENGTH = 100
-# Most alternate names are in other languages, so a shorter prefix of one is usually an accident.
+# Most alternate names are in other languages, so a shorter prefix of one is usually a false match.
 MIN_ALTERNATE_PREFIX_BYTES = 4
 # A match in the city's own name outranks one in an alternate name of a city this many times larger.
 OWN_NAME_WEIGHT = 20

@@ -13,7 +13,7 @@ from forkmark.places.geo import Position, get_distance_m
 MAX_CITY_DISTANCE_M = 30_000
 # 3 km for Helsinki, 12 km for London.
 RADIUS_M_PER_ROOT_POPULATION = 4
-OUTSKIRTS_RATIO = 2
+REGION_RADIUS_RATIO = 2
 # A neighbour of comparable size is a city of its own, however close it is.
 MIN_PARENT_POPULATION_RATIO = 5
 
@@ -54,12 +54,12 @@ def choose_city(position: Position, neighbors: Sequence[CityEntry]) -> CityEntry
     candidates = [entry for entry in neighbors if distances_m[entry] <= MAX_CITY_DISTANCE_M]
     if not candidates:
         return None
-    # A town that the position is in, or on the outskirts of, decides the region.
-    surrounding = [
-        entry for entry in candidates if distances_m[entry] <= OUTSKIRTS_RATIO * entry.radius_m
+    # The nearest entry within REGION_RADIUS_RATIO times its radius decides the region.
+    covering_entries = [
+        entry for entry in candidates if distances_m[entry] <= REGION_RADIUS_RATIO * entry.radius_m
     ]
-    if surrounding:
-        nearest = min(surrounding, key=lambda entry: distances_m[entry])
+    if covering_entries:
+        nearest = min(covering_entries, key=lambda entry: distances_m[entry])
         candidates = list(filter(nearest.shares_region_with, candidates))
     closest = min(candidates, key=lambda entry: distances_m[entry] / entry.radius_m)
     return find_parent_city(closest, neighbors)

@@ -11,7 +11,7 @@ from forkmark.places.schemas import PLACE_COLUMNS_SQL, PlaceResponse
 
 COVERAGE_RADIUS_M = 25_000
 
-# The index is flat, so it is searched twice: the second centre lies one turn of the globe away,
+# The index is flat, so it is searched twice: the second centre is shifted by 360 degrees, to lie
 # beside the places across the 180th meridian.
 _NEAREST_PLACES = text(f"""
     SELECT DISTINCT {PLACE_COLUMNS_SQL}, {DISTANCE_SQL} AS distance_m

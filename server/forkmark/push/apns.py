@@ -18,7 +18,7 @@ SANDBOX_URL = "https://api.sandbox.push.apple.com"
 # APNs refuses a provider token that is older than 60 minutes, or replaced within 20.
 PROVIDER_TOKEN_LIFETIME_SECONDS = 40 * 60
 TIMEOUT_SECONDS = 5
-DEAD_TOKEN_REASONS = {"BadDeviceToken", "ExpiredToken", "Unregistered"}
+INVALID_TOKEN_REASONS = {"BadDeviceToken", "ExpiredToken", "Unregistered"}
 
 logger = structlog.get_logger()
 
@@ -35,7 +35,7 @@ class PushMessage:
 
 class PushResult(Enum):
     SENT = auto()
-    DEAD_TOKEN = auto()
+    INVALID_TOKEN = auto()
     FAILED = auto()
 
 
@@ -51,7 +51,7 @@ class ApnsClient:
         self._team_id = team_id
         self._key_id = key_id
         self._private_key = ECKey.import_key(private_key)
-        # APNs expects one connection to stay open, and speaks nothing but HTTP/2.
+        # APNs expects one connection to stay open, and supports only HTTP/2.
         self._http = httpx.AsyncClient(
             base_url=url,
             http1=False,
@@ -80,8 +80,8 @@ class ApnsClient:
             # The error's message can contain the URL, and so the device token.
             logger.warning("apns_request_failed", error=type(error).__name__)
             return PushResult.FAILED
-        if reason in DEAD_TOKEN_REASONS:
-            return PushResult.DEAD_TOKEN
+        if reason in INVALID_TOKEN_REASONS:
+            return PushResult.INVALID_TOKEN
         if reason == "ExpiredProviderToken":
             self._provider_token_issued_at = -math.inf
         logger.warning("apns_push_refused", status=response.status_code, reason=reason)

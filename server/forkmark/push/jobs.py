@@ -55,7 +55,7 @@ async def _begin_attempt(session: Session) -> tuple[PushDelivery, PushMessage | 
 
 
 async def _end_attempt(session: Session, delivery: PushDelivery, result: PushResult) -> None:
-    if result == PushResult.DEAD_TOKEN:
+    if result == PushResult.INVALID_TOKEN:
         await session.exec(delete(PushDevice).filter_by(token=delivery.token))
         return
     if result == PushResult.FAILED:

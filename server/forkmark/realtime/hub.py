@@ -70,7 +70,7 @@ class SocketHub:
         while True:
             try:
                 async with self._resources.redis.pubsub() as pubsub:
-                    await self._listen(pubsub)
+                    await self._receive_messages(pubsub)
             except REDIS_ERRORS as error:
                 if self.is_listening.is_set():
                     logger.warning("event_subscription_lost", error=str(error))
@@ -79,7 +79,7 @@ class SocketHub:
                     subscriber.request_close(CloseCode.TRY_AGAIN)
             await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
-    async def _listen(self, pubsub: PubSub) -> None:
+    async def _receive_messages(self, pubsub: PubSub) -> None:
         await pubsub.subscribe(get_channel_name(self._resources.settings))
         while True:
             message = await pubsub.get_message(timeout=PING_INTERVAL_SECONDS)

@@ -28,7 +28,7 @@ async def read_document(user):
     return ExportDocument.model_validate_json(await download_file(user, "forkmark.json"))
 
 
-def pick_fields(row, *names):
+def select_fields(row, *names):
     return [row[name] for name in names]
 
 
@@ -157,7 +157,7 @@ async def test_saved_place_row_has_its_rating_tags_and_dates(pro_user, place):
 
     (row,) = await read_csv(pro_user, "saved_places.csv")
 
-    assert pick_fields(row, "status", "rating", "out_of") == ["visited", "9", "10"]
+    assert select_fields(row, "status", "rating", "out_of") == ["visited", "9", "10"]
     assert row["tags"] == "brunch, Terrace"
     assert [row["last_visited_on"], row["saved_at_utc"]] == ["2025-03-04", "2025-01-02 10:00:00"]
 
@@ -169,7 +169,7 @@ async def test_visit_rows_are_in_date_order(pro_user, place):
 
     rows = await read_csv(pro_user, "visits.csv")
 
-    assert [pick_fields(row, "visited_on", "rating", "out_of", "latitude") for row in rows] == [
+    assert [select_fields(row, "visited_on", "rating", "out_of", "latitude") for row in rows] == [
         ["2025-01-02", "4", "5", "60.17"],
         ["2025-03-04", "", "", "60.17"],
     ]
@@ -180,7 +180,7 @@ async def test_tag_row_counts_its_places(pro_user, place):
 
     (row,) = await read_csv(pro_user, "tags.csv")
 
-    assert pick_fields(row, "name", "color", "place_count") == ["Brunch", "green", "1"]
+    assert select_fields(row, "name", "color", "place_count") == ["Brunch", "green", "1"]
 
 
 async def test_list_has_a_row_per_item_and_an_empty_list_has_one(factory, pro_user):
@@ -190,7 +190,7 @@ async def test_list_has_a_row_per_item_and_an_empty_list_has_one(factory, pro_us
 
     rows = await read_csv(pro_user, "lists.csv")
 
-    assert [pick_fields(row, "list", "position", "name") for row in rows] == [
+    assert [select_fields(row, "list", "position", "name") for row in rows] == [
         ["Full", "1", "A"],
         ["Full", "2", "B"],
         ["Empty", "", ""],

@@ -9,7 +9,7 @@ async def test_page_does_not_reveal_whether_the_handle_exists(factory, client):
     assert (await client.get("/u/invited_later")).text == page_without_account.text
 
 
-async def test_malformed_handle_gets_a_friendly_page_that_does_not_repeat_it(client):
+async def test_malformed_handle_gets_an_error_page_that_does_not_repeat_it(client):
     response = await client.get("/u/<script>")
     assert response.status_code == 404
     assert "<script>" not in response.text

@@ -18,7 +18,7 @@ async def import_id(importer):
     return (await importer.upload_file(CONTENT)).json()["id"]
 
 
-async def age_import(factory, import_id, **fields):
+async def backdate_import(factory, import_id, **fields):
     updated_at = get_current_time() - timedelta(days=2)
     statement = update(Import).where(Import.id == import_id)
     await factory.execute_statement(statement.values(updated_at=updated_at, **fields))
@@ -40,7 +40,7 @@ async def test_upload_enqueues_its_job(factory, import_id):
 
 async def test_sweep_enqueues_an_import_that_redis_lost(factory, importer, import_id):
     await factory.resources.redis.delete(factory.resources.redis.default_queue_name)
-    await age_import(factory, import_id)
+    await backdate_import(factory, import_id)
 
     await jobs.sweep_imports(importer.context)
 
@@ -48,7 +48,7 @@ async def test_sweep_enqueues_an_import_that_redis_lost(factory, importer, impor
 
 
 async def test_import_that_keeps_stalling_fails(factory, importer, import_id):
-    await age_import(factory, import_id, restart_count=jobs.MAX_RESTART_COUNT)
+    await backdate_import(factory, import_id, restart_count=jobs.MAX_RESTART_COUNT)
 
     await jobs.sweep_imports(importer.context)
 
@@ -101,7 +101,7 @@ async def test_sweep_deletes_only_finished_imports(factory, importer, user):
     finished, unfinished = [await importer.review_file(CONTENT) for _ in range(2)]
     await importer.confirm_items(finished)
     for review in (finished, unfinished):
-        await age_import(factory, review["id"])
+        await backdate_import(factory, review["id"])
 
     await jobs.sweep_imports(importer.context)
 
@@ -118,7 +118,7 @@ async def test_discarding_keeps_what_was_confirmed(importer, user):
     assert (await user.list_items("/imports"), len(await importer.get_saves_by_name())) == ([], 1)
 
 
-async def test_file_and_rows_go_with_the_account(factory, importer, user, import_id):
+async def test_file_and_rows_are_deleted_with_the_account(factory, importer, user, import_id):
     review = await importer.review_file(CONTENT)
     await importer.confirm_items(review)
 

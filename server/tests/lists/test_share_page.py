@@ -83,7 +83,7 @@ async def test_a_rename_keeps_the_link(client, user, list_id, share_url):
 
 
 @pytest.mark.parametrize("visibility", ["private", "friends"])
-async def test_a_revoked_link_gets_a_friendly_404(client, user, list_id, share_url, visibility):
+async def test_a_revoked_link_gets_the_404_page(client, user, list_id, share_url, visibility):
     await set_visibility(user, list_id, visibility)
 
     page = await client.get(share_url)
@@ -92,7 +92,7 @@ async def test_a_revoked_link_gets_a_friendly_404(client, user, list_id, share_u
     assert "isn’t shared any more" in page.text
 
 
-async def test_sharing_again_does_not_revive_the_old_link(client, user, list_id, share_url):
+async def test_sharing_again_does_not_restore_the_old_link(client, user, list_id, share_url):
     await set_visibility(user, list_id, "private")
     await set_visibility(user, list_id, "link")
 
@@ -118,7 +118,7 @@ async def test_opening_the_link_in_the_app_grants_reading(user, other_user, list
     assert (await get_list(other_user, list_id))["role"] == "viewer"
 
 
-async def test_revoking_the_link_ends_that_access_for_good(user, other_user, list_id):
+async def test_revoking_the_link_ends_that_access_permanently(user, other_user, list_id):
     await open_link(other_user, await get_share_token(user, list_id))
 
     await set_visibility(user, list_id, "friends")

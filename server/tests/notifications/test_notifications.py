@@ -47,7 +47,9 @@ async def test_requester_is_told_of_the_acceptance(user, other_user, request_not
     assert (notification["type"], notification["ref_id"]) == ("friend_accepted", user.id)
 
 
-async def test_cancelled_request_takes_its_notification(user, other_user, request_notification):
+async def test_cancelling_a_request_deletes_its_notification(
+    user, other_user, request_notification
+):
     await other_user.delete(f"/friends/requests/{user.id}")
     assert await user.list_items("/notifications") == []
 

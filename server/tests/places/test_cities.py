@@ -23,11 +23,17 @@ from forkmark.places.geo import Position
     ],
 )
 def test_import_names_the_city_and_country(position, source_city, expected):
-    assert load_gazetteer().locate(Position(*position), Locality(source_city, "")) == expected
+    assert (
+        load_gazetteer().resolve_locality(Position(*position), Locality(source_city, ""))
+        == expected
+    )
 
 
 def test_unknown_country_code_is_replaced():
-    assert load_gazetteer().locate(Position(51.51, -0.12), Locality("", "UK")).country_code == "GB"
+    assert (
+        load_gazetteer().resolve_locality(Position(51.51, -0.12), Locality("", "UK")).country_code
+        == "GB"
+    )
 
 
 @pytest.mark.parametrize(
@@ -44,7 +50,7 @@ async def test_own_name_outranks_an_alternate_name_of_a_larger_city(user):
     assert all(city["name"].startswith("Mont") for city in cities)
 
 
-async def test_largest_namesake_comes_first(user):
+async def test_largest_city_of_a_name_comes_first(user):
     assert (await user.list_items("/places/cities", q="paris"))[0]["country_code"] == "FR"
 
 

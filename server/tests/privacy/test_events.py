@@ -18,7 +18,7 @@ async def observe_owner(factory, open_socket, owner_client, viewer_kind):
     return owner, await socket.receive_events()
 
 
-async def test_friend_hears_of_activity_and_nothing_private(factory, open_socket, pro_user):
+async def test_friend_receives_only_activity_events(factory, open_socket, pro_user):
     owner, events = await observe_owner(factory, open_socket, pro_user, "friend")
     private_values = [*owner.secrets.values(), owner.row_ids["list_id"][0]]
     assert "activity.created" in {event["type"] for event in events}
@@ -26,7 +26,7 @@ async def test_friend_hears_of_activity_and_nothing_private(factory, open_socket
 
 
 @pytest.mark.parametrize("viewer_kind", [kind for kind in VIEWER_KINDS if kind != "friend"])
-async def test_other_viewers_hear_nothing(factory, open_socket, pro_user, viewer_kind):
+async def test_other_viewers_receive_no_event(factory, open_socket, pro_user, viewer_kind):
     _, events = await observe_owner(factory, open_socket, pro_user, viewer_kind)
     assert events == []
 

@@ -144,7 +144,7 @@ async def test_push_is_abandoned_after_the_last_attempt(apns, run_worker, token,
 
 
 @pytest.mark.parametrize("refusal", [(410, "Unregistered"), (400, "BadDeviceToken")])
-async def test_dead_token_is_dropped(
+async def test_invalid_token_is_deleted(
     apns, run_worker, factory, user, token, friend_request, refusal
 ):
     apns.refusals[token] = refusal

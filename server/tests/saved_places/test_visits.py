@@ -24,7 +24,7 @@ async def create_visit_path(user, place, **fields):
 
 
 @pytest.mark.parametrize("case", CURRENT_RATING_CASES, ids=lambda case: case["name"])
-async def test_current_rating(pro_user, place, case):
+async def test_current_rating_follows_the_shared_cases(pro_user, place, case):
     for visit in case["visits"]:
         await pro_user.log_visit(place, **visit, updated_at=visit["created_at"])
 

@@ -29,14 +29,14 @@ async def test_action_time_without_a_zone_is_refused(user, place):
     assert (await user.save_place(place, updated_at="2025-06-15T14:00:00")).status_code == 422
 
 
-async def test_late_edit_does_not_resurrect_a_removed_place(user, place):
+async def test_late_edit_does_not_recreate_a_removed_place(user, place):
     await user.save_place(place)
     await user.delete(f"/saved-places/{place.id}")
 
     assert (await user.patch(f"/saved-places/{place.id}", json={"note": "Late"})).status_code == 404
 
 
-async def test_late_visit_does_not_resurrect_a_removed_place(user, place):
+async def test_late_visit_does_not_recreate_a_removed_place(user, place):
     await user.save_place(place)
     await user.delete(f"/saved-places/{place.id}")
 

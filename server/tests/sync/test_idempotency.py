@@ -24,7 +24,7 @@ async def test_twenty_concurrent_requests_with_one_key_apply_once(user, place):
     assert len((await user.list_items("/saved-places"))[0]["visits"]) == 1
 
 
-async def test_refused_write_does_not_use_up_its_key(user, place):
+async def test_refused_write_does_not_consume_its_key(user, place):
     user.headers["Idempotency-Key"] = "save"
     await user.save_place(place, note="x" * 1001)
 

@@ -10,9 +10,9 @@ from forkmark.places.cities import create_city_term
 from forkmark.places.geo import Position, get_distance_m
 from forkmark.places.search.folding import fold_text, list_symbols, split_words
 
-# How far apart two sources put the same door.
+# The greatest distance between two sources' positions of one place.
 MAX_MATCH_DISTANCE_M = 150
-# Within this distance, a branch is the one that is meant unless another is as close.
+# A name match within this distance takes precedence over those farther away.
 SAME_BUILDING_DISTANCE_M = 25
 MAX_APPROXIMATE_MATCH_DISTANCE_M = 1_000
 
@@ -31,9 +31,9 @@ def choose_match(
     elif row.city or row.address:
         choices, matches = _compare_by_locality(row, candidates, city_names)
     else:
-        namesakes = _list_namesakes(row, candidates)
-        # Five of the world's McDonald's would be no choice at all.
-        choices, matches = namesakes if len(namesakes) <= MAX_CHOICE_COUNT else [], []
+        name_matches = _filter_by_name(row, candidates)
+        # An arbitrary subset of more than MAX_CHOICE_COUNT matches would not help the user.
+        choices, matches = name_matches if len(name_matches) <= MAX_CHOICE_COUNT else [], []
     place_id = matches[0].id if len(matches) == 1 else None
     choice_ids = dict.fromkeys(choice.id for choice in [*matches, *choices])
     return Outcome(place_id, list(choice_ids)[:MAX_CHOICE_COUNT])
@@ -42,47 +42,51 @@ def choose_match(
 def _compare_by_distance(
     row: SourceRow, origin: Position, candidates: Sequence[Candidate]
 ) -> tuple[list[Candidate], list[Candidate]]:
-    """The choices, best first, and the namesakes whose location agrees."""
+    """The choices, best first, and the name matches whose location agrees."""
     distances_m = {
         candidate: get_distance_m(origin, candidate.position)
         for candidate in candidates
         if candidate.position
     }
 
-    def list_within(radius_m: float) -> list[Candidate]:
+    def list_candidates_within(radius_m: float) -> list[Candidate]:
         nearby = [candidate for candidate in distances_m if distances_m[candidate] <= radius_m]
         return sorted(nearby, key=distances_m.__getitem__)
 
-    namesakes = _list_namesakes(row, list_within(get_search_radius_m(row)))
-    unlocated = [candidate for candidate in candidates if not candidate.position]
-    similar = list_within(min(get_search_radius_m(row), MAX_APPROXIMATE_MATCH_DISTANCE_M))
-    choices = [*namesakes, *unlocated, *similar]
+    name_matches = _filter_by_name(row, list_candidates_within(get_search_radius_m(row)))
+    unlocated_candidates = [candidate for candidate in candidates if not candidate.position]
+    nearby_candidates = list_candidates_within(
+        min(get_search_radius_m(row), MAX_APPROXIMATE_MATCH_DISTANCE_M)
+    )
+    choices = [*name_matches, *unlocated_candidates, *nearby_candidates]
     if row.position:
         matches = (
-            _list_namesakes(row, list_within(SAME_BUILDING_DISTANCE_M))
-            or [namesake for namesake in namesakes if _has_same_address(row, namesake)]
-            or _list_namesakes(row, list_within(MAX_MATCH_DISTANCE_M))
+            _filter_by_name(row, list_candidates_within(SAME_BUILDING_DISTANCE_M))
+            or [match for match in name_matches if _has_same_address(row, match)]
+            or _filter_by_name(row, list_candidates_within(MAX_MATCH_DISTANCE_M))
         )
         return choices, matches
     # An approximate position cannot tell branches apart.
-    is_certain = len(namesakes) == 1 and namesakes[0] in similar
-    return choices, namesakes if is_certain else []
+    is_certain = len(name_matches) == 1 and name_matches[0] in nearby_candidates
+    return choices, name_matches if is_certain else []
 
 
 def _compare_by_locality(
     row: SourceRow, candidates: Sequence[Candidate], city_names: Sequence[str]
 ) -> tuple[list[Candidate], list[Candidate]]:
-    """The choices, best first, and the namesakes whose address or city agrees."""
+    """The choices, best first, and the name matches whose address or city agrees."""
     city_terms = set(map(create_city_term, [row.city, *city_names]))
-    local = [candidate for candidate in candidates if _is_in_city(row, city_terms, candidate)]
-    namesakes = _list_namesakes(row, local)
-    at_address = [candidate for candidate in candidates if _has_same_address(row, candidate)]
-    unlocated = [candidate for candidate in candidates if not candidate.city]
-    choices = [*at_address, *namesakes, *unlocated, *local]
-    if matches := [namesake for namesake in namesakes if namesake in at_address]:
+    city_candidates = [
+        candidate for candidate in candidates if _is_in_city(row, city_terms, candidate)
+    ]
+    name_matches = _filter_by_name(row, city_candidates)
+    address_matches = [candidate for candidate in candidates if _has_same_address(row, candidate)]
+    unlocated_candidates = [candidate for candidate in candidates if not candidate.city]
+    choices = [*address_matches, *name_matches, *unlocated_candidates, *city_candidates]
+    if matches := [match for match in name_matches if match in address_matches]:
         return choices, matches
-    is_certain = len(namesakes) == 1 and not _has_other_address(row, namesakes[0])
-    return choices, namesakes if is_certain else []
+    is_certain = len(name_matches) == 1 and not _has_other_address(row, name_matches[0])
+    return choices, name_matches if is_certain else []
 
 
 def _create_name_key(name: str) -> str:
@@ -92,7 +96,7 @@ def _create_name_key(name: str) -> str:
     )
 
 
-def _list_namesakes(row: SourceRow, candidates: Sequence[Candidate]) -> list[Candidate]:
+def _filter_by_name(row: SourceRow, candidates: Sequence[Candidate]) -> list[Candidate]:
     key = _create_name_key(row.name)
     return [candidate for candidate in candidates if _create_name_key(candidate.name) == key]
 

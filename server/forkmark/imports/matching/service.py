@@ -41,7 +41,7 @@ class RowMatcher:
                 outcome = choose_match(row, row_candidates, self._city_names[row.city])
             import_row.place_id, import_row.candidate_ids = outcome
             if outcome.place_id is None and row.exported_place_id is None:
-                await self._name_city(session, row)
+                await self._assign_city_name(session, row)
                 import_row.document = row.model_dump_json(exclude_defaults=True)
 
     async def _find_exported_places(
@@ -54,8 +54,8 @@ class RowMatcher:
         )
         return dict((await session.exec(query)).all()) if provider_ids else {}
 
-    async def _name_city(self, session: Session, row: SourceRow) -> None:
-        """Give a row that may become the user's own place the city name that others there have."""
+    async def _assign_city_name(self, session: Session, row: SourceRow) -> None:
+        """Set `row.city` to its GeoNames name, in case the row becomes a user-created place."""
         if row.position:
             area = Position(round(row.position.lat, 2), round(row.position.lng, 2))
             if area not in self._cities_by_position:

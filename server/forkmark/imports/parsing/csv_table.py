@@ -60,7 +60,7 @@ def read_table(text: str) -> CsvTable:
     enforce_row_limit(len(rows))
     used_indexes = {index for _, cells in rows for index, cell in enumerate(cells) if cell}
     ignored_indexes = sorted(used_indexes - set(header.columns.values()))
-    records = [Record(number, _name_cells(cells, header)) for number, cells in rows]
+    records = [Record(number, _map_cells_to_columns(cells, header)) for number, cells in rows]
     return CsvTable(
         preamble=_clean_preamble("".join(preamble_lines), header.delimiter),
         headers={column: header.cells[index] for column, index in header.columns.items()},
@@ -113,7 +113,7 @@ def _clean_cell(cell: str) -> str:
     return cell[1:] if cell.startswith("'") and cell[1:].startswith(FORMULA_PREFIXES) else cell
 
 
-def _name_cells(cells: list[str], header: _Header) -> dict[Column, str]:
+def _map_cells_to_columns(cells: list[str], header: _Header) -> dict[Column, str]:
     return {column: cells[index] for column, index in header.columns.items() if index < len(cells)}
 
 

@@ -40,7 +40,7 @@ def parse_file(file_name: str, content: bytes) -> ParsedFile:
         raise UnreadableFileError("We found no places in this file.")
     if len(parsed.lists) > MAX_LIST_COUNT:
         raise UnreadableFileError(f"This file has more than {MAX_LIST_COUNT} lists, the limit.")
-    _share_positions(parsed.rows)
+    _copy_positions_by_google_id(parsed.rows)
     return parsed
 
 
@@ -138,7 +138,7 @@ def _list_readable_members(archive: zipfile.ZipFile) -> list[zipfile.ZipInfo]:
     return members
 
 
-def _share_positions(rows: list[SourceRow]) -> None:
+def _copy_positions_by_google_id(rows: list[SourceRow]) -> None:
     """A Google list has no positions, but another file of the archive may locate the same place."""
     located_rows = {row.google_id: row for row in rows if row.google_id and row.position}
     for row in rows:

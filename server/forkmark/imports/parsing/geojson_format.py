@@ -97,15 +97,15 @@ def _normalize_keys(value: object, depth: int) -> object:
 
 
 def _convert_feature(feature: _Feature) -> SourceRow:
-    time = feature.date and feature.date.replace(tzinfo=feature.date.tzinfo or UTC)
+    timestamp = feature.date and feature.date.replace(tzinfo=feature.date.tzinfo or UTC)
     visits = []
     if feature.rating is not None or feature.review:
         visit = SourceVisit(
-            visited_on=time.date() if time else None,
+            visited_on=timestamp.date() if timestamp else None,
             rating=feature.rating or None,
             rating_scale=RatingScale.FIVE if feature.rating else None,
             note=feature.review,
-            created_at=time,
+            created_at=timestamp,
         )
         visits.append(visit)
     return create_row(
@@ -119,7 +119,7 @@ def _convert_feature(feature: _Feature) -> SourceRow:
         note=feature.note,
         visits=visits,
         tag_names=[tag.name for tag in feature.list_tags()],
-        created_at=time,
+        created_at=timestamp,
     )
 
 

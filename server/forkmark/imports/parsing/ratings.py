@@ -26,7 +26,7 @@ class RatingReader:
     def __init__(self, header: str, values: Iterable[str]) -> None:
         matches = filter(None, map(_NUMBER.fullmatch, values))
         exceeds_stars = any(
-            not match[2] and _to_number(match) > MAX_STAR_COUNT for match in matches
+            not match[2] and _parse_number(match) > MAX_STAR_COUNT for match in matches
         )
         self._maximum = MAX_POINT_COUNT if exceeds_stars or "10" in header else MAX_STAR_COUNT
 
@@ -36,7 +36,7 @@ class RatingReader:
             return ParsedRating(len(stars[1].replace("\ufe0f", "")), RatingScale.FIVE, False)
         match = _NUMBER.fullmatch(value)
         maximum = int(match[2]) if match and match[2] else self._maximum
-        if match is None or (number := _to_number(match)) > maximum:
+        if match is None or (number := _parse_number(match)) > maximum:
             raise UnreadableFileError(
                 f"We can’t read the rating {quote_value(value)}. Write it like 4/5 or 8/10."
             )
@@ -49,5 +49,5 @@ class RatingReader:
         return ParsedRating(rounded_points, RatingScale.TEN, is_rounded=rounded_points != points)
 
 
-def _to_number(match: re.Match[str]) -> float:
+def _parse_number(match: re.Match[str]) -> float:
     return float(match[1].replace(",", "."))

@@ -20,7 +20,7 @@ from forkmark.imports.schemas import ImportResult, RowDecision
 from forkmark.saved_places.service import count_saved_places, mark_saved_places_changed
 from forkmark.users.models import User
 
-# Small enough that one batch never holds the event loop for long.
+# Small enough that one batch blocks the event loop only briefly.
 BATCH_SIZE = 200
 
 

@@ -43,12 +43,12 @@ class ListWriter:
                 rule_tag_ids = [tag_ids.get(key, uuid4()) for key in source.smart_rules.tag_ids]
                 rules = source.smart_rules.model_copy(update={"tag_ids": rule_tag_ids})
                 await self._write_smart_list(source, rules)
-            elif source.is_empty and not await self._lock_namesakes(source):
+            elif source.is_empty and not await self._lock_matching_lists(source):
                 await self._add_list(source)
             elif self._items[source.key]:
                 await self._write_items(source, self._items[source.key])
 
-    async def _lock_namesakes(self, source: SourceList) -> Sequence[PlaceList]:
+    async def _lock_matching_lists(self, source: SourceList) -> Sequence[PlaceList]:
         """An export may hold several lists of one name, which their creation times tell apart."""
         query = select(PlaceList).where(
             PlaceList.owner_id == self._user.id,
@@ -73,7 +73,7 @@ class ListWriter:
         return place_list
 
     async def _write_smart_list(self, source: SourceList, rules: SmartRules) -> None:
-        if await self._lock_namesakes(source):
+        if await self._lock_matching_lists(source):
             return
         if self._user.tier != Tier.PRO:
             self.notices.append(
@@ -84,25 +84,29 @@ class ListWriter:
         await self._add_list(source, rules)
 
     async def _write_items(self, source: SourceList, items: dict[UUID, SourceListItem]) -> None:
-        """Fill the namesakes that the same people see, and then as many new lists as it takes."""
+        """Fill the matching lists that have the same viewers, then create lists for the rest."""
         open_lists = []
-        for place_list in await self._lock_namesakes(source):
+        for place_list in await self._lock_matching_lists(source):
             query = select(ListItem.place_id, ListItem.position).filter_by(list_id=place_list.id)
             positions = dict((await self._session.exec(query)).all())
             items = {key: item for key, item in items.items() if key not in positions}
-            if place_list.visibility == source.visibility and await self._is_solo(place_list):
+            if place_list.visibility == source.visibility and await self._has_no_members(
+                place_list
+            ):
                 open_lists.append((place_list, list(positions.values())))
-        pending = sorted(items.items(), key=lambda entry: entry[1].position)
-        while pending:
-            place_list, used = (
+        pending_items = sorted(items.items(), key=lambda entry: entry[1].position)
+        while pending_items:
+            place_list, used_positions = (
                 open_lists.pop() if open_lists else (await self._add_list(source), [])
             )
-            free_count = MAX_ITEM_COUNT - len(used)
+            free_count = MAX_ITEM_COUNT - len(used_positions)
             if free_count > 0:
-                await self._insert_items(place_list, pending[:free_count], max(used, default=0) + 1)
-                pending = pending[free_count:]
+                await self._insert_items(
+                    place_list, pending_items[:free_count], max(used_positions, default=0) + 1
+                )
+                pending_items = pending_items[free_count:]
 
-    async def _is_solo(self, place_list: PlaceList) -> bool:
+    async def _has_no_members(self, place_list: PlaceList) -> bool:
         query = select(ListMember.user_id).filter_by(list_id=place_list.id)
         return (await self._session.exec(query)).first() is None
 

@@ -35,7 +35,7 @@ async def resolve_places(
     rows: Sequence[ImportRow],
     chosen_place_ids: Mapping[int, UUID | None],
 ) -> list[ResolvedRow]:
-    await _require_visible(session, user, {chosen_place_ids[row.index] for row in rows})
+    await _require_visible_places(session, user, {chosen_place_ids[row.index] for row in rows})
     links = await read_links(session, user.id, (row.source_key for row in rows))
     # Reused for a row without a choice, instead of creating its place a second time.
     known_ids = {
@@ -54,7 +54,7 @@ async def resolve_places(
     return resolved_rows
 
 
-async def _require_visible(session: Session, user: User, choices: set[UUID | None]) -> None:
+async def _require_visible_places(session: Session, user: User, choices: set[UUID | None]) -> None:
     place_ids = list(filter(None, choices))
     query = select(func.count()).where(is_any_of(Place.id, place_ids), is_place_visible_to(user.id))
     if (await session.exec(query)).one() != len(place_ids):

@@ -59,7 +59,7 @@ class Gazetteer:
         for geonames in self._geonames_by_cell.values():
             yield from geonames
 
-    def locate(self, position: Position, source: Locality) -> Locality:
+    def resolve_locality(self, position: Position, source: Locality) -> Locality:
         """The GeoNames city and the country of a place, given what its `source` says."""
         country_code = source.country_code if source.country_code in self._country_codes else ""
         rounded_position = Position(round(position.lat, 1), round(position.lng, 1))
@@ -103,7 +103,7 @@ class Gazetteer:
         self, position: Position, name: str, country_code: str
     ) -> CityEntry | None:
         term = create_city_term(name)
-        namesakes = [
+        name_matches = [
             entry
             for cell in self._list_cells(position, MAX_NAMED_CITY_DISTANCE_M)
             for spelling in (term, term.rstrip(_MUNICIPALITY_SUFFIXES))
@@ -111,11 +111,11 @@ class Gazetteer:
             if country_code in ("", entry.country_code)
             and get_distance_m(position, entry.position) <= MAX_NAMED_CITY_DISTANCE_M
         ]
-        if not namesakes:
+        if not name_matches:
             return None
         # Districts often list their city's name among their own, so size counts beside distance.
         city = min(
-            namesakes,
+            name_matches,
             key=lambda entry: (
                 create_city_term(entry.name) != term,
                 get_distance_m(position, entry.position) / entry.radius_m,

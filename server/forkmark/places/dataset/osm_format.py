@@ -30,7 +30,7 @@ PLACE_TAGS = [(key, value) for key, values in _VALUES_BY_KEY.items() for value i
 CLOSED_PLACE_TAGS = [
     (f"{prefix}:{key}", value) for prefix in ("disused", "was") for key, value in PLACE_TAGS
 ]
-# A bar that serves pizza is still a bar.
+# Only for these values does the `cuisine` tag override the category.
 _VALUES_REFINED_BY_CUISINE = {"restaurant", "cafe", "fast_food"}
 _COUNTRIES_WITH_NUMBER_FIRST = {"AU", "CA", "FR", "GB", "IE", "NZ", "US"}
 

@@ -33,14 +33,15 @@ def _qualify_columns(table: str) -> str:
 
 
 # A new row is merged when exactly one place of another source has its name and is beside it, and
-# no other row of the batch claims that place. A park or a museum is not its namesake café.
+# no other row of the batch matches it. A park, museum or market merges only within its category.
 _WRITE_PLACES = text(f"""
     WITH incoming AS (
         SELECT * FROM json_populate_recordset(NULL::places, CAST(:rows AS json))
     ), candidates AS (
-        SELECT incoming.provider_id, incoming.address, incoming.website, incoming.phone, twin.id,
-            count(*) OVER (PARTITION BY incoming.provider_id) AS twin_count,
-            count(*) OVER (PARTITION BY twin.id) AS claim_count
+        SELECT incoming.provider_id, incoming.address, incoming.website, incoming.phone,
+            duplicate.id,
+            count(*) OVER (PARTITION BY incoming.provider_id) AS duplicate_count,
+            count(*) OVER (PARTITION BY duplicate.id) AS incoming_count
         FROM incoming, LATERAL (
             SELECT id FROM places
             WHERE {IS_LISTED_SQL} AND search_name = incoming.search_name AND search_name != ''
@@ -52,9 +53,9 @@ _WRITE_PLACES = text(f"""
                     ARRAY[category, incoming.category] && '{{park,museum,market,other}}')
                 AND NOT EXISTS (SELECT FROM places WHERE provider_id = incoming.provider_id)
             LIMIT 2
-        ) AS twin
+        ) AS duplicate
     ), merged AS (
-        SELECT * FROM candidates WHERE twin_count = 1 AND claim_count = 1
+        SELECT * FROM candidates WHERE duplicate_count = 1 AND incoming_count = 1
     ), completed AS (
         UPDATE places SET
             address = coalesce(nullif(places.address, ''), merged.address),
@@ -106,7 +107,9 @@ def encode_places(
     rows = []
     words: set[str] = set()
     for record in records:
-        locality = gazetteer.locate(record.position, Locality(record.city, record.country_code))
+        locality = gazetteer.resolve_locality(
+            record.position, Locality(record.city, record.country_code)
+        )
         search_name = fold_text(record.name)
         words.update(search_name.split())
         search_terms = build_search_vector(
