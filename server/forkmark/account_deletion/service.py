@@ -4,6 +4,7 @@ from sqlmodel import col, delete, exists, or_, select
 
 from forkmark.apple_sign_in.service import schedule_token_revocations
 from forkmark.auth.models import SignInCode
+from forkmark.auth.service import record_deleted_account_tokens
 from forkmark.database import Session
 from forkmark.errors import InvalidInputError
 from forkmark.friends.visibility import list_friend_ids
@@ -28,6 +29,7 @@ async def delete_account(session: Session, user: User, confirmed_handle: str) ->
     await schedule_token_revocations(session, user)
     await session.exec(delete(SignInCode).where(col(SignInCode.email) == user.email))
     await _delete_unshared_places(session, user)
+    await record_deleted_account_tokens(session, user.id)
     await session.delete(user)
     close_revoked_sockets(session, user.id)
 

@@ -35,3 +35,12 @@ class RefreshToken(Table, table=True):
     )
     # One above the generation of the token that was exchanged for this one.
     generation: int
+
+
+class DeletedAccountToken(Table, table=True):
+    """A refresh token whose account was deleted. It is random, so the row identifies nobody."""
+
+    __tablename__ = "deleted_account_tokens"
+
+    token_hash: str = Field(primary_key=True)
+    expires_at: datetime

@@ -40,8 +40,11 @@ async def refresh_tokens(
     body: RefreshTokenRequest, session: SessionDep, resources: ResourcesDep
 ) -> TokensResponse | Response:
     tokens = await service.rotate_tokens(session, resources.settings, body.refresh_token)
+    if tokens:
+        return tokens
+    code = await service.get_refusal_code(session, body.refresh_token)
     # Returned, not raised: raising would roll back the revocation of a reused token's sign-in.
-    return tokens or UnauthorizedError("invalid_refresh_token").to_response()
+    return UnauthorizedError(code).to_response()
 
 
 @router.post("/sign-out", status_code=204)

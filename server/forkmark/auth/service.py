@@ -3,11 +3,12 @@
 import hashlib
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 from sqlmodel import col, delete, select
 
 from forkmark.auth.access_tokens import encode_access_token
-from forkmark.auth.models import RefreshToken, SignInSession
+from forkmark.auth.models import DeletedAccountToken, RefreshToken, SignInSession
 from forkmark.auth.schemas import TokensResponse
 from forkmark.clock import get_current_time
 from forkmark.config import Settings
@@ -64,6 +65,31 @@ async def sign_out_device(session: Session, refresh_token: str) -> None:
     )
     if user_id := result.scalar():
         close_revoked_sockets(session, user_id)
+
+
+async def record_deleted_account_tokens(session: Session, user_id: UUID) -> None:
+    """Keep the hashes of the refresh tokens that the devices of `user_id` may still present."""
+    # Waits for a running rotation, whose new token the next statement must see.
+    await session.exec(select(SignInSession.id).filter_by(user_id=user_id).with_for_update())
+    token_hashes = await session.exec(
+        select(RefreshToken.token_hash)
+        .join(SignInSession)
+        .where(
+            SignInSession.user_id == user_id,
+            RefreshToken.generation >= SignInSession.last_used_generation,
+        )
+    )
+    expires_at = get_current_time() + IDLE_SIGN_IN_LIFETIME
+    session.add_all(
+        DeletedAccountToken(token_hash=token_hash, expires_at=expires_at)
+        for token_hash in token_hashes
+    )
+
+
+async def get_refusal_code(session: Session, refresh_token: str) -> str:
+    """Return why `refresh_token` was refused. The app erases its data on `account_deleted`."""
+    is_deleted = await session.get(DeletedAccountToken, _hash_token(refresh_token)) is not None
+    return "account_deleted" if is_deleted else "invalid_refresh_token"
 
 
 def _issue_tokens(session: Session, settings: Settings, sign_in: SignInSession) -> TokensResponse:

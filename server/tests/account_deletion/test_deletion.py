@@ -1,16 +1,25 @@
+import hashlib
 import json
 from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
-from sqlmodel import text
+from sqlmodel import text, update
 
+from forkmark.auth.models import DeletedAccountToken
+from forkmark.clock import get_current_time
+from forkmark.jobs.cleanup import delete_expired_rows
 from forkmark.realtime.hub import CloseCode
 from tests.lists.factories import add_collaborator, add_item, create_list, get_item_names
 
 
 async def delete_account(user):
     (await user.delete("/me", params={"handle": user.handle})).raise_for_status()
+
+
+async def get_refusal_code(client, refresh_token):
+    response = await client.post("/auth/refresh", json={"refresh_token": refresh_token})
+    return response.json()["code"]
 
 
 async def create_user_place(user, name="Grandma’s kitchen"):
@@ -92,6 +101,39 @@ async def test_both_tokens_stop_working_at_once(client, user):
     refresh = await client.post("/auth/refresh", json={"refresh_token": user.refresh_token})
 
     assert ((await user.get("/me")).status_code, refresh.status_code) == (401, 401)
+
+
+async def test_refresh_says_that_the_account_was_deleted(client, user):
+    await delete_account(user)
+
+    assert await get_refusal_code(client, user.refresh_token) == "account_deleted"
+
+
+async def test_device_that_lost_a_refresh_response_learns_of_the_deletion(client, user):
+    await client.post("/auth/refresh", json={"refresh_token": user.refresh_token})
+
+    await delete_account(user)
+
+    assert await get_refusal_code(client, user.refresh_token) == "account_deleted"
+
+
+async def test_another_users_ended_sign_in_is_not_reported_as_a_deletion(client, user, other_user):
+    await delete_account(user)
+
+    await client.post("/auth/sign-out", json={"refresh_token": other_user.refresh_token})
+
+    assert await get_refusal_code(client, other_user.refresh_token) == "invalid_refresh_token"
+
+
+async def test_cleanup_deletes_the_token_hashes_once_they_expire(client, factory, resources, user):
+    await delete_account(user)
+    token_hash = hashlib.sha256(user.refresh_token.encode()).hexdigest()
+    statement = update(DeletedAccountToken).filter_by(token_hash=token_hash)
+    await factory.execute_statement(statement.values(expires_at=get_current_time()))
+
+    await delete_expired_rows({"resources": resources})
+
+    assert await get_refusal_code(client, user.refresh_token) == "invalid_refresh_token"
 
 
 async def test_friend_is_told_that_the_friendship_ended(open_socket, user, friend):
