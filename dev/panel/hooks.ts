@@ -1,6 +1,6 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 
-import {USER_STORAGE_KEY} from '../../src/sync/accountManager';
+import {USER_STORAGE_KEY} from '../../src/sync/storedAccount';
 import {deviceStorage} from '../../src/sync/deviceStorage';
 import {useDevTools} from './context';
 

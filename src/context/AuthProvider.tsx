@@ -1,4 +1,4 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {focusManager, useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   createContext,
   useContext,
@@ -13,6 +13,7 @@ import {AccountManager, type Account} from '../sync/accountManager';
 import {deviceStorage} from '../sync/deviceStorage';
 import {isRejected} from '../sync/operation';
 import {setDisplayNameOperation} from '../sync/social/socialOperations';
+import {clearDeviceData} from './deviceData';
 import {usePlatform} from './PlatformProvider';
 
 /** Invalidate to refetch the signed-in user. */
@@ -47,33 +48,38 @@ function CurrentUserRefresher({account}: {account: Account}) {
 }
 
 export function AuthProvider({children}: PropsWithChildren) {
-  const {config, tokenStorage} = usePlatform();
+  const platform = usePlatform();
   const queryClient = useQueryClient();
   const [manager] = useState(
     () =>
       new AccountManager({
-        apiUrl: config.apiUrl,
+        apiUrl: platform.config.apiUrl,
         queryClient,
         storage: deviceStorage,
-        tokenStorage,
+        tokenStorage: platform.tokenStorage,
+        clearDeviceData: () => clearDeviceData(platform),
       }),
   );
   const {phase, account} = useStore(manager.store);
-  const [restoreError, setRestoreError] = useState<unknown>(null);
 
   useEffect(() => {
-    const controller = new AbortController();
-    manager.restore(controller.signal).catch(setRestoreError);
+    void manager.restore();
     return () => {
-      controller.abort();
       void manager.stop();
     };
   }, [manager]);
 
-  if (restoreError) {
-    // Continuing without the stored outbox would send later writes out of order.
-    throw restoreError;
-  }
+  // The system can start the app in the background, while the keystore is locked.
+  useEffect(
+    () =>
+      focusManager.subscribe(isFocused => {
+        if (isFocused && manager.store.getState().phase === 'restoreFailed') {
+          void manager.restore();
+        }
+      }),
+    [manager],
+  );
+
   return (
     <AccountManagerContext value={manager}>
       {phase === 'active' && account && (

@@ -1,25 +1,34 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 
-import {useAccountManager} from '../context/AuthProvider';
-import {usePlatform} from '../context/PlatformProvider';
+import {
+  CURRENT_USER_QUERY_KEY,
+  useAccountManager,
+} from '../context/AuthProvider';
 import type {AuthTokens} from '../platform';
 import type {ApiClient} from '../services/apiClient';
 import type {Account, AccountState} from '../sync/accountManager';
 import type {SyncEngine} from '../sync/syncEngine';
 import type {CurrentUser} from '../types/models';
-import {clearUserPosition} from './userPositionStore';
 
-export type AuthStatus = 'loading' | 'signedOut' | 'needsHandle' | 'signedIn';
+export type AuthStatus =
+  'loading' | 'restoreFailed' | 'signedOut' | 'needsHandle' | 'signedIn';
 
 export interface Auth {
   status: AuthStatus;
   /** True if the server ended the last sign-in. Unsent changes wait for that user. */
   isSessionExpired: boolean;
+  /** True if the last sign-in ended because its account was deleted. */
+  isAccountDeleted: boolean;
+  /** After `restoreFailed`, reads the stored sign-in again. */
+  retryRestore(): void;
+  /** After `restoreFailed`, leads to Sign-in. Unsent changes wait for their user. */
+  skipRestore(): void;
   signIn(tokens: AuthTokens): Promise<void>;
   /** Deletes the user's data from the device without asking. */
   signOut(): Promise<void>;
-  /** Takes a response that holds the signed-in user's whole record. */
+  /** Replaces the signed-in user's whole record. No read that began earlier undoes it. */
   updateUser(user: CurrentUser): void;
 }
 
@@ -27,35 +36,33 @@ function getAuthStatus({phase, account}: AccountState): AuthStatus {
   if (phase === 'active') {
     return account?.user.handle ? 'signedIn' : 'needsHandle';
   }
-  return phase === 'loading' ? 'loading' : 'signedOut';
+  return phase === 'loading' || phase === 'restoreFailed' ? phase : 'signedOut';
 }
 
 export function useAuth(): Auth {
   const manager = useAccountManager();
-  const {files} = usePlatform();
+  const queryClient = useQueryClient();
   const status = useStore(manager.store, getAuthStatus);
   const phase = useStore(manager.store, state => state.phase);
-  return useMemo(() => {
-    // Exported files hold private notes.
-    function clearDeviceData(): Promise<void> {
-      clearUserPosition();
-      return files.clearCacheFiles();
-    }
-    return {
+  return useMemo(
+    () => ({
       status,
       isSessionExpired: phase === 'expired',
-      signIn: async tokens => {
-        // An expired sign-in leaves these behind, and `tokens` may be another user's.
-        await clearDeviceData().catch(() => {});
-        await manager.signIn(tokens);
+      isAccountDeleted: phase === 'deleted',
+      retryRestore: () => {
+        void manager.restore();
       },
-      signOut: async () => {
-        await manager.signOut();
-        await clearDeviceData();
+      skipRestore: () => manager.skipRestore(),
+      signIn: tokens => manager.signIn(tokens),
+      signOut: () => manager.signOut(),
+      updateUser: user => {
+        // Aborts the read's signal before it returns.
+        void queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
+        manager.updateUser(user);
       },
-      updateUser: user => manager.updateUser(user),
-    };
-  }, [files, manager, phase, status]);
+    }),
+    [manager, phase, queryClient, status],
+  );
 }
 
 function useAccountField<Name extends keyof Account>(

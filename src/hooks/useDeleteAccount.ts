@@ -13,7 +13,5 @@ export function useDeleteAccount(onDeleted: () => void) {
       await signOut();
       onDeleted();
     },
-    // A deletion whose response was lost shows only as an ended sign-in.
-    onError: () => (api.session?.isEnded ? signOut() : undefined),
   });
 }

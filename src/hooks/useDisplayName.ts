@@ -1,6 +1,3 @@
-import {useQueryClient} from '@tanstack/react-query';
-
-import {CURRENT_USER_QUERY_KEY} from '../context/AuthProvider';
 import {createWrite} from '../sync/definitions';
 import {setDisplayNameOperation} from '../sync/social/socialOperations';
 import {useAuth, useCurrentUser, useSyncEngine} from './useAuth';
@@ -10,11 +7,8 @@ export function useSetDisplayName(): (displayName: string) => Promise<void> {
   const engine = useSyncEngine();
   const user = useCurrentUser();
   const {updateUser} = useAuth();
-  const queryClient = useQueryClient();
 
   return async displayName => {
-    // A read that began earlier would bring back the old name.
-    await queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
     await engine.enqueue(createWrite(setDisplayNameOperation, {displayName}));
     updateUser({...user, display_name: displayName});
   };

@@ -1,7 +1,6 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import {useCallback} from 'react';
 
-import {CURRENT_USER_QUERY_KEY} from '../context/AuthProvider';
 import {usePlatform} from '../context/PlatformProvider';
 import type {StoreTransaction} from '../platform';
 import {fetchEntitlements, verifyTransaction} from '../services/entitlements';
@@ -30,19 +29,15 @@ export function useRedeemTransaction(): (
   const api = useApi();
   const {updateUser} = useAuth();
   const {billing} = usePlatform();
-  const queryClient = useQueryClient();
 
   return useCallback(
     async transaction => {
       const user = await verifyTransaction(api, transaction);
-      // A read that began earlier would bring back the previous tier.
-      await queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
-      queryClient.setQueryData([...CURRENT_USER_QUERY_KEY, user.id], user);
       updateUser(user);
       // The purchase is granted. If this fails, a repeated verification changes nothing.
       await billing.finishTransaction(transaction).catch(() => {});
       return user;
     },
-    [api, billing, queryClient, updateUser],
+    [api, billing, updateUser],
   );
 }

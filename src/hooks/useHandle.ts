@@ -1,6 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
-import {CURRENT_USER_QUERY_KEY} from '../context/AuthProvider';
 import {checkHandleAvailability, setHandle} from '../services/users';
 import {FRIENDS_QUERY_KEY} from './socialQueryKeys';
 import {useApi, useAuth} from './useAuth';
@@ -37,9 +36,7 @@ export function useSetHandle() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (handle: string) => setHandle(api, handle),
-    onSuccess: async user => {
-      // A read that began earlier would bring back the old value.
-      await queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
+    onSuccess: user => {
       updateUser(user);
       // The server refuses this snapshot until the user has a handle.
       void queryClient.invalidateQueries({queryKey: FRIENDS_QUERY_KEY});

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {LaunchScreen} from '../components/SignIn/LaunchScreen';
+import {RestoreFailedScreen} from '../components/SignIn/RestoreFailedScreen';
 import {useAuth} from '../hooks/useAuth';
 import {DeviceNotifications} from '../reminders/DeviceNotifications';
 import {useTheme, type Theme} from '../theme';
@@ -39,6 +40,9 @@ export function RootNavigator() {
 
   if (status === 'loading') {
     return <LaunchScreen />;
+  }
+  if (status === 'restoreFailed') {
+    return <RestoreFailedScreen />;
   }
   return (
     <NavigationContainer

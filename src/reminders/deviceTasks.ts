@@ -1,11 +1,13 @@
 // Runs the work on notifications and geofences, with or without a mounted app.
+import {clearDeviceData} from '../context/deviceData';
 import type {AppPlatform} from '../platform';
 import {ApiClient} from '../services/apiClient';
 import {AuthSession} from '../services/authSession';
 import {createQueryClient} from '../services/queryClient';
-import {readStoredUser, type Account} from '../sync/accountManager';
+import type {Account} from '../sync/accountManager';
 import {deviceStorage} from '../sync/deviceStorage';
 import {createTaskQueue} from '../sync/storage';
+import {eraseStoredAccount, readStoredUser} from '../sync/storedAccount';
 import {SyncEngine} from '../sync/syncEngine';
 
 const runExclusively = createTaskQueue();
@@ -49,8 +51,8 @@ async function loadStoredAccount({
     tokens,
     tokenStorage,
     publicApi: new ApiClient(config.apiUrl),
-    // The tokens stay stored, so that the next launch explains the expired sign-in.
-    onExpired: () => {},
+    // The tokens stay stored, so that the next launch explains why the sign-in ended.
+    onRefused: () => {},
   });
   const api = new ApiClient(config.apiUrl, session);
   const engine = new SyncEngine({
@@ -82,7 +84,10 @@ export function runAccountTask(
   task: (account: Account) => Promise<void>,
 ): Promise<void> {
   return runDeviceTask(async () => {
-    const account = mountedAccount ?? (await loadStoredAccount(platform));
+    const storedAccount = mountedAccount
+      ? null
+      : await loadStoredAccount(platform);
+    const account = storedAccount ?? mountedAccount;
     try {
       if (account) {
         await task(account);
@@ -90,6 +95,10 @@ export function runAccountTask(
     } finally {
       if (!account || hasSignInEnded(account)) {
         await stopDeviceNotifications(platform);
+      }
+      if (storedAccount?.api.session?.isAccountDeleted) {
+        await eraseStoredAccount(deviceStorage, storedAccount.user.id);
+        await clearDeviceData(platform);
       }
     }
   });

@@ -9,13 +9,15 @@ interface AuthSessionOptions {
   /** A client with no session, for the refresh call. */
   publicApi: ApiClient;
   /** Called once, when the server refuses the refresh token. */
-  onExpired(): void;
+  onRefused(): void;
 }
 
 /** The tokens of one sign-in, and their rotation. */
 export class AuthSession {
   tokens: AuthTokens;
   isEnded = false;
+  /** True only if the server said so. Any other refusal is an expired sign-in. */
+  isAccountDeleted = false;
   private readonly options: AuthSessionOptions;
   private activeRefresh: Promise<void> | null = null;
 
@@ -40,7 +42,7 @@ export class AuthSession {
 
   /** Only the API's refusal of the refresh token ends the session; a timeout or 5xx does not. */
   private async rotateTokens(): Promise<void> {
-    const {publicApi, tokenStorage, onExpired} = this.options;
+    const {publicApi, tokenStorage, onRefused} = this.options;
     try {
       const tokens = await exchangeRefreshToken(
         publicApi,
@@ -55,7 +57,8 @@ export class AuthSession {
       const error = toApiError(cause);
       if (error.status === 401 && !this.isEnded) {
         this.end();
-        onExpired();
+        this.isAccountDeleted = error.code === 'account_deleted';
+        onRefused();
       }
       throw error;
     }

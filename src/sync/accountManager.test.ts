@@ -7,7 +7,7 @@ import {
   setUpHeadlessApp,
 } from '../../test/sync/setUpHeadlessApp';
 import {fetchCurrentUser} from '../services/users';
-import {USER_STORAGE_KEY} from './accountManager';
+import {USER_STORAGE_KEY} from './storedAccount';
 
 const REFRESH = 'POST /auth/refresh';
 const SAVE = 'POST /saved-places';

@@ -7,26 +7,18 @@ import {ApiClient} from '../services/apiClient';
 import {revokeRefreshToken} from '../services/auth';
 import {AuthSession} from '../services/authSession';
 import {fetchCurrentUser} from '../services/users';
-import {zCurrentUserResponse} from '../types/api/zod.gen';
 import type {CurrentUser} from '../types/models';
-import {createStoredSchema} from './migrations';
 import {
   SERVER_CONFIG_QUERY_KEY,
   getServerTime,
   type ServerConfig,
 } from './serverConfig';
-import {readCachedValue} from './storage';
+import {
+  USER_STORAGE_KEY,
+  eraseStoredAccount,
+  readStoredUser,
+} from './storedAccount';
 import {SyncEngine} from './syncEngine';
-
-export const USER_STORAGE_KEY = 'currentUser';
-
-/** Returns the cached record of the signed-in user, or null if it is missing or unreadable. */
-export function readStoredUser(
-  storage: AsyncStorage,
-): Promise<CurrentUser | null> {
-  const schema = createStoredSchema(USER_STORAGE_KEY, zCurrentUserResponse);
-  return readCachedValue(storage, USER_STORAGE_KEY, schema);
-}
 
 export interface Account {
   user: CurrentUser;
@@ -35,7 +27,13 @@ export interface Account {
 }
 
 export interface AccountState {
-  phase: 'loading' | 'active' | 'signedOut' | 'expired';
+  phase:
+    | 'loading'
+    | 'restoreFailed'
+    | 'active'
+    | 'signedOut'
+    | 'expired'
+    | 'deleted';
   /** Outlives the `active` phase, for sheets that are still animating out. */
   account: Account | null;
 }
@@ -45,6 +43,8 @@ export interface AccountManagerOptions {
   queryClient: QueryClient;
   storage: AsyncStorage;
   tokenStorage: TokenStorage;
+  /** Deletes the private data that is kept outside `storage`. */
+  clearDeviceData(): Promise<void>;
 }
 
 /** Signs users in and out, and runs the sync engine of the signed-in one. */
@@ -56,6 +56,9 @@ export class AccountManager {
   }));
   private readonly options: AccountManagerOptions;
   private session: AuthSession | null = null;
+  /** The user of `session`, once known. Until then `store` may hold the previous user. */
+  private userId: string | null = null;
+  private restoreController: AbortController | null = null;
 
   constructor(options: AccountManagerOptions) {
     this.options = options;
@@ -63,27 +66,30 @@ export class AccountManager {
   }
 
   /** Resumes the stored sign-in. Waits for the server only if the cached user is unreadable. */
-  async restore(signal?: AbortSignal): Promise<void> {
-    const {storage, tokenStorage} = this.options;
-    const tokens = await tokenStorage.loadTokens().catch(() => null);
-    if (signal?.aborted) {
-      return;
-    }
-    if (tokens) {
-      const api = this.startSession(tokens);
-      const user =
-        (await readStoredUser(storage)) ??
-        (await fetchCurrentUser(api).catch(() => null));
-      if (user) {
-        return this.activate(user, api);
+  async restore(): Promise<void> {
+    this.restoreController = new AbortController();
+    const {signal} = this.restoreController;
+    this.store.setState({phase: 'loading'});
+    try {
+      await this.resumeStoredSession(signal);
+    } catch {
+      // Continuing without the stored outbox would send later writes out of order.
+      if (!signal.aborted) {
+        this.store.setState({phase: 'restoreFailed'});
       }
     }
+  }
+
+  /** Leads from a failed `restore` to Sign-in. The stored data waits for its user. */
+  skipRestore(): void {
     this.store.setState({phase: 'signedOut'});
   }
 
   async signIn(tokens: AuthTokens): Promise<void> {
-    const {queryClient, storage, tokenStorage} = this.options;
+    const {queryClient, storage, tokenStorage, clearDeviceData} = this.options;
     await this.stop();
+    // An expired sign-in leaves this data behind, and `tokens` may be another user's.
+    await clearDeviceData().catch(() => {});
     // Removed first, so that a crash cannot pair these tokens with another user's outbox.
     await storage.removeItem(USER_STORAGE_KEY);
     await tokenStorage.saveTokens(tokens);
@@ -94,19 +100,17 @@ export class AccountManager {
 
   /** Deletes the user's data from the device, unsent changes included. */
   async signOut(): Promise<void> {
-    const {storage, tokenStorage} = this.options;
     const {session} = this;
     await this.stop();
-    await tokenStorage.clearTokens();
-    await storage.removeItem(USER_STORAGE_KEY);
-    await this.store.getState().account?.engine.erase();
-    this.store.setState({phase: 'signedOut'});
-    this.removeUserQueries();
+    await this.options.tokenStorage.clearTokens();
+    await this.eraseUserData();
+    this.deactivate('signedOut');
     if (session) {
       // Without a connection the token stays unused until it expires.
       const {refreshToken} = session.tokens;
       revokeRefreshToken(this.publicApi, refreshToken).catch(() => {});
     }
+    await this.options.clearDeviceData();
   }
 
   /** Replaces the signed-in user's record. A late record of another user is ignored. */
@@ -127,24 +131,44 @@ export class AccountManager {
 
   /** Ends all background work, and leaves the storage as it is. */
   async stop(): Promise<void> {
+    this.restoreController?.abort();
     this.session?.end();
     await this.store.getState().account?.engine.stop();
   }
 
+  private async resumeStoredSession(signal: AbortSignal): Promise<void> {
+    const {storage, tokenStorage} = this.options;
+    const tokens = await tokenStorage.loadTokens();
+    if (signal.aborted) {
+      return;
+    }
+    if (tokens === null) {
+      return this.store.setState({phase: 'signedOut'});
+    }
+    const api = this.startSession(tokens);
+    const user =
+      (await readStoredUser(storage)) ?? (await fetchCurrentUser(api));
+    await this.activate(user, api);
+  }
+
   private startSession(tokens: AuthTokens): ApiClient {
-    this.session = new AuthSession({
+    const session = new AuthSession({
       tokens,
       tokenStorage: this.options.tokenStorage,
       publicApi: this.publicApi,
-      onExpired: () => {
-        void this.expire();
+      onRefused: () => {
+        // After a failure the tokens are still stored, so the next start repeats this.
+        this.endRefusedSession(session).catch(() => {});
       },
     });
-    return new ApiClient(this.options.apiUrl, this.session);
+    this.session = session;
+    this.userId = null;
+    return new ApiClient(this.options.apiUrl, session);
   }
 
   private async activate(user: CurrentUser, api: ApiClient): Promise<void> {
     const {queryClient, storage} = this.options;
+    this.userId = user.id;
     this.removeUserQueries();
     const engine = new SyncEngine({
       userId: user.id,
@@ -164,12 +188,28 @@ export class AccountManager {
     }
   }
 
-  /** The user's outbox and snapshots stay in the storage until the same user returns. */
-  private async expire(): Promise<void> {
-    await this.stop();
-    this.store.setState({phase: 'expired'});
+  private deactivate(phase: 'signedOut' | 'expired' | 'deleted'): void {
+    this.store.setState({phase});
     this.removeUserQueries();
+  }
+
+  /** Unless the account was deleted, its data stays until the same user returns. */
+  private async endRefusedSession({
+    isAccountDeleted,
+  }: AuthSession): Promise<void> {
+    await this.stop();
+    this.deactivate(isAccountDeleted ? 'deleted' : 'expired');
+    if (isAccountDeleted) {
+      await this.eraseUserData();
+      await this.options.clearDeviceData();
+    }
     await this.options.tokenStorage.clearTokens();
+  }
+
+  private async eraseUserData(): Promise<void> {
+    if (this.userId !== null) {
+      await eraseStoredAccount(this.options.storage, this.userId);
+    }
   }
 
   private removeUserQueries(): void {

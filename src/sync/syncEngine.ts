@@ -13,7 +13,7 @@ import {DraftStore} from './drafts';
 import {Outbox} from './outbox';
 import {OutboxSender} from './outboxSender';
 import {SnapshotCache} from './snapshotCache';
-import {listKeys, removeKeys} from './storage';
+import {getUserKeyPrefix} from './storedAccount';
 
 /** How long a screen offers Undo. */
 export const UNDO_DURATION_MS = 5000;
@@ -44,15 +44,11 @@ export class SyncEngine {
   readonly derived: DerivedState;
   readonly drafts: DraftStore;
   private readonly sender: OutboxSender;
-  private readonly storage: AsyncStorage;
-  private readonly keyPrefix: string;
   private unsubscribeCallbacks: (() => void)[] = [];
 
   constructor(options: SyncEngineOptions) {
     const {userId, api, queryClient, storage, getServerTime} = options;
-    const keyPrefix = `users/${userId}/`;
-    this.storage = storage;
-    this.keyPrefix = keyPrefix;
+    const keyPrefix = getUserKeyPrefix(userId);
     this.outbox = new Outbox(storage, `${keyPrefix}outbox/`, getServerTime);
     this.snapshots = new SnapshotCache(
       api,
@@ -94,13 +90,6 @@ export class SyncEngine {
     this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
     this.sender.stop();
     await Promise.all([this.snapshots.stop(), this.drafts.waitForWrites()]);
-  }
-
-  /** Stops, then deletes the user's snapshots, drafts and unsent operations. */
-  async erase(): Promise<void> {
-    await this.stop();
-    const keys = await listKeys(this.storage, this.keyPrefix);
-    await removeKeys(this.storage, keys);
   }
 
   /** Resolves once all of `writes` are on the device. Sending follows in the background. */

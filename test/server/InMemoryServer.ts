@@ -110,6 +110,12 @@ export class InMemoryServer {
     return release;
   }
 
+  /** Refuses the current access tokens, and then the next refresh with `code`. */
+  endSignIn(code: 'invalid_refresh_token' | 'account_deleted'): void {
+    this.validAccessTokens.clear();
+    this.refuseNext('POST /auth/refresh', 401, code, 'Please sign in again.');
+  }
+
   getRequests(pattern: string): FakeRequest[] {
     return this.requests.filter(({route}) => matchRoute(pattern, route));
   }

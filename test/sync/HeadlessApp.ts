@@ -11,6 +11,7 @@ import {createFakeTokenStorage} from '../fakes/tokenStorage';
 export class HeadlessApp {
   storage = createAsyncStorage(randomUUID());
   readonly tokenStorage = createFakeTokenStorage();
+  readonly clearDeviceData = async () => {};
   queryClient;
   manager: AccountManager;
 

@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createRatedPlace, enterText, pressControl} from '../../../test/actions';
+import {reopenApp} from '../../../test/device';
 import {createSavedPlace} from '../../../test/factories';
 import {
   flushDeviceTasks,
@@ -89,15 +90,53 @@ it('clears the phone when a retry finds that the first attempt succeeded', async
   server.dropNextResponse('DELETE /me');
   await pressControl(SUBMIT_LABEL);
   await screen.findByRole('alert');
-  server.validAccessTokens.clear();
-  server.refuseNext(
-    'POST /auth/refresh',
-    401,
-    'invalid_token',
-    'Please sign in again.',
-  );
+  server.endSignIn('account_deleted');
 
   await pressControl(SUBMIT_LABEL);
 
   await waitFor(async () => expect(await listUserKeys()).toEqual([]));
+});
+
+it('keeps the phone’s data when an expired sign-in prevents the deletion', async () => {
+  const {server} = await renderDeletion();
+  const keys = await listUserKeys();
+  server.endSignIn('invalid_refresh_token');
+
+  await pressControl(SUBMIT_LABEL);
+
+  await screen.findByText(/You’ve been signed out/);
+  expect(await listUserKeys()).toEqual(keys);
+});
+
+describe('after a deletion on another phone', () => {
+  it('the open app says so', async () => {
+    const {server} = await renderReminderApp();
+    server.endSignIn('account_deleted');
+
+    await reopenApp();
+
+    expect(await screen.findByText(/account has been deleted/)).toBeVisible();
+  });
+
+  it('the open app deletes the exported files', async () => {
+    const {server, platform} = await renderReminderApp();
+    server.endSignIn('account_deleted');
+
+    await reopenApp();
+
+    await waitFor(() =>
+      expect(platform.files.clearCacheFiles).toHaveBeenCalled(),
+    );
+  });
+
+  it('a background fetch erases the account while the app is closed', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const {server, push, closeApp} = await renderReminderApp();
+    closeApp();
+    server.endSignIn('account_deleted');
+
+    await push.runBackgroundFetch();
+
+    expect(await listUserKeys()).toEqual([]);
+  });
 });

@@ -15,12 +15,15 @@ import {WelcomeIllustration} from './WelcomeIllustration';
 
 export function WelcomeScreen() {
   const {t} = useTranslation();
-  const {isSessionExpired} = useAuth();
+  const {isSessionExpired, isAccountDeleted} = useAuth();
 
   return (
     <Screen edges={ALL_EDGES}>
       {isSessionExpired && (
         <Banner message={t('signIn.welcome.sessionExpired')} />
+      )}
+      {isAccountDeleted && (
+        <Banner message={t('signIn.welcome.accountDeleted')} />
       )}
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.brand}>
