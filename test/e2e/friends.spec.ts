@@ -4,7 +4,7 @@ import {makeFriends, sendFriendRequest} from './support/friends';
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
-test('acceptance 6: friend request', async ({createAccount, openApp}) => {
+test('acceptance check 6: friend request', async ({createAccount, openApp}) => {
   const [ann, ben] = [
     await createAccount({name: 'ann'}),
     await createAccount({name: 'ben'}),
@@ -29,7 +29,10 @@ test('acceptance 6: friend request', async ({createAccount, openApp}) => {
   await expect(getButton(annPage, '1 Friend')).toBeVisible();
 });
 
-test('acceptance 7: friends’ ratings', async ({createAccount, openApp}) => {
+test('acceptance check 7: friends’ ratings', async ({
+  createAccount,
+  openApp,
+}) => {
   const ann = await createAccount({name: 'ann'});
   const ben = await createAccount({name: 'ben', tier: 'pro'});
   await makeFriends(ann, ben);
@@ -50,7 +53,11 @@ test('acceptance 7: friends’ ratings', async ({createAccount, openApp}) => {
   );
 });
 
-test('acceptance 10: timestamps', async ({account, createAccount, openApp}) => {
+test('acceptance check 10: timestamps', async ({
+  account,
+  createAccount,
+  openApp,
+}) => {
   await sendFriendRequest(await createAccount(), account);
   const page = await openApp(account);
   await page.clock.setSystemTime(Date.now() + 90 * 60_000);
