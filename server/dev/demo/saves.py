@@ -5,6 +5,7 @@ from datetime import timedelta
 from random import Random
 from uuid import uuid4
 
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col, func, select
 
 from forkmark.clock import get_current_time
@@ -32,11 +33,17 @@ VISIT_NOTES = [
 
 
 async def list_demo_places(session: Session) -> Sequence[Place]:
-    """Places in a fixed order that cycles through the categories."""
+    """Places with distinct names, in a fixed order that cycles through the categories."""
     shuffled = func.md5(Place.provider_id)
+    first_of_each_name = (
+        select(Place.id)
+        .where(Place.city == "Helsinki", Place.address != "", Place.category != Category.OTHER)
+        .ext(distinct_on(func.lower(Place.name)))
+        .order_by(func.lower(Place.name), shuffled)
+    )
     result = await session.exec(
         select(Place)
-        .where(Place.city == "Helsinki", Place.address != "", Place.category != Category.OTHER)
+        .where(col(Place.id).in_(first_of_each_name))
         .order_by(func.row_number().over(partition_by=col(Place.category), order_by=shuffled))
         .order_by(shuffled)
         .limit(80)
