@@ -4,8 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSaveLimit} from '../../hooks/useProAccess';
 import {spacing} from '../../theme';
 import type {ImportResult} from '../../types/api';
-import {Banner, Button, EmptyState, joinDetails} from '../shared';
-import {ImportFooter} from './ImportFooter';
+import {Banner, Button, EmptyState, joinDetails, ScreenFooter} from '../shared';
 import {ImportNotices} from './ImportNotices';
 
 interface ImportOutcomeProps {
@@ -57,12 +56,12 @@ export function ImportOutcome({result, onContinue}: ImportOutcomeProps) {
           <ImportNotices notices={result?.notices ?? []} />
         </View>
       </EmptyState>
-      <ImportFooter>
+      <ScreenFooter>
         <Button
           label={t('common.done')}
           onPress={() => navigation.dispatch(StackActions.popToTop())}
         />
-      </ImportFooter>
+      </ScreenFooter>
     </>
   );
 }

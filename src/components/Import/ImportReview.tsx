@@ -4,9 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import type {ImportGroup, ImportResponse, RowDecision} from '../../types/api';
 import {createDecision, type ReviewRow} from '../../utils/importSelection';
-import {AppText, Banner, Button, ItemList, SectionLabel} from '../shared';
+import {
+  AppText,
+  Banner,
+  Button,
+  ItemList,
+  ScreenFooter,
+  SectionLabel,
+} from '../shared';
 import {GROUPS, GroupTabs} from './GroupTabs';
-import {ImportFooter} from './ImportFooter';
 import {ImportItemCard} from './ImportItemCard';
 import {ImportNotices} from './ImportNotices';
 import {useImportSelection, type ImportSelection} from './useImportSelection';
@@ -60,7 +66,7 @@ export function ImportReview({
           </View>
         }
       />
-      <ImportFooter errorMessage={errorMessage}>
+      <ScreenFooter errorMessage={errorMessage}>
         <Button
           label={
             newSaveCount === 0 && selectedRows.length > 0
@@ -71,7 +77,7 @@ export function ImportReview({
           isLoading={isSaving}
           onPress={() => onConfirm(selectedRows.map(createDecision))}
         />
-      </ImportFooter>
+      </ScreenFooter>
     </>
   );
 }

@@ -9,7 +9,7 @@ import type {ImportResponse} from '../../types/api';
 import {
   askConfirmation,
   EmptyState,
-  IconButton,
+  HeaderIconButton,
   QueryContent,
   Screen,
   showToast,
@@ -106,9 +106,8 @@ function DiscardButton({importId}: {importId: string}) {
   }
 
   return (
-    <IconButton
+    <HeaderIconButton
       icon="trash-can-outline"
-      variant="plain"
       label={t('imports.discard.action')}
       disabled={removal.isPending}
       onPress={discardImport}

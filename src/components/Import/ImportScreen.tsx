@@ -9,10 +9,10 @@ import {
   Button,
   ContextLine,
   Screen,
+  ScreenFooter,
   ScrollContent,
   StackHeader,
 } from '../shared';
-import {ImportFooter} from './ImportFooter';
 import {ImportSteps} from './ImportSteps';
 import {UnfinishedImports} from './UnfinishedImports';
 
@@ -48,7 +48,7 @@ export function ImportScreen() {
           {t('imports.start.limits')}
         </AppText>
       </ScrollContent>
-      <ImportFooter errorMessage={upload.error?.message}>
+      <ScreenFooter errorMessage={upload.error?.message}>
         {!isOnline && (
           <ContextLine
             icon="cloud-off-outline"
@@ -62,7 +62,7 @@ export function ImportScreen() {
           isLoading={upload.isPending}
           onPress={chooseFile}
         />
-      </ImportFooter>
+      </ScreenFooter>
     </Screen>
   );
 }

@@ -44,6 +44,20 @@ export function PaywallScreen({route}: PaywallScreenProps) {
     }
   }, [isFocused, isPro, navigation, t]);
 
+  const heading = (
+    <View style={styles.heading}>
+      <Badge label={t('pro.badge')} style={styles.badge} />
+      <AppText role="heading" variant="tabTitle" maxFontSizeMultiplier={1.4}>
+        {isPro ? t('pro.active.title') : t('pro.title')}
+      </AppText>
+      <AppText color="textSecondary">
+        {isPro
+          ? t('pro.active.subtitle')
+          : t(`pro.subtitle.${feature}`, {limit})}
+      </AppText>
+    </View>
+  );
+
   return (
     <Screen edges={ALL_EDGES}>
       <IconButton
@@ -54,31 +68,22 @@ export function PaywallScreen({route}: PaywallScreenProps) {
         onPress={() => navigation.goBack()}
         style={styles.close}
       />
-      <ScrollContent contentContainerStyle={styles.content}>
-        <View style={styles.heading}>
-          <Badge label={t('pro.badge')} style={styles.badge} />
-          <AppText
-            role="heading"
-            variant="tabTitle"
-            maxFontSizeMultiplier={1.4}>
-            {isPro ? t('pro.active.title') : t('pro.title')}
-          </AppText>
-          <AppText color="textSecondary">
-            {isPro
-              ? t('pro.active.subtitle')
-              : t(`pro.subtitle.${feature}`, {limit})}
-          </AppText>
-        </View>
-        <BenefitList />
-        {isPro ? <ActivePlan /> : <PurchaseOptions />}
-      </ScrollContent>
+      {isPro ? (
+        <ScrollContent contentContainerStyle={styles.content}>
+          {heading}
+          <BenefitList />
+          <ActivePlan />
+        </ScrollContent>
+      ) : (
+        <PurchaseOptions heading={heading} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   close: {alignSelf: 'flex-end', marginRight: spacing.sm},
-  content: {gap: spacing.gutter, paddingTop: 0},
+  content: {paddingTop: 0},
   heading: {gap: spacing.xs},
   badge: {alignSelf: 'flex-start', marginBottom: spacing.xs},
 });

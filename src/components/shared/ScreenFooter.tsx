@@ -1,14 +1,14 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {createStyles, spacing} from '../../theme';
-import {Banner} from '../shared';
+import {Banner} from './Banner';
 
-interface ImportFooterProps extends PropsWithChildren {
+interface ScreenFooterProps extends PropsWithChildren {
   errorMessage?: string;
 }
 
 /** Keeps a screen's main action, and its failure, visible below the scrolling content. */
-export function ImportFooter({errorMessage, children}: ImportFooterProps) {
+export function ScreenFooter({errorMessage, children}: ScreenFooterProps) {
   const styles = useStyles();
   return (
     <View style={styles.footer}>
