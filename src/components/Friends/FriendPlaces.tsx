@@ -99,7 +99,7 @@ export function FriendPlaces({friend}: {friend: UserSummary}) {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton="card" isInsideGutter>
           {() => (
             <EmptyState
               icon={EMPTY_ICONS[segment]}

@@ -105,3 +105,17 @@ test('a report names the user and the reason', async () => {
     {body: {user_id: friend.id, reason: 'spam'}},
   ]);
 });
+
+test('a friend’s name shows without a connection', async () => {
+  const friend = createProfile({display_name: 'Maya Reyes'});
+  const {setOnline} = await renderSocialApp({profiles: [friend]});
+  await setOnline(false);
+
+  await act(async () =>
+    navigationRef.navigate('FriendProfile', {userId: friend.id}),
+  );
+
+  expect(
+    await screen.findByRole('heading', {name: 'Maya Reyes'}),
+  ).toBeVisible();
+});

@@ -1,8 +1,9 @@
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useUserProfile} from '../../hooks/useFriends';
+import {useFriends, useUserProfile} from '../../hooks/useFriends';
 import {spacing} from '../../theme';
+import type {UserProfile} from '../../types/api';
 import {getFirstName} from '../../utils/friends';
 import {
   AppText,
@@ -13,9 +14,21 @@ import {
   StackHeader,
 } from '../shared';
 import {FriendPlaces} from './FriendPlaces';
+import {FriendProfileSkeleton} from './FriendProfileSkeleton';
 import {RelationshipButtons} from './RelationshipButtons';
 import {UserIdentity} from './UserIdentity';
 import {UserMenuButton} from './UserMenuButton';
+
+/** Until the server answers, a friend's profile comes from the stored friends. */
+function useProfileOrStoredFriend(userId: string) {
+  const {data, error, refetch} = useUserProfile(userId);
+  const friend = useFriends().data?.find(({id}) => id === userId);
+  const storedProfile: UserProfile | undefined = friend && {
+    ...friend,
+    relationship: 'friend',
+  };
+  return {data: data ?? storedProfile, error, refetch};
+}
 
 /** A friend's places, or for any other user the way to become friends. */
 export function FriendProfileScreen({
@@ -23,7 +36,7 @@ export function FriendProfileScreen({
 }: StaticScreenProps<{userId: string}>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const query = useUserProfile(route.params.userId);
+  const query = useProfileOrStoredFriend(route.params.userId);
 
   // Checked before the cached profile, which a block or a deletion has made invalid.
   if (query.error?.status === 404) {
@@ -49,7 +62,7 @@ export function FriendProfileScreen({
         hasDivider={false}
         actions={query.data && <UserMenuButton user={query.data} />}
       />
-      <QueryContent query={query} skeleton="card">
+      <QueryContent query={query} skeleton={<FriendProfileSkeleton />}>
         {user =>
           user.relationship === 'friend' ? (
             <FriendPlaces friend={user} />
@@ -75,5 +88,5 @@ export function FriendProfileScreen({
 }
 
 const styles = StyleSheet.create({
-  stranger: {alignItems: 'center', gap: spacing.gutter},
+  stranger: {alignItems: 'center', gap: spacing.gutter, paddingTop: 0},
 });

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useFriendRequests} from '../../hooks/useFriends';
 import {PushPermissionBanner} from '../Settings/PushPermissionBanner';
@@ -12,10 +11,11 @@ import {
   StackHeader,
 } from '../shared';
 import {RelationshipRow} from './RelationshipRow';
+import {useAddFriendAction} from './useAddFriendAction';
 
 export function FriendRequestsScreen() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const addFriendAction = useAddFriendAction();
   const query = useFriendRequests();
 
   return (
@@ -29,11 +29,7 @@ export function FriendRequestsScreen() {
               icon="account-clock-outline"
               title={t('friends.requests.emptyTitle')}
               message={t('friends.requests.emptyMessage')}
-              action={{
-                label: t('friends.add.title'),
-                icon: 'account-plus-outline',
-                onPress: () => navigation.navigate('AddFriend', {}),
-              }}
+              action={addFriendAction}
             />
           ) : (
             <ItemList

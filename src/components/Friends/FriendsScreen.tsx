@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -7,6 +6,7 @@ import {spacing} from '../../theme';
 import {filterUsers} from '../../utils/friends';
 import {
   EmptyState,
+  HeaderIconButton,
   ItemList,
   QueryContent,
   refreshQueries,
@@ -14,12 +14,12 @@ import {
   SearchField,
   StackHeader,
 } from '../shared';
-import {AddFriendButton} from './AddFriendButton';
+import {useAddFriendAction} from './useAddFriendAction';
 import {UserRow} from './UserRow';
 
 export function FriendsScreen() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const addFriendAction = useAddFriendAction();
   const query = useFriends();
   const [text, setText] = useState('');
 
@@ -27,7 +27,7 @@ export function FriendsScreen() {
     <Screen isKeyboardAvoiding>
       <StackHeader
         title={t('friends.title')}
-        actions={<AddFriendButton variant="plain" />}
+        actions={<HeaderIconButton {...addFriendAction} />}
       />
       <QueryContent query={query}>
         {friends =>
@@ -37,9 +37,9 @@ export function FriendsScreen() {
               title={t('friends.emptyTitle')}
               message={t('friends.emptyMessage')}
               action={{
+                ...addFriendAction,
                 label: t('friends.add.placeholder'),
                 icon: 'magnify',
-                onPress: () => navigation.navigate('AddFriend', {}),
               }}
             />
           ) : (

@@ -3,10 +3,12 @@ import {spacing} from '../../theme';
 import type {UserSummary} from '../../types/api';
 import {AppText, Avatar} from '../shared';
 
+export const IDENTITY_AVATAR_SIZE = 80;
+
 export function UserIdentity({user}: {user: UserSummary}) {
   return (
     <View style={styles.identity}>
-      <Avatar name={user.display_name} size={80} />
+      <Avatar name={user.display_name} size={IDENTITY_AVATAR_SIZE} />
       <View>
         <AppText role="heading" variant="heading" align="center">
           {user.display_name}

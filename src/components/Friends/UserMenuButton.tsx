@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {UserProfile} from '../../types/api';
 import {openReportForm} from '../Moderation/ReportForm';
-import {IconButton, openActionMenu, type MenuAction} from '../shared';
+import {HeaderIconButton, openActionMenu, type MenuAction} from '../shared';
 import {useRelationshipActions} from './useRelationshipActions';
 
 /** Remove friend, Report and Block. */
@@ -43,10 +43,9 @@ export function UserMenuButton({user}: {user: UserProfile}) {
   ];
 
   return (
-    <IconButton
+    <HeaderIconButton
       icon="dots-horizontal"
       label={t('common.more')}
-      variant="plain"
       onPress={() =>
         openActionMenu({
           title: user.display_name,

@@ -23,7 +23,7 @@ export function FriendLists({friend, header}: FriendListsProps) {
       renderItem={({item}) => <ListCard preview={item} />}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton="card" isInsideGutter>
           {() => (
             <EmptyState
               icon="format-list-bulleted"

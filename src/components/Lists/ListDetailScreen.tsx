@@ -10,7 +10,7 @@ import {useSaveFromFriend} from '../Friends/useSaveFromFriend';
 import {
   EmptyState,
   FloatingButton,
-  IconButton,
+  HeaderIconButton,
   ItemList,
   Screen,
   ScrollContent,
@@ -45,12 +45,10 @@ function ListDetail({listId}: {listId: string}) {
         <Screen>
           <StackHeader
             actions={
-              <IconButton
+              <HeaderIconButton
                 icon="dots-horizontal"
                 label={t('common.more')}
-                variant="plain"
                 onPress={() => openListMenu(list)}
-                style={styles.menu}
               />
             }
           />
@@ -123,6 +121,5 @@ function ListContent({list, onRefresh}: ListContentProps) {
 }
 
 const styles = StyleSheet.create({
-  menu: {marginRight: -spacing.sm},
   summary: {paddingHorizontal: spacing.gutter},
 });

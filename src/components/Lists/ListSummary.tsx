@@ -112,6 +112,7 @@ function ListActions({list}: {list: PlaceList}) {
           label={t('lists.detail.invite')}
           icon="account-plus-outline"
           size="small"
+          style={styles.action}
           onPress={() => openListSheet(list.id, InviteFriendsSheet)}
         />
       )}
@@ -121,6 +122,7 @@ function ListActions({list}: {list: PlaceList}) {
           icon="share-variant-outline"
           variant="surface"
           size="small"
+          style={styles.action}
           onPress={() => shareList(list)}
         />
       )}
@@ -130,6 +132,7 @@ function ListActions({list}: {list: PlaceList}) {
           icon="map-outline"
           variant="surface"
           size="small"
+          style={styles.action}
           onPress={() => navigation.navigate('ListMap', {listId: list.id})}
         />
       )}
@@ -152,4 +155,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.xs,
   },
+  // Lets all three actions share one line on a 320-point screen.
+  action: {paddingHorizontal: 10},
 });

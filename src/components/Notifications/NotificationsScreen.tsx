@@ -4,6 +4,7 @@ import {
   useNotificationWrites,
   useUnreadCount,
 } from '../../hooks/useNotifications';
+import {useAddFriendAction} from '../Friends/useAddFriendAction';
 import {PushPermissionBanner} from '../Settings/PushPermissionBanner';
 import {
   Button,
@@ -23,6 +24,7 @@ export function NotificationsScreen() {
   const query = useNotificationHistory();
   const hasUnread = !!useUnreadCount();
   const {markAllRead} = useNotificationWrites();
+  const addFriendAction = useAddFriendAction();
   const newest = query.data?.at(0);
 
   return (
@@ -49,6 +51,7 @@ export function NotificationsScreen() {
               icon="bell-outline"
               title={t('notifications.emptyTitle')}
               message={t('notifications.emptyMessage')}
+              action={{...addFriendAction, variant: 'secondary'}}
             />
           ) : (
             <ItemList

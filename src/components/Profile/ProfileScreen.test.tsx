@@ -6,6 +6,7 @@ import {
 } from '../../../test/actions';
 import {createSavedPlace} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
+import {InMemoryServer} from '../../../test/server';
 
 const NAMES = ['Amélie', 'Kappeli', 'Savoy', 'Vltava'];
 
@@ -28,6 +29,19 @@ it('shows the three best-rated places', async () => {
   await renderProfile();
 
   expect(getVisibleOrder(NAMES)).toEqual(['Vltava', 'Savoy', 'Kappeli']);
+});
+
+it('loads the top places on Retry after a failure', async () => {
+  const server = new InMemoryServer({
+    savedPlaces: [createRatedPlace('Savoy', 5)],
+  });
+  server.refuseNext('GET /saved-places', 503, 'unavailable', 'Try later.');
+  await renderApp({server});
+  await pressControl('Profile', 'tab');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Savoy')).toBeVisible();
 });
 
 it('opens Ranked from the top places', async () => {

@@ -6,14 +6,14 @@ import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {spacing} from '../../theme';
 import {rankPlaces} from '../../utils/ranking';
 import {SavedPlaceRow} from '../SavedPlaces/SavedPlaceRow';
-import {AppText, Card, Section} from '../shared';
+import {AppText, Banner, Card, Section, SkeletonList} from '../shared';
 
 const TOP_PLACE_COUNT = 3;
 
 export function TopPlaces() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {savedPlaces, isLoading, error} = useSavedPlaces();
+  const {savedPlaces, isLoading, error, refresh} = useSavedPlaces();
   const topPlaces = useMemo(
     () =>
       rankPlaces(savedPlaces)
@@ -31,9 +31,39 @@ export function TopPlaces() {
     });
   }
 
-  if (isLoading || error) {
-    return null;
+  function renderContent() {
+    if (isLoading) {
+      return (
+        <SkeletonList rowCount={TOP_PLACE_COUNT} style={styles.skeleton} />
+      );
+    }
+    if (error) {
+      return (
+        <Banner
+          isRounded
+          message={error.message}
+          action={{label: t('common.retry'), onPress: refresh}}
+        />
+      );
+    }
+    if (!hasTopPlaces) {
+      return (
+        <Card>
+          <AppText color="textSecondary" align="center">
+            {t('profile.noTopPlaces')}
+          </AppText>
+        </Card>
+      );
+    }
+    return topPlaces.map(({savedPlace, rank}) => (
+      <SavedPlaceRow
+        key={savedPlace.place.id}
+        savedPlace={savedPlace}
+        rank={rank}
+      />
+    ));
   }
+
   return (
     <Section
       label={t('profile.topPlaces')}
@@ -43,22 +73,12 @@ export function TopPlaces() {
           : undefined
       }
       style={styles.section}>
-      {topPlaces.map(({savedPlace, rank}) => (
-        <SavedPlaceRow
-          key={savedPlace.place.id}
-          savedPlace={savedPlace}
-          rank={rank}
-        />
-      ))}
-      {!hasTopPlaces && (
-        <Card>
-          <AppText color="textSecondary" align="center">
-            {t('profile.noTopPlaces')}
-          </AppText>
-        </Card>
-      )}
+      {renderContent()}
     </Section>
   );
 }
 
-const styles = StyleSheet.create({section: {marginTop: spacing.md}});
+const styles = StyleSheet.create({
+  section: {marginTop: spacing.md},
+  skeleton: {paddingHorizontal: 0},
+});

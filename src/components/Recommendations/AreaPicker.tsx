@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {categoryStyles} from '../../theme';
+import {StyleSheet, View} from 'react-native';
+import {categoryStyles, spacing} from '../../theme';
 import {zCategory} from '../../types/api/zod.gen';
 import type {Category} from '../../types/models';
 import {formatDistance, getDistanceUnitMeters} from '../../utils/distance';
 import {AreaChip, type AreaChipProps} from '../Search/AreaChip';
-import {Chip, ChipGroup, openActionMenu, Section} from '../shared';
+import {Chip, ChipBar, openActionMenu, Section} from '../shared';
 
 /** In miles or kilometers, so that the labels are round in every locale. */
 export const RADIUS_OPTIONS = [1, 3, 10, 30];
@@ -60,20 +61,28 @@ export function AreaPicker({
 
   return (
     <Section label={t('recommendations.where')}>
-      <ChipGroup>
-        <AreaChip {...areaChipProps} />
-        <Chip
-          label={getRadiusLabel(radius)}
-          icon="chevron-down"
-          onPress={openRadiusMenu}
-        />
-        <Chip
-          label={getCategoryLabel(category)}
-          icon="chevron-down"
-          isSelected={category !== undefined}
-          onPress={openCategoryMenu}
-        />
-      </ChipGroup>
+      <View style={styles.bar}>
+        <ChipBar>
+          <AreaChip {...areaChipProps} />
+          <Chip
+            label={formatDistance(convertToMeters(radius))}
+            aria-label={getRadiusLabel(radius)}
+            icon="chevron-down"
+            onPress={openRadiusMenu}
+          />
+          <Chip
+            label={getCategoryLabel(category)}
+            icon="chevron-down"
+            isSelected={category !== undefined}
+            onPress={openCategoryMenu}
+          />
+        </ChipBar>
+      </View>
     </Section>
   );
 }
+
+// The bar brings its own padding, and scrolls from screen edge to screen edge.
+const styles = StyleSheet.create({
+  bar: {marginHorizontal: -spacing.gutter, marginVertical: -spacing.sm},
+});

@@ -3,7 +3,14 @@ import {useTranslation} from 'react-i18next';
 import type {UserSummary} from '../../types/api';
 import {filterUsers, getFirstName} from '../../utils/friends';
 import {MAX_COLLABORATOR_COUNT} from '../../utils/lists';
-import {Chip, ChipGroup, SearchField, Section, showToast} from '../shared';
+import {
+  AppText,
+  Chip,
+  ChipGroup,
+  SearchField,
+  Section,
+  showToast,
+} from '../shared';
 
 // Beyond this many friends, a filter reaches the rest.
 const MAX_SUGGESTION_COUNT = 8;
@@ -65,6 +72,9 @@ export function GroupPicker({
           />
         ))}
       </ChipGroup>
+      {suggestions.length === 0 && (
+        <AppText color="textSecondary">{t('friends.noMatchTitle')}</AppText>
+      )}
     </Section>
   );
 }

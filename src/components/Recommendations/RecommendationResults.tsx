@@ -22,12 +22,14 @@ interface RecommendationResultsProps {
   area: Omit<RecommendationQuery, 'friend_ids'>;
   /** Undefined at the widest radius. */
   onWiden?: () => void;
+  onClearCategory: () => void;
 }
 
 export function RecommendationResults({
   friends,
   area,
   onWiden,
+  onClearCategory,
 }: RecommendationResultsProps) {
   const {t} = useTranslation();
   const group = [useCurrentUser(), ...friends];
@@ -39,20 +41,28 @@ export function RecommendationResults({
     label: t('recommendations.widen'),
     onPress: onWiden,
   };
+  const clearAction = {
+    label: t('recommendations.clearCategory'),
+    onPress: onClearCategory,
+  };
   const overlapLabel = t('recommendations.best', {
     count: friends.length,
     groupSize: group.length,
   });
 
   return (
-    <QueryContent query={query} skeleton="card">
+    <QueryContent query={query} skeleton="card" isInsideGutter>
       {({items, has_overlap: hasOverlap}) =>
         items.length === 0 ? (
           <EmptyState
             icon="map-marker-radius-outline"
             title={t('recommendations.emptyTitle')}
-            message={t('recommendations.emptyMessage')}
-            action={widenAction}
+            message={
+              area.category
+                ? t('recommendations.noMatchMessage')
+                : t('recommendations.emptyMessage')
+            }
+            action={area.category ? clearAction : widenAction}
           />
         ) : (
           <>

@@ -59,6 +59,17 @@ test('the chosen category narrows the request', async () => {
   await expectRequestWith(answerRequest, {category: 'ramen'});
 });
 
+test('a category without results can be cleared', async () => {
+  await renderRecommendations({items: []});
+  await pressControl('Maya');
+  await pressControl('Any food');
+  await pressControl('Ramen');
+
+  await pressControl('Show any food');
+
+  expect(await screen.findByRole('button', {name: 'Any food'})).toBeVisible();
+});
+
 test('with no overlap it offers a wider radius', async () => {
   const {answerRequest} = await renderRecommendations({hasOverlap: false});
   await pressControl('Maya');
@@ -71,7 +82,7 @@ test('with no overlap it offers a wider radius', async () => {
 test('the radius is a round number in the device’s unit', async () => {
   await renderRecommendations();
 
-  expect(await screen.findByText(/^Within 3 (mi|km)$/)).toBeVisible();
+  expect(await screen.findByLabelText(/^Within 3 (mi|km)$/)).toBeVisible();
 });
 
 test('a refusal shows its message', async () => {

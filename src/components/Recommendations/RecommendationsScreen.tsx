@@ -1,10 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFriends} from '../../hooks/useFriends';
 import {useSearchArea} from '../../hooks/useSearchArea';
 import type {CityResponse, UserSummary} from '../../types/api';
 import type {Category} from '../../types/models';
+import {useAddFriendAction} from '../Friends/useAddFriendAction';
+import {openCityPicker} from '../Search/AreaChip';
 import {
   EmptyState,
   QueryContent,
@@ -20,7 +21,7 @@ const DEFAULT_RADIUS = 3;
 
 export function RecommendationsScreen() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const addFriendAction = useAddFriendAction();
   const friendsQuery = useFriends();
 
   return (
@@ -35,10 +36,7 @@ export function RecommendationsScreen() {
               icon="account-multiple-outline"
               title={t('recommendations.noFriendsTitle')}
               message={t('recommendations.noFriendsMessage')}
-              action={{
-                label: t('recommendations.addFriend'),
-                onPress: () => navigation.navigate('AddFriend', {}),
-              }}
+              action={addFriendAction}
             />
           )
         }
@@ -73,6 +71,10 @@ function RecommendationForm({friends}: {friends: UserSummary[]}) {
           icon="map-marker-outline"
           title={t('recommendations.chooseAreaTitle')}
           message={t('recommendations.chooseAreaMessage')}
+          action={{
+            label: t('search.chooseCity'),
+            onPress: () => openCityPicker({area, onCityChange: setChosenCity}),
+          }}
         />
       );
     }
@@ -81,6 +83,7 @@ function RecommendationForm({friends}: {friends: UserSummary[]}) {
         friends={selectedFriends}
         area={{...area.origin, radius_m: convertToMeters(radius), category}}
         onWiden={widerRadius ? () => setRadius(widerRadius) : undefined}
+        onClearCategory={() => setCategory(undefined)}
       />
     );
   }

@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {useActivityFeed} from '../../hooks/useFriendActivity';
 import {useFriendRequests, useFriends} from '../../hooks/useFriends';
 import {collapseActivity} from '../../utils/friends';
-import {AddFriendButton} from '../Friends/AddFriendButton';
+import {useAddFriendAction} from '../Friends/useAddFriendAction';
 import {useSaveFromFriend} from '../Friends/useSaveFromFriend';
 import {
   EmptyState,
   getPagingProps,
+  IconButton,
   ItemList,
   QueryContent,
   refreshQueries,
@@ -25,6 +26,7 @@ export function SocialScreen() {
   const friends = useFriends();
   const requests = useFriendRequests();
   const saveFromFriend = useSaveFromFriend();
+  const addFriendAction = useAddFriendAction();
   const inviteAction = useInviteFriend();
   const entries = useMemo(() => collapseActivity(feed.data ?? []), [feed.data]);
   const emptyCause = friends.data?.length ? 'quiet' : 'noFriends';
@@ -43,7 +45,7 @@ export function SocialScreen() {
       <TabHeader
         title={t('tabs.social')}
         subtitle={t('social.subtitle')}
-        actions={<AddFriendButton />}
+        actions={<IconButton {...addFriendAction} />}
       />
       <ItemList
         isFullBleed

@@ -1,11 +1,15 @@
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import type {ApiError} from '../../services/apiError';
 import {ErrorState} from './EmptyState';
 import {SkeletonList} from './Skeleton';
 
 interface QueryContentProps<Data> {
   query: {data: Data | undefined; error: ApiError | null; refetch(): unknown};
-  skeleton?: 'card' | 'row';
+  /** A SkeletonList's variant, or a skeleton of another shape. */
+  skeleton?: 'card' | 'row' | ReactElement;
+  /** Removes the skeleton's own gutter. */
+  isInsideGutter?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -13,13 +17,21 @@ interface QueryContentProps<Data> {
 export function QueryContent<Data>({
   query: {data, error, refetch},
   skeleton = 'row',
+  isInsideGutter,
   children,
 }: QueryContentProps<Data>) {
   if (data !== undefined) {
     return children(data);
   }
   if (error === null) {
-    return <SkeletonList variant={skeleton} />;
+    return typeof skeleton === 'string' ? (
+      <SkeletonList
+        variant={skeleton}
+        style={isInsideGutter && styles.noGutter}
+      />
+    ) : (
+      skeleton
+    );
   }
   return (
     <ErrorState
@@ -29,3 +41,5 @@ export function QueryContent<Data>({
     />
   );
 }
+
+const styles = StyleSheet.create({noGutter: {paddingHorizontal: 0}});
