@@ -6,6 +6,7 @@ import {
   createNumberedCsvFile,
 } from '../e2e/support/imports';
 import {captureScreen} from './support/captureScreen';
+import {captureLoadingAndError} from './support/requestStates';
 
 const MIXED_ROWS = [
   'Name;City;Note;Rating;Tags;Price',
@@ -46,6 +47,13 @@ test('review', async ({openApp, account}) => {
   await expect(page.getByText(/left to review/)).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'unfinished-offline');
+
+  await page.context().setOffline(false);
+  await captureLoadingAndError(page, 'review', /^\/imports\/./, async () => {
+    await page.goto('/settings');
+    await pressControl(page, 'Import places');
+    await pressControl(page, /left to review/);
+  });
 });
 
 test('failure, progress and the free limit', async ({openApp, account}) => {

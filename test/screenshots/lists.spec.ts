@@ -3,6 +3,7 @@ import {expect, test} from '../e2e/support/fixtures';
 import {makeFriends} from '../e2e/support/friends';
 import {createList} from '../e2e/support/lists';
 import {captureScreen} from './support/captureScreen';
+import {LONG_LIST_NAME} from './support/extremes';
 
 test('own lists', async ({openApp, demoAccount}) => {
   const page = await openApp(demoAccount);
@@ -78,9 +79,7 @@ test('empty and offline', async ({openApp, account, createAccount}) => {
   await captureScreen(page, 'form');
 
   await page.context().setOffline(true);
-  await page
-    .getByRole('textbox', {name: 'Name'})
-    .fill('東京のラーメン and other late dinners after a very long day out');
+  await page.getByRole('textbox', {name: 'Name'}).fill(LONG_LIST_NAME);
   await pressControl(page, 'Create list');
   await captureScreen(page, 'detail-empty-offline');
 

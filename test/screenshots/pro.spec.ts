@@ -19,7 +19,8 @@ test('the limit and the Paywall', async ({openApp, account}) => {
   await pressControl(page, 'Save');
   await captureWithText(page, 'All 50 free places', 'save-sheet-full');
   await pressControl(page.getByRole('dialog'), 'Save');
-  await captureWithText(page, '€19.99 a year', 'paywall');
+  await expect(page.getByText('€19.99 a year')).toBeVisible();
+  await captureScreen(page, 'paywall');
 
   for (const [outcome, text] of [
     ['cancelled', 'Purchase cancelled'],
@@ -66,6 +67,14 @@ test('the store’s availability and the plan', async ({openApp, account}) => {
   await captureWithText(page, 'Your plan', 'profile-pro');
 });
 
+test('the Paywall offline', async ({openApp, account}) => {
+  const page = await openApp(account);
+  await openExportSheet(page);
+  await expect(page.getByText('€19.99 a year')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureWithText(page, 'need a connection', 'paywall-offline');
+});
+
 test('a lapse', async ({openApp, createAccount}) => {
   const account = await createAccount({tier: 'pro'});
   const place = await saveNearbyPlaces(account, 58);
@@ -98,6 +107,8 @@ test('export', async ({openApp, createAccount}) => {
     headers: {'Access-Control-Allow-Origin': '*'},
   });
   await captureWithText(page, 'Something went wrong', 'export-failed');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'export-offline');
 });
 
 test('Terms and Privacy', async ({openApp}) => {

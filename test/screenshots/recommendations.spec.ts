@@ -2,6 +2,7 @@ import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
 import {makeFriends} from '../e2e/support/friends';
 import {captureScreen} from './support/captureScreen';
+import {captureLoadingAndError} from './support/requestStates';
 
 async function openRecommendations(page) {
   await pressControl(page, 'Social', 'tab');
@@ -14,9 +15,10 @@ test('a group with places in common', async ({demoAccount, openApp}) => {
   await expect(page.getByText('Choose who’s coming')).toBeVisible();
   await captureScreen(page, 'choose-friends');
 
-  for (const name of ['Maya', 'Jon']) {
-    await pressControl(page, name);
-  }
+  await captureLoadingAndError(page, 'results', /^\/recommendations$/, () =>
+    pressControl(page, 'Maya'),
+  );
+  await pressControl(page, 'Jon');
   await expect(page.getByText('Best for all 3 of you')).toBeVisible();
   await captureScreen(page, 'results');
 });

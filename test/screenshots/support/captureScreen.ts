@@ -23,7 +23,14 @@ const MAX_ATTEMPT_COUNT = 6;
 async function applyVariant(page, {viewport, colorScheme, fontScale}) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({colorScheme});
-  await page.evaluate(scale => window.setFontScale(scale), fontScale);
+  await page.evaluate(scale => {
+    if (window.setFontScale) {
+      window.setFontScale(scale);
+    } else {
+      // The server's pages size their text in rem.
+      document.documentElement.style.fontSize = `${scale * 100}%`;
+    }
+  }, fontScale);
 }
 
 /** Repeats the screenshot until two are equal, so that layout and animations have ended. */
