@@ -31,7 +31,7 @@ async function readFreePort(
   return port;
 }
 
-async function announceWhenReady(
+async function printSummaryWhenReady(
   apiUrl: string,
   previewUrl: string,
 ): Promise<void> {
@@ -107,7 +107,7 @@ async function startDevelopment(): Promise<void> {
     () => process.exit(0),
     () => process.exit(1),
   );
-  await announceWhenReady(apiUrl, `http://${LOOPBACK}:${previewPort}`);
+  await printSummaryWhenReady(apiUrl, `http://${LOOPBACK}:${previewPort}`);
 }
 
 runScript(startDevelopment);

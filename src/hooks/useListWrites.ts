@@ -3,6 +3,7 @@ import {v4 as createUuid} from 'uuid';
 
 import {i18n} from '../i18n';
 import {ApiError} from '../services/apiError';
+import {getChangedFields} from '../sync/changedFields';
 import {createWrite, type Write} from '../sync/definitions';
 import {
   addItemOperation,
@@ -26,7 +27,6 @@ import {
   leaveListOperation,
   removeMemberOperation,
 } from '../sync/lists/memberOperations';
-import {getChangedFields} from '../sync/savedPlaces/writes';
 import type {UserSummary} from '../types/api';
 import type {InvitationAnswer, PlaceList} from '../types/lists';
 import type {Place} from '../types/models';

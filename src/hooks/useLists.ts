@@ -3,7 +3,11 @@ import {useCallback, useMemo} from 'react';
 
 import {ignoreNotFound, type ApiError} from '../services/apiError';
 import {fetchFriendLists, fetchList, openShareLink} from '../services/lists';
-import {dropList, listsSnapshot, mergeList} from '../sync/lists/listsSnapshot';
+import {
+  removeList,
+  listsSnapshot,
+  mergeList,
+} from '../sync/lists/listsSnapshot';
 import {getSnapshotQueryKey} from '../sync/snapshotCache';
 import type {PlaceList} from '../types/lists';
 import {canEditItems} from '../utils/lists';
@@ -108,7 +112,7 @@ export function useRefreshList(): (listId: string) => Promise<void> {
         await snapshots.confirm(editor =>
           list && canEditItems(list)
             ? mergeList(editor, list)
-            : dropList(editor, listId),
+            : removeList(editor, listId),
         );
         snapshots.refetchStale();
       } catch {

@@ -38,7 +38,7 @@ export function useUnreadCount(): number | undefined {
   }).data;
 }
 
-function markCachedRead(
+function markCachedNotificationsRead(
   queryClient: QueryClient,
   isMatch: (notification: NotificationResponse) => boolean,
 ): void {
@@ -64,7 +64,7 @@ export function useNotificationWrites() {
   return {
     async markRead(notificationId: string) {
       await engine.enqueue(createWrite(markReadOperation, {notificationId}));
-      markCachedRead(queryClient, ({id}) => id === notificationId);
+      markCachedNotificationsRead(queryClient, ({id}) => id === notificationId);
       queryClient.setQueryData<number>(
         UNREAD_COUNT_QUERY_KEY,
         count => count && count - 1,
@@ -75,7 +75,7 @@ export function useNotificationWrites() {
       await engine.enqueue(
         createWrite(markAllReadOperation, {until: newest.created_at}),
       );
-      markCachedRead(queryClient, ({read_at}) => read_at === null);
+      markCachedNotificationsRead(queryClient, ({read_at}) => read_at === null);
       queryClient.setQueryData<number>(UNREAD_COUNT_QUERY_KEY, 0);
     },
   };

@@ -9,14 +9,13 @@ import {useSavedPlace} from './useSavedPlaces';
 
 export interface PlaceState {
   place: Place | undefined;
-  isLoading: boolean;
   /** Set only while there is no place to show. */
   error: ApiError | null;
   refetch(): void;
 }
 
 /** A place stored under this key opens without waiting for the server. */
-export function getPlaceQueryKey(placeId: string): string[] {
+function getPlaceQueryKey(placeId: string): string[] {
   return ['places', placeId];
 }
 
@@ -46,7 +45,6 @@ export function usePlace(placeId: string): PlaceState {
   const place = storedPlace ?? query.data;
   return {
     place,
-    isLoading: place === undefined && query.isPending,
     error: place === undefined ? query.error : null,
     refetch: () => {
       void query.refetch();

@@ -46,10 +46,10 @@ export function usePlaceSearch(
 
   const hasText = searchText !== '';
   const places = (hasText && query.data) || NO_PLACES;
-  const isAwaited = query.isPending || query.isPlaceholderData;
+  const isAwaitingResults = query.isPending || query.isPlaceholderData;
   return {
     places,
-    isLoading: hasText && isAwaited && places.length === 0,
+    isLoading: hasText && isAwaitingResults && places.length === 0,
     error: places.length === 0 ? query.error : null,
     refetch: () => {
       void query.refetch();

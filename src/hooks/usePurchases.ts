@@ -69,7 +69,7 @@ export function usePurchases(): Purchases {
   });
 
   /** One transaction's failure does not stop the others. */
-  async function redeemAll(
+  async function redeemTransactions(
     transactions: StoreTransaction[],
   ): Promise<PurchaseOutcome> {
     let isPro = false;
@@ -84,28 +84,30 @@ export function usePurchases(): Purchases {
     return isPro ? {type: 'granted'} : (failure ?? {type: 'nothingToRestore'});
   }
 
-  async function purchase(productId: ProductId): Promise<PurchaseOutcome> {
+  async function runPurchase(productId: ProductId): Promise<PurchaseOutcome> {
     const result = await billing.purchase(productId, userId).catch(() => null);
     if (result === null) {
       return {type: 'purchaseFailed'};
     }
     return result.status === 'purchased'
-      ? redeemAll([result.transaction])
+      ? redeemTransactions([result.transaction])
       : {type: result.status};
   }
 
-  async function restore(): Promise<PurchaseOutcome> {
+  async function runRestore(): Promise<PurchaseOutcome> {
     const transactions = await billing.restore().catch(() => null);
-    return transactions ? redeemAll(transactions) : {type: 'restoreFailed'};
+    return transactions
+      ? redeemTransactions(transactions)
+      : {type: 'restoreFailed'};
   }
 
   return {
     outcome: data,
     runningStep: isPending ? variables.step : undefined,
     purchaseProduct: productId =>
-      mutate({step: 'purchase', run: () => purchase(productId)}),
-    restorePurchases: () => mutate({step: 'restore', run: restore}),
+      mutate({step: 'purchase', run: () => runPurchase(productId)}),
+    restorePurchases: () => mutate({step: 'restore', run: runRestore}),
     confirmTransactions: transactions =>
-      mutate({step: 'confirm', run: () => redeemAll(transactions)}),
+      mutate({step: 'confirm', run: () => redeemTransactions(transactions)}),
   };
 }

@@ -12,8 +12,6 @@ export interface SnapshotState<Item> {
   isLoading: boolean;
   /** Set only while there is nothing to show. */
   error: ApiError | null;
-  /** True only during a call of `refresh`. */
-  isRefreshing: boolean;
   refresh(): Promise<void>;
 }
 
@@ -54,7 +52,6 @@ export function useSnapshot<Item>(
     items,
     isLoading: !hasContent && (error === null || isRefreshing),
     error: hasContent || isRefreshing ? null : error,
-    isRefreshing,
     refresh,
   };
 }

@@ -40,7 +40,7 @@ export const useUserPositionStore = create<UserPositionState>()(
   ),
 );
 
-/** Forgets the last known position and city, in memory and in storage. */
+/** Clears the last known position and city, in memory and in storage. */
 export function clearUserPosition(): void {
   useUserPositionStore.setState(useUserPositionStore.getInitialState());
 }

@@ -1,7 +1,7 @@
 import {Keyboard} from 'react-native';
 import {navigationRef} from './navigationRef';
 
-/** What the user was reaching for. It selects the Paywall's subtitle. */
+/** The feature that the user tried to use. It selects the Paywall's subtitle. */
 export type ProFeature =
   | 'saveLimit'
   | 'tags'

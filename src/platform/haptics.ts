@@ -1,4 +1,4 @@
-export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
+export type HapticEffect = 'selection' | 'impact';
 
 export interface Haptics {
   trigger(effect: HapticEffect): void;

@@ -33,7 +33,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   /** Receives several ids when pins overlap. A press on a cluster zooms in instead. */
   onPinsPress?(pinIds: string[]): void;
-  /** Called when the map comes to rest. */
+  /** Called when the camera stops moving. */
   onCameraChange?(camera: MapCamera): void;
   /** Called when the style or a tile fails to load. Pins stay visible. Remount to retry. */
   onLoadError?(): void;

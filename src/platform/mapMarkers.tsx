@@ -16,7 +16,7 @@ export const MARKER_SIZE = 44;
 export const FRIEND_HUE = 285;
 
 /** Each kind's badge, so that color is not the only difference. */
-export const PIN_KIND_ICONS = {
+const PIN_KIND_ICONS = {
   wishlist: 'bookmark',
   visited: 'check-bold',
   friend: 'account-multiple',

@@ -6,7 +6,7 @@ import {useUserPosition} from '../hooks/useUserPosition';
 import {runDeviceTask} from './deviceTasks';
 import {monitorGeofences, selectGeofences} from './nearby';
 
-/** Keeps the geofences in step with the wishlist. Unmounting leaves them monitored. */
+/** Synchronizes the geofences with the wishlist. Unmounting leaves them monitored. */
 export function NearbyReminders({radiusMeters}: {radiusMeters: number}) {
   const platform = usePlatform();
   const {savedPlaces} = useSavedPlaces();
@@ -23,7 +23,7 @@ export function NearbyReminders({radiusMeters}: {radiusMeters: number}) {
       void runDeviceTask(() => monitorGeofences(platform, geofences, position));
     }
   });
-  // A step that selects the same places restarts nothing.
+  // A position change that selects the same places restarts nothing.
   const selectionKey = JSON.stringify(geofences);
   useEffect(() => updateMonitoring(), [selectionKey]);
 

@@ -18,7 +18,7 @@ function useAccessEndTime(): number {
     : Infinity;
 }
 
-/** Keeps the scheduled banners in step with the saved places. Unmounting leaves them scheduled. */
+/** Synchronizes the scheduled banners with the saved places. Unmounting leaves them scheduled. */
 export function ReviewReminders({delayDays}: {delayDays: number}) {
   const {push} = usePlatform();
   const engine = useSyncEngine();

@@ -21,7 +21,7 @@ function createReminder({place}, dayCount: number) {
   };
 }
 
-function schedule(
+function scheduleReminders(
   push,
   savedPlaces,
   serverReminders,
@@ -50,7 +50,7 @@ describe('scheduleReviewReminders', () => {
       createReminder(item, 1 + index / 100),
     );
 
-    await schedule(push, savedPlaces, [...reminders].reverse());
+    await scheduleReminders(push, savedPlaces, [...reminders].reverse());
 
     expect(
       push.state.getState().scheduled.map(({data}) => data.ref_id),
@@ -63,7 +63,7 @@ describe('scheduleReviewReminders', () => {
   ])('skips a reminder %s', async (_case, dayCount, accessEndTime) => {
     const push = createPushStandIn();
 
-    await schedule(
+    await scheduleReminders(
       push,
       [unrated],
       [createReminder(unrated, dayCount)],
@@ -82,9 +82,9 @@ describe('scheduleReviewReminders', () => {
     async (_cause, savedPlaces) => {
       const push = createPushStandIn();
       const reminders = [createReminder(unrated, 1)];
-      await schedule(push, [unrated], reminders);
+      await scheduleReminders(push, [unrated], reminders);
 
-      await schedule(push, savedPlaces, reminders);
+      await scheduleReminders(push, savedPlaces, reminders);
 
       expect(await push.getScheduledNotificationIds()).toEqual([]);
     },
@@ -92,9 +92,9 @@ describe('scheduleReviewReminders', () => {
 
   test('keeps an undelivered banner that the server has already swept', async () => {
     const push = createPushStandIn();
-    await schedule(push, [unrated], [createReminder(unrated, 1)]);
+    await scheduleReminders(push, [unrated], [createReminder(unrated, 1)]);
 
-    await schedule(push, [unrated], []);
+    await scheduleReminders(push, [unrated], []);
 
     expect(await push.getScheduledNotificationIds()).toHaveLength(1);
   });

@@ -34,7 +34,7 @@ export function parseResponse<Body>(
 
 /**
  * Every method rejects with an `ApiError`. A client is bound to one `session`
- * for life, so a late retry can never carry another user's token.
+ * permanently, so a late retry can never carry another user's token.
  */
 export class ApiClient {
   readonly session: AuthSession | null;
@@ -54,11 +54,11 @@ export class ApiClient {
   async request(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     const {session} = this;
     if (session === null) {
-      return this.send(config);
+      return this.sendRequest(config);
     }
     const {accessToken} = session.tokens;
     try {
-      return await this.send(config, accessToken);
+      return await this.sendRequest(config, accessToken);
     } catch (error) {
       if (toApiError(error).status !== 401 || session.isEnded) {
         throw error;
@@ -66,7 +66,7 @@ export class ApiClient {
     }
     await session.refreshTokens(accessToken);
     // A second 401 signs nobody out: the new token can expire while the app is suspended.
-    return this.send(config, session.tokens.accessToken);
+    return this.sendRequest(config, session.tokens.accessToken);
   }
 
   /** Sends a request and validates the response body against `schema`. */
@@ -104,7 +104,7 @@ export class ApiClient {
     });
   }
 
-  private async send(
+  private async sendRequest(
     config: AxiosRequestConfig,
     accessToken?: string,
   ): Promise<AxiosResponse<unknown>> {

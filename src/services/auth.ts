@@ -4,7 +4,7 @@ import {zTokensResponse} from '../types/api/zod.gen';
 import type {ApiClient} from './apiClient';
 
 /** Posts credentials to a route that answers with tokens. */
-export async function fetchTokens(
+async function fetchTokens(
   api: ApiClient,
   url: string,
   data: object,

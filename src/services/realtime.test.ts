@@ -85,7 +85,7 @@ test('reconnects with a new token after the old one expired', async () => {
   expect(socket.connect.mock.lastCall[0].accessToken).toBe('access-2');
 });
 
-test('gives up once the sign-in is revoked', async () => {
+test('stops reconnecting once the sign-in is revoked', async () => {
   const {socket, server} = startRealtime();
   server.validAccessTokens.clear();
   server.refuseNext(

@@ -16,7 +16,7 @@ interface RealtimeOptions {
   onEvent(event: RealtimeEvent): void;
 }
 
-/** Doubles with each failure. The jitter spreads clients out after a server restart. */
+/** Doubles with each failure. The jitter staggers the clients' reconnections after a server restart. */
 function getReconnectDelayMs(failureCount: number): number {
   const ceilingMs = Math.min(MAX_DELAY_MS, FIRST_DELAY_MS * 2 ** failureCount);
   return (ceilingMs * (1 + Math.random())) / 2;

@@ -7,7 +7,7 @@ import type {
 import {zNotificationSettingsResponse} from '../types/api/zod.gen';
 import type {ApiClient, WriteContext, WriteResult} from './apiClient';
 
-/** Short, because the banner waits for the answer while the user walks past the place. */
+/** Short, because the banner waits for the answer and is useful only near the place. */
 const NEARBY_REPORT_TIMEOUT_MS = 4000;
 
 export function updateNotificationSettings(

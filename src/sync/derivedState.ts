@@ -39,16 +39,16 @@ export class DerivedState {
   ): ReadonlyMap<string, Item> {
     const confirmedItems = this.snapshots.getSnapshot(definition).items;
     const {operations} = this.outbox;
-    const last = this.lastDerivations.get(definition.name) as
+    const lastDerivation = this.lastDerivations.get(definition.name) as
       Derivation<Item> | undefined;
     if (
-      last?.confirmedItems === confirmedItems &&
-      last.operations === operations
+      lastDerivation?.confirmedItems === confirmedItems &&
+      lastDerivation.operations === operations
     ) {
-      return last.items;
+      return lastDerivation.items;
     }
     const items = shareEqualItems(
-      last?.items ?? confirmedItems,
+      lastDerivation?.items ?? confirmedItems,
       applyPendingOperations(definition, confirmedItems, operations),
     );
     this.lastDerivations.set(definition.name, {

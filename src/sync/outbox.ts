@@ -65,7 +65,9 @@ export class Outbox {
 
   /** Stores all of `writes` or none. */
   add(writes: Write[]): Promise<void> {
-    return this.runExclusively(() => this.append(writes.map(createOperation)));
+    return this.runExclusively(() =>
+      this.appendOperations(writes.map(createOperation)),
+    );
   }
 
   /**
@@ -87,7 +89,7 @@ export class Outbox {
           rejected.payload,
           rejected.lastError.code,
         ) ?? [];
-      await this.append([
+      await this.appendOperations([
         ...prerequisites.map(createOperation),
         {...rejected, attempts: 0, lastError: null},
         ...dependents,
@@ -104,7 +106,7 @@ export class Outbox {
       if (operation) {
         const attempts = operation.attempts + 1;
         const lastError = {code, message, isRefusal};
-        await this.put([{...operation, attempts, lastError}]);
+        await this.storeOperations([{...operation, attempts, lastError}]);
       }
     });
   }
@@ -118,22 +120,24 @@ export class Outbox {
   }
 
   /** Gives each operation a sequence and a time after those of the whole queue. */
-  private async append(unstamped: UnstampedOperation[]): Promise<void> {
-    const last = this.operations.at(-1);
-    const firstSequence = last ? last.sequence + 1 : 0;
+  private async appendOperations(
+    unstamped: UnstampedOperation[],
+  ): Promise<void> {
+    const lastOperation = this.operations.at(-1);
+    const firstSequence = lastOperation ? lastOperation.sequence + 1 : 0;
     const firstTime = Math.max(
       this.getServerTime(),
-      last ? Date.parse(last.updatedAt) + 1 : 0,
+      lastOperation ? Date.parse(lastOperation.updatedAt) + 1 : 0,
     );
     const operations = unstamped.map((operation, index) => ({
       ...operation,
       sequence: firstSequence + index,
       updatedAt: new Date(firstTime + index).toISOString(),
     }));
-    await this.put(operations);
+    await this.storeOperations(operations);
   }
 
-  private async put(operations: Operation[]): Promise<void> {
+  private async storeOperations(operations: Operation[]): Promise<void> {
     await this.storage.setMany(
       Object.fromEntries(
         operations.map(operation => [

@@ -179,7 +179,7 @@ describe('rejections', () => {
     expect(app.savedPlaces).toMatchObject([{note: 'Winner'}]);
   });
 
-  test('applying an edit again dates it and the edits behind it anew', async () => {
+  test('applying an edit again renews its time and those of the later edits', async () => {
     const saved = createSavedPlace();
     const {app, server, enqueue} = await setUpHeadlessApp({
       savedPlaces: [saved],
@@ -274,7 +274,7 @@ describe('removal', () => {
   });
 });
 
-test('flush gives up on a request that hangs', async () => {
+test('flush times out on a request that hangs', async () => {
   const {app, server, saveNewPlace} = await setUpHeadlessApp();
   server.delayNextResponse(SAVE);
   await saveNewPlace();

@@ -38,8 +38,12 @@ export class OutboxSender {
   /** Resolves once nothing that can be sent now is left. Never rejects. */
   drain(): Promise<void> {
     this.lastDrain = this.lastDrain.then(async () => {
-      for (let next = this.findNext(); next; next = this.findNext()) {
-        await this.attempt(next);
+      for (
+        let next = this.findNextOperation();
+        next;
+        next = this.findNextOperation()
+      ) {
+        await this.attemptOperation(next);
       }
       this.snapshots.refetchStale();
     });
@@ -94,9 +98,9 @@ export class OutboxSender {
    * A rejected, stalled or undoable operation holds back only those that share
    * an entity with it. Any other operation in backoff pauses the whole queue.
    */
-  private findNext(): Operation | undefined {
+  private findNextOperation(): Operation | undefined {
     const {operations} = this.outbox;
-    const blocked = new Set(
+    const blockedOperations = new Set(
       findBlockedOperations(operations, operation => {
         const status = getOperationStatus(operation);
         const reason = this.delays.get(operation.id)?.reason;
@@ -107,16 +111,18 @@ export class OutboxSender {
         );
       }),
     );
-    const next = operations.find(operation => !blocked.has(operation));
+    const next = operations.find(
+      operation => !blockedOperations.has(operation),
+    );
     const isPaused = next !== undefined && this.delays.has(next.id);
     return this.isStopped || isPaused ? undefined : next;
   }
 
-  private async attempt(operation: Operation): Promise<void> {
+  private async attemptOperation(operation: Operation): Promise<void> {
     const {retryRequestCount} = this;
     this.sendingOperationId = operation.id;
     try {
-      await this.send(operation);
+      await this.sendOperation(operation);
       await this.outbox.remove(operation.id);
     } catch (error) {
       if (!this.isStopped) {
@@ -129,7 +135,12 @@ export class OutboxSender {
     }
   }
 
-  private async send({id, type, payload, updatedAt}: Operation): Promise<void> {
+  private async sendOperation({
+    id,
+    type,
+    payload,
+    updatedAt,
+  }: Operation): Promise<void> {
     const definition = getOperationDefinition(type);
     const context = {idempotencyKey: id, updatedAt};
     const result = await definition.send(this.api, payload, context);

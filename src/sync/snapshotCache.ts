@@ -111,7 +111,7 @@ export class SnapshotCache {
         this.getQueryOptions(definition),
       ).subscribe(() => {
         // A failed write leaves the earlier copy, which the next write replaces.
-        this.persist().catch(() => {});
+        this.persistSnapshots().catch(() => {});
       }),
     );
   }
@@ -129,10 +129,10 @@ export class SnapshotCache {
       const snapshot = this.getSnapshot(definition);
       const items = editItems(definition, snapshot.items, edit);
       if (items !== snapshot.items) {
-        this.replace(definition, {...snapshot, items, etag: null});
+        this.replaceSnapshot(definition, {...snapshot, items, etag: null});
       }
     }
-    await this.persist();
+    await this.persistSnapshots();
   }
 
   /**
@@ -141,9 +141,9 @@ export class SnapshotCache {
    */
   async reload(): Promise<void> {
     for (const definition of snapshotDefinitions) {
-      this.replace(definition, await this.download(definition));
+      this.replaceSnapshot(definition, await this.downloadSnapshot(definition));
     }
-    await this.persist();
+    await this.persistSnapshots();
   }
 
   markStale(definitions: SnapshotDefinition[] = snapshotDefinitions): void {
@@ -165,13 +165,16 @@ export class SnapshotCache {
   private getQueryOptions<Item>(definition: SnapshotDefinition<Item>) {
     return queryOptions<Snapshot<Item>>({
       queryKey: this.getQueryKey(definition),
-      queryFn: ({signal}) => this.download(definition, signal),
+      queryFn: ({signal}) => this.downloadSnapshot(definition, signal),
       structuralSharing: shareSnapshot,
       gcTime: Infinity,
     });
   }
 
-  private replace(definition: SnapshotDefinition, snapshot: Snapshot): void {
+  private replaceSnapshot(
+    definition: SnapshotDefinition,
+    snapshot: Snapshot,
+  ): void {
     this.assertRunning();
     const queryKey = this.getQueryKey(definition);
     // A read that began before the write committed would undo it.
@@ -182,7 +185,7 @@ export class SnapshotCache {
     this.queryClient.setQueryData(queryKey, snapshot);
   }
 
-  private async persist(): Promise<void> {
+  private async persistSnapshots(): Promise<void> {
     this.assertRunning();
     const writes = [...this.storages].map(([definition, storage]) =>
       storage.write(this.getSnapshot(definition)),
@@ -197,7 +200,7 @@ export class SnapshotCache {
     }
   }
 
-  private async download<Item>(
+  private async downloadSnapshot<Item>(
     definition: SnapshotDefinition<Item>,
     signal?: AbortSignal,
   ): Promise<Snapshot<Item>> {

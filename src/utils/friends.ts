@@ -10,6 +10,11 @@ export function getFirstName({display_name}: UserSummary): string {
   return display_name.split(' ')[0];
 }
 
+/** Returns typed `text` in the form of a handle: trimmed, lower case and without "@". */
+export function normalizeHandle(text: string): string {
+  return text.trim().replace(/^@/, '').toLowerCase();
+}
+
 export function filterUsers(users: UserSummary[], text: string): UserSummary[] {
   const foldedText = foldText(text.trim());
   return users.filter(({display_name, handle}) =>

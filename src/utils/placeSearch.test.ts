@@ -3,9 +3,9 @@ import {findPlaces} from './placeSearch';
 
 test('matches the name and the city, ignoring accents', () => {
   const cafe = createPlace({name: 'Café Aalto', city: 'Helsinki'});
-  const namesake = createPlace({name: 'Café Aalto', city: 'Seoul'});
+  const cafeInSeoul = createPlace({name: 'Café Aalto', city: 'Seoul'});
 
-  expect(findPlaces([namesake, cafe], 'cafe hels', null)).toEqual([cafe]);
+  expect(findPlaces([cafeInSeoul, cafe], 'cafe hels', null)).toEqual([cafe]);
 });
 
 test('puts the nearest first and a place without a position last', () => {

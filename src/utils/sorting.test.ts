@@ -1,13 +1,13 @@
 import {createPlace, createSavedPlace} from '../../test/factories';
 import {sortSavedPlaces} from './sorting';
 
-function createSaved(placeFields) {
+function createSave(placeFields) {
   return createSavedPlace({place: createPlace(placeFields)});
 }
 
 test('names sort regardless of case and accents', () => {
   const savedPlaces = ['Zetor', 'éclair', 'Fazer', 'Amélie'].map(name =>
-    createSaved({name}),
+    createSave({name}),
   );
 
   expect(
@@ -23,9 +23,9 @@ test('the newest save comes first, whatever its timestamp’s format', () => {
 });
 
 test('the nearest place comes first, and one without a position last', () => {
-  const unknown = createSaved({lat: null, lng: null});
-  const far = createSaved({lat: 10, lng: 10});
-  const near = createSaved({lat: 1, lng: 1});
+  const unknown = createSave({lat: null, lng: null});
+  const far = createSave({lat: 10, lng: 10});
+  const near = createSave({lat: 1, lng: 1});
 
   expect(
     sortSavedPlaces([unknown, far, near], 'distance', {lat: 0, lng: 0}),

@@ -1,8 +1,4 @@
 export {SIGN_IN_CODE, TAKEN_HANDLE} from './accountRoutes';
-export {
-  FakeResponse,
-  createErrorResponse,
-  createSnapshotResponse,
-} from './http';
+export {FakeResponse, createErrorResponse} from './http';
 export type {FakeRequest} from './http';
 export {InMemoryServer, type ServerData} from './InMemoryServer';

@@ -81,7 +81,8 @@ function registerNotificationRoutes(
   server: InMemoryServer,
   data: SocialData,
 ): void {
-  const getUnread = () => data.notifications.filter(({read_at}) => !read_at);
+  const listUnreadNotifications = () =>
+    data.notifications.filter(({read_at}) => !read_at);
   const markRead = (notification: NotificationResponse) => {
     notification.read_at = getTimeAgo(0);
   };
@@ -90,11 +91,13 @@ function registerNotificationRoutes(
     createPage(data.notifications, params.cursor),
   );
   server.on('GET /notifications/unread-count', () => ({
-    unread_count: getUnread().length,
+    unread_count: listUnreadNotifications().length,
   }));
-  server.on('POST /notifications/read', () => getUnread().forEach(markRead));
+  server.on('POST /notifications/read', () =>
+    listUnreadNotifications().forEach(markRead),
+  );
   server.on('POST /notifications/{notification_id}/read', ({params}) =>
-    getUnread()
+    listUnreadNotifications()
       .filter(({id}) => id === params.notification_id)
       .forEach(markRead),
   );

@@ -7,7 +7,7 @@ import {useStoredTokens} from '../hooks';
 import {PanelButton, PanelSection} from '../parts';
 
 const MAX_PLACE_COUNT = 6;
-const OUT_OF_TOWN = {...DEMO_POSITION, lat: DEMO_POSITION.lat + 0.1};
+const DISTANT_POSITION = {...DEMO_POSITION, lat: DEMO_POSITION.lat + 0.1};
 
 export function PositionSection({location, geofencing}: StandIns) {
   const {devApi} = useDevTools();
@@ -34,7 +34,7 @@ export function PositionSection({location, geofencing}: StandIns) {
       />
       <PanelButton
         label="Leave town"
-        onPress={() => location.moveTo(OUT_OF_TOWN)}
+        onPress={() => location.moveTo(DISTANT_POSITION)}
       />
       {geofences.slice(0, MAX_PLACE_COUNT).map(({id, lat, lng}) => (
         <PanelButton

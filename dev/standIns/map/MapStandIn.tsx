@@ -42,16 +42,14 @@ export function MapStandIn(props: MapViewProps) {
   const {colors} = useTheme();
   const isOnline = useIsOnline();
   const [size, setSize] = useState({width: 0, height: 0});
-  const [restingCamera, setRestingCamera] = useState(props.camera);
+  const [idleCamera, setIdleCamera] = useState(props.camera);
   const [dragOffset, setDragOffset] = useState({x: 0, y: 0});
-  const camera = panCamera(restingCamera, dragOffset);
+  const camera = panCamera(idleCamera, dragOffset);
 
-  const reportCamera = useEffectEvent(() =>
-    props.onCameraChange?.(restingCamera),
-  );
+  const reportCamera = useEffectEvent(() => props.onCameraChange?.(idleCamera));
   const reportLoadError = useEffectEvent(() => props.onLoadError?.());
-  useEffect(() => setRestingCamera(props.camera), [props.camera]);
-  useEffect(() => reportCamera(), [restingCamera]);
+  useEffect(() => setIdleCamera(props.camera), [props.camera]);
+  useEffect(() => reportCamera(), [idleCamera]);
   useEffect(() => (isOnline ? undefined : reportLoadError()), [isOnline]);
 
   const pan = usePanGesture({
@@ -60,13 +58,13 @@ export function MapStandIn(props: MapViewProps) {
     onUpdate: ({translationX: x, translationY: y}) => setDragOffset({x, y}),
     onDeactivate({translationX: x, translationY: y}) {
       setDragOffset({x: 0, y: 0});
-      setRestingCamera(previous => panCamera(previous, {x, y}));
+      setIdleCamera(previous => panCamera(previous, {x, y}));
     },
   });
 
   function pressGroup({pins}: PinGroup): void {
     if (pins.length > 1 && camera.zoom < MAX_CLUSTER_ZOOM + 1) {
-      setRestingCamera({center: pins[0].position, zoom: camera.zoom + 1});
+      setIdleCamera({center: pins[0].position, zoom: camera.zoom + 1});
     } else {
       props.onPinsPress?.(pins.map(pin => pin.id));
     }

@@ -13,7 +13,7 @@ export interface PinGroup {
 
 const OVERLAP_RADIUS = 4;
 
-/** Returns the visible pins' positions in the view. A pin joins the first group within reach. */
+/** Returns the visible pins' positions in the view. A pin joins the first group within `radius`. */
 export function groupPins(
   pins: readonly MapPin[],
   {center, zoom}: MapCamera,

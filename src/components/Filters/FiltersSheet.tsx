@@ -62,7 +62,7 @@ export function FiltersSheet({
       />
       <View>
         <SectionLabel label={t('filters.rating')} />
-        {/* Each limit pushes the other, so the range is never inverted. */}
+        {/* Each limit clamps the other, so the range is never inverted. */}
         <RatingLimitSlider
           limit="minRating"
           value={minRating}

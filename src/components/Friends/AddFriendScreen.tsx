@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {useUserSearch} from '../../hooks/useFriends';
+import {normalizeHandle} from '../../utils/friends';
 import {
   EmptyState,
   ItemList,
@@ -38,7 +39,7 @@ export function AddFriendScreen({route}: StaticScreenProps<{handle?: string}>) {
           autoFocus={!handle}
         />
       </StackHeader>
-      <UserResults prefix={text.trim().replace(/^@/, '').toLowerCase()} />
+      <UserResults prefix={normalizeHandle(text)} />
     </Screen>
   );
 }

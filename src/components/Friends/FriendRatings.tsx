@@ -101,5 +101,5 @@ function FriendRatingRow({
   );
 }
 
-// The rows bring their own gutter.
+// Cancels the section's gutter, because each ListRow has its own.
 const styles = StyleSheet.create({rows: {marginHorizontal: -spacing.gutter}});

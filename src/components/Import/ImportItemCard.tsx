@@ -88,7 +88,7 @@ export function ImportItemCard({row, selection}: ImportItemCardProps) {
   );
 }
 
-/** The most personal thing that the row brings along. */
+/** The first of the row's rating, note, tags and lists that is present. */
 function ItemContext({item}: {item: ImportItem}) {
   const {t} = useTranslation();
   const note = item.note ?? item.visits.find(visit => visit.note)?.note;

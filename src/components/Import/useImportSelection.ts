@@ -25,7 +25,8 @@ export function useImportSelection(items: ImportItem[]) {
   const capacity = limit === null ? Infinity : Math.max(0, limit - savedCount);
   const [choices, setChoices] = useState<PlaceChoices>(new Map());
   // Null until the user changes it: every row that fits is selected.
-  const [picked, setPicked] = useState<ReadonlySet<number> | null>(null);
+  const [manualSelection, setManualSelection] =
+    useState<ReadonlySet<number> | null>(null);
 
   const savedPlaceIds = useMemo(
     () => new Set(savedPlaces.map(({place}) => place.id)),
@@ -35,20 +36,20 @@ export function useImportSelection(items: ImportItem[]) {
     () => createReviewRows(items, choices, savedPlaceIds),
     [items, choices, savedPlaceIds],
   );
-  const selection = picked ?? extendSelection([], rows, capacity);
+  const selection = manualSelection ?? extendSelection([], rows, capacity);
   const selectedRows = listSelectedRows(rows, selection);
 
   function requestUpgrade() {
-    openPaywall(undefined, () => setPicked(null));
+    openPaywall(undefined, () => setManualSelection(null));
   }
 
   function selectRows(additions: ReviewRow[]) {
     const indexes = new Set(additions.map(row => row.item.index));
-    const others = selectedRows.filter(row => !indexes.has(row.item.index));
-    const extended = extendSelection(others, additions, capacity);
-    setPicked(extended);
+    const otherRows = selectedRows.filter(row => !indexes.has(row.item.index));
+    const extendedSelection = extendSelection(otherRows, additions, capacity);
+    setManualSelection(extendedSelection);
     const isRefused = (row: ReviewRow) =>
-      row.place !== undefined && !extended.has(row.item.index);
+      row.place !== undefined && !extendedSelection.has(row.item.index);
     if (additions.some(isRefused)) {
       showToast({
         message: t('imports.limit.full', {limit}),
@@ -58,9 +59,9 @@ export function useImportSelection(items: ImportItem[]) {
   }
 
   function deselectRows(removals: ReviewRow[]) {
-    const remaining = new Set(selection);
-    removals.forEach(row => remaining.delete(row.item.index));
-    setPicked(remaining);
+    const remainingSelection = new Set(selection);
+    removals.forEach(row => remainingSelection.delete(row.item.index));
+    setManualSelection(remainingSelection);
   }
 
   function choosePlace(targets: ReviewRow[], place: Place | null) {

@@ -14,25 +14,25 @@ interface InvitationButtonsProps {
   onDecline?: () => void;
 }
 
-/** Accept and Decline, or the answer while it is on its way to the server. */
+/** Accept and Decline, or the answer while it is pending. */
 export function InvitationButtons({list, onDecline}: InvitationButtonsProps) {
   const {t} = useTranslation();
   const {answerInvitation} = useListWrites();
-  const givenAnswer = useInvitationAnswer(list.id);
+  const pendingAnswer = useInvitationAnswer(list.id);
 
-  async function giveAnswer(answer: InvitationAnswer) {
+  async function submitAnswer(answer: InvitationAnswer) {
     await answerInvitation(list, answer);
     if (answer === 'decline') {
       onDecline?.();
     }
   }
 
-  if (givenAnswer) {
+  if (pendingAnswer) {
     return (
       <View style={styles.row}>
         <ContextLine
-          icon={givenAnswer === 'accept' ? 'check' : 'close'}
-          text={t(`lists.operations.${givenAnswer}`)}
+          icon={pendingAnswer === 'accept' ? 'check' : 'close'}
+          text={t(`lists.operations.${pendingAnswer}`)}
         />
         <SyncMarker entityId={list.id} />
       </View>
@@ -50,7 +50,7 @@ export function InvitationButtons({list, onDecline}: InvitationButtonsProps) {
           })}
           variant={answer === 'accept' ? 'primary' : 'surface'}
           size="small"
-          onPress={() => giveAnswer(answer).catch(showSaveFailure)}
+          onPress={() => submitAnswer(answer).catch(showSaveFailure)}
         />
       ))}
     </View>

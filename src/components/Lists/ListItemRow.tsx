@@ -55,7 +55,7 @@ export function ListItemRow({
   const {t} = useTranslation();
   const userId = useCurrentUser().id;
   const openPlace = useOpenPlace();
-  const dragRow = useReorderableDrag();
+  const startDrag = useReorderableDrag();
   const {place} = item;
 
   const actions: MenuAction[] = [];
@@ -104,7 +104,7 @@ export function ListItemRow({
             <Pressable
               aria-hidden
               testID="drag-handle"
-              onPressIn={dragRow}
+              onPressIn={startDrag}
               style={styles.handle}>
               <Icon name="drag-horizontal-variant" color="textSecondary" />
             </Pressable>

@@ -49,15 +49,15 @@ export function ReorderableItems({
     [],
   );
 
-  const holdRows = useCallback(() => {
+  const freezeRows = useCallback(() => {
     haptics.trigger('impact');
     setDraftItems(list.items);
   }, [haptics, list.items]);
 
   const startDrag = useCallback(() => {
     'worklet';
-    scheduleOnRN(holdRows);
-  }, [holdRows]);
+    scheduleOnRN(freezeRows);
+  }, [freezeRows]);
 
   const endDrag = useCallback(({from, to}: ReorderableListDragEndEvent) => {
     'worklet';

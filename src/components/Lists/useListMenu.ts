@@ -19,16 +19,16 @@ export function useListMenu(): (list: PlaceList) => void {
   const navigation = useNavigation();
   const {deleteList, leaveList} = useListWrites();
 
-  async function confirmExit(list: PlaceList, exit: 'delete' | 'leave') {
+  async function confirmRemoval(list: PlaceList, removal: 'delete' | 'leave') {
     const isConfirmed = await askConfirmation({
-      title: t(`lists.detail.${exit}Title`, {name: list.name}),
-      message: t(`lists.detail.${exit}Message`),
-      confirmLabel: t(`lists.detail.${exit}Confirm`),
+      title: t(`lists.detail.${removal}Title`, {name: list.name}),
+      message: t(`lists.detail.${removal}Message`),
+      confirmLabel: t(`lists.detail.${removal}Confirm`),
       isDestructive: true,
     });
     if (isConfirmed) {
       navigation.goBack();
-      await (exit === 'delete' ? deleteList : leaveList)(list).catch(
+      await (removal === 'delete' ? deleteList : leaveList)(list).catch(
         showSaveFailure,
       );
     }
@@ -54,15 +54,15 @@ export function useListMenu(): (list: PlaceList) => void {
           subject: {user_id: list.owner.id, list_id: list.id},
         }),
     };
-    const createExitAction = (exit: 'delete' | 'leave'): MenuAction => ({
-      label: t(`lists.detail.${exit}`),
-      icon: exit === 'delete' ? 'trash-can-outline' : 'logout',
+    const createRemovalAction = (removal: 'delete' | 'leave'): MenuAction => ({
+      label: t(`lists.detail.${removal}`),
+      icon: removal === 'delete' ? 'trash-can-outline' : 'logout',
       isDestructive: true,
-      onPress: () => confirmExit(list, exit),
+      onPress: () => confirmRemoval(list, removal),
     });
     const actionsByRole = {
-      owner: [editAction, membersAction, createExitAction('delete')],
-      collaborator: [membersAction, reportAction, createExitAction('leave')],
+      owner: [editAction, membersAction, createRemovalAction('delete')],
+      collaborator: [membersAction, reportAction, createRemovalAction('leave')],
       invitee: [reportAction],
       viewer: [reportAction],
     };

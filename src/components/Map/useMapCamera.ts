@@ -8,13 +8,16 @@ import {STREET_ZOOM, WORLD_CAMERA} from '../../utils/mapProjection';
 
 const CITY_ZOOM = 13;
 
-interface HomeView {
+interface DefaultView {
   camera: MapCamera;
   /** The map moves to `camera` when this changes. The user's later moves do not change it. */
   key: string;
 }
 
-function getHomeView(area: SearchArea, savedPlaces: SavedPlace[]): HomeView {
+function getDefaultView(
+  area: SearchArea,
+  savedPlaces: SavedPlace[],
+): DefaultView {
   const {userPosition, origin, locationStatus} = area;
   if (userPosition) {
     return {
@@ -40,18 +43,18 @@ function getHomeView(area: SearchArea, savedPlaces: SavedPlace[]): HomeView {
 
 /** Starts on the user, else on the last city used, else on the newest save. */
 export function useMapCamera(area: SearchArea) {
-  const home = getHomeView(area, useSavedPlaces().savedPlaces);
-  const [targetCamera, setTargetCamera] = useState(home.camera);
-  const [visibleCamera, setVisibleCamera] = useState(home.camera);
+  const defaultView = getDefaultView(area, useSavedPlaces().savedPlaces);
+  const [targetCamera, setTargetCamera] = useState(defaultView.camera);
+  const [visibleCamera, setVisibleCamera] = useState(defaultView.camera);
 
   function moveCamera(camera: MapCamera): void {
     setTargetCamera({...camera});
     setVisibleCamera(camera);
   }
 
-  const recenter = () => moveCamera(home.camera);
-  const followHome = useEffectEvent(recenter);
-  useEffect(() => followHome(), [home.key]);
+  const recenter = () => moveCamera(defaultView.camera);
+  const applyDefaultView = useEffectEvent(recenter);
+  useEffect(() => applyDefaultView(), [defaultView.key]);
 
   return {targetCamera, visibleCamera, setVisibleCamera, moveCamera, recenter};
 }

@@ -6,7 +6,7 @@ import type {Position} from '../../platform';
 import {getDirectionsLinks, type MapsApp} from '../../utils/placeLinks';
 import {Button, openActionMenu, type IconName} from '../shared';
 
-const APP_ICONS: Record<MapsApp, IconName> = {
+const MAPS_APP_ICONS: Record<MapsApp, IconName> = {
   apple: 'apple',
   google: 'google-maps',
   waze: 'waze',
@@ -48,7 +48,7 @@ export function DirectionsButton({
       subtitle: name,
       actions: choices.map(({app, url}) => ({
         label: t(`map.apps.${app}`),
-        icon: APP_ICONS[app],
+        icon: MAPS_APP_ICONS[app],
         onPress: () => openUrl(url),
       })),
     });

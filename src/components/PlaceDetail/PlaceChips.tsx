@@ -25,13 +25,14 @@ function StatusChip({savedPlace: {place, status}}: {savedPlace: SavedPlace}) {
   const {id, city} = place;
   const cityKey = getCityKey(getPlaceCity(place));
   const rank = useMemo(() => {
-    const peers = cityKey
+    const comparedPlaces = cityKey
       ? savedPlaces.filter(
           other => getCityKey(getPlaceCity(other.place)) === cityKey,
         )
       : savedPlaces;
-    return rankPlaces(peers).find(entry => entry.savedPlace.place.id === id)
-      ?.rank;
+    return rankPlaces(comparedPlaces).find(
+      entry => entry.savedPlace.place.id === id,
+    )?.rank;
   }, [savedPlaces, id, cityKey]);
 
   if (status === 'wishlist') {

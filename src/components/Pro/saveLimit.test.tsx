@@ -117,7 +117,7 @@ describe('a save that the server refuses', () => {
     expect(screen.queryByText('FORKMARK PRO')).toBeNull();
   });
 
-  test('offers Upgrade to a user whose Pro lapsed unnoticed', async () => {
+  test('offers Upgrade to a user whose cached tier is still Pro', async () => {
     await refuseSave({tier: 'pro'});
 
     expect(await screen.findByRole('button', {name: 'Upgrade'})).toBeVisible();

@@ -5,6 +5,7 @@ import {useCurrentUser} from '../../hooks/useAuth';
 import {useDeleteAccount} from '../../hooks/useDeleteAccount';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {spacing} from '../../theme';
+import {normalizeHandle} from '../../utils/friends';
 import {useStoreSubscription} from '../Pro/useStoreSubscription';
 import {
   AppText,
@@ -35,7 +36,7 @@ export function DeleteAccountScreen() {
     showToast({message: t('settings.deletion.done')}),
   );
   const [text, setText] = useState('');
-  const typedHandle = text.trim().replace(/^@/, '').toLowerCase();
+  const typedHandle = normalizeHandle(text);
   const failure = isOnline
     ? deletion.error?.message
     : t('settings.deletion.offline');

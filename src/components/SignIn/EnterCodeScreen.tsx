@@ -62,7 +62,7 @@ export function EnterCodeScreen({route}: StaticScreenProps<{email: string}>) {
   );
 
   function changeCode(code: string) {
-    // A seventh digit leaves the code unchanged and must not spend another attempt.
+    // A seventh digit leaves the code unchanged and must not count as another attempt.
     if (code === field.value) {
       return;
     }

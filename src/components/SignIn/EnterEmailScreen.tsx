@@ -9,7 +9,7 @@ import {Button, FormTextField} from '../shared';
 import {SignInStep} from './SignInStep';
 
 const emailFormSchema = z.object({
-  // The server decides which addresses are valid; this catches typing slips only.
+  // The server decides which addresses are valid; this catches typos only.
   email: z
     .string()
     .trim()

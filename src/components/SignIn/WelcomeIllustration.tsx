@@ -8,7 +8,7 @@ const MIN_WINDOW_HEIGHT_FOR_ALL_CARDS = 740;
 /** Example cards that show what the app holds. Decorative. */
 export function WelcomeIllustration() {
   const {t} = useTranslation();
-  const hasRoom =
+  const isTallWindow =
     useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ALL_CARDS;
 
   return (
@@ -19,7 +19,7 @@ export function WelcomeIllustration() {
         trailing={<RatingBadge rating={9} scale="ten" />}
         style={styles.tiltedLeft}
       />
-      {hasRoom && (
+      {isTallWindow && (
         <>
           <PlaceCard
             place={{name: t('signIn.welcome.tipName'), category: 'wine_bar'}}

@@ -33,12 +33,14 @@ function createRows(
   operations: readonly Operation[],
   conflicts: TextConflict[],
 ): Row[] {
-  const blocked = new Set(findBlockedOperations(operations, isRejected));
+  const blockedOperations = new Set(
+    findBlockedOperations(operations, isRejected),
+  );
   const createOperationRow = (operation: Operation): Row => ({
     type: 'operation',
     key: operation.id,
     operation,
-    isBlocked: blocked.has(operation) && !isRejected(operation),
+    isBlocked: blockedOperations.has(operation) && !isRejected(operation),
   });
   const createSection = (key: 'needsReview' | 'waiting', rows: Row[]): Row[] =>
     rows.length > 0 ? [{type: 'section', key}, ...rows] : [];

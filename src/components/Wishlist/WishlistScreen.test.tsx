@@ -28,7 +28,7 @@ const savedPlaces = [
   }),
 ];
 
-async function sortBy(name) {
+async function chooseSortOrder(name) {
   await pressControl(/^Sort by/);
   await pressControl(name);
 }
@@ -56,14 +56,14 @@ it('lists the newest save first', async () => {
 
 it('sorts by name', async () => {
   await renderApp({savedPlaces});
-  await sortBy('Name');
+  await chooseSortOrder('Name');
 
   expect(getVisibleOrder(NAMES)).toEqual(['Amélie', 'Kappeli', 'Savoy']);
 });
 
 it('sorts by distance', async () => {
   await renderApp({savedPlaces});
-  await sortBy('Distance');
+  await chooseSortOrder('Distance');
 
   expect(getVisibleOrder(NAMES)).toEqual(['Kappeli', 'Amélie', 'Savoy']);
 });
@@ -72,7 +72,7 @@ it('links to Settings when sorting by distance without permission', async () => 
   const {location} = createFakePlatform();
   location.setDenied(true);
   const {platform} = await renderApp({savedPlaces, platform: {location}});
-  await sortBy('Distance');
+  await chooseSortOrder('Distance');
   await pressControl('Settings');
 
   expect(platform.links.openSettings).toHaveBeenCalled();

@@ -6,7 +6,7 @@ import {Icon} from './Icon';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
-// Below this window width, in units of the text size, five stars crowd out a row's text.
+// Below this window width, in units of the text size, five stars truncate a row's text.
 const MIN_WIDTH_FOR_FIVE_STARS = 350;
 
 /** Returns the tone of a rating on the ten-point scale. */
@@ -57,7 +57,7 @@ export function RatingBadge({
   );
 }
 
-export function Stars({rating, size = 14}: {rating: number; size?: number}) {
+function Stars({rating, size = 14}: {rating: number; size?: number}) {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
   const isCompact = width / fontScale < MIN_WIDTH_FOR_FIVE_STARS;

@@ -1,7 +1,7 @@
 import type {ApiError} from '../../services/apiError';
 import {showToast} from './Toast';
 
-/** Pull to refresh: refetches `queries`, and says so if that fails. */
+/** Pull to refresh: refetches `queries`, and shows a toast if one fails. */
 export async function refreshQueries(
   ...queries: {refetch(): Promise<{error: ApiError | null}>}[]
 ): Promise<void> {

@@ -197,7 +197,7 @@ describe('camera', () => {
     expect(mockSetCamera).toHaveBeenCalledTimes(1);
   });
 
-  test('reports only where the map comes to rest, with a wrapped longitude', () => {
+  test('reports only the idle camera, with a wrapped longitude', () => {
     const onCameraChange = jest.fn();
     renderMap({onCameraChange});
 

@@ -19,7 +19,7 @@ const STYLE_URLS = {
   dark: 'mapbox://styles/mapbox/dark-v11',
 };
 const CAMERA_ANIMATION_MS = 450;
-const REST_DELAY_MS = 120;
+const IDLE_DELAY_MS = 120;
 // Mapbox's terms require both ornaments. They share a corner to leave the others for controls.
 const LOGO_POSITION = {bottom: 6, left: 8};
 const ATTRIBUTION_POSITION = {bottom: 6, left: 96};
@@ -53,7 +53,7 @@ function MapboxView({
   const isMotionReduced = useReducedMotion();
   const cameraRef = useRef<Camera>(null);
   const latestCamera = useRef(camera);
-  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const loadedScheme = useRef<string | null>(null);
   const [failedScheme, setFailedScheme] = useState<string | null>(null);
   const isPlain = failedScheme === scheme;
@@ -76,16 +76,16 @@ function MapboxView({
   }, [camera, moveCamera]);
 
   useEffect(() => Mapbox.setTelemetryEnabled(false), []);
-  useEffect(() => () => clearTimeout(restTimer.current), []);
+  useEffect(() => () => clearTimeout(idleTimer.current), []);
 
   // Mapbox's own idle event also waits for tiles, which takes seconds on a slow network.
   function handleCameraChange({properties: {center, zoom}}: MapState): void {
     const [lng, lat] = center;
     latestCamera.current = {center: {lat, lng: wrapLongitude(lng)}, zoom};
-    clearTimeout(restTimer.current);
-    restTimer.current = setTimeout(
+    clearTimeout(idleTimer.current);
+    idleTimer.current = setTimeout(
       () => onCameraChange?.(latestCamera.current),
-      REST_DELAY_MS,
+      IDLE_DELAY_MS,
     );
   }
 

@@ -83,7 +83,7 @@ export const nativeBilling: Billing = {
       }
     }
 
-    function reportUnfinished(): void {
+    function reportUnfinishedTransactions(): void {
       StoreBilling.getUnfinishedTransactions().then(reportTransactions, error =>
         // The store keeps the transactions, and the next foregrounding asks again.
         console.warn('getUnfinishedTransactions failed.', error),
@@ -96,11 +96,11 @@ export const nativeBilling: Billing = {
       ),
       AppState.addEventListener('change', state => {
         if (state === 'active') {
-          reportUnfinished();
+          reportUnfinishedTransactions();
         }
       }),
     ];
-    reportUnfinished();
+    reportUnfinishedTransactions();
 
     return () => {
       isSubscribed = false;

@@ -5,8 +5,6 @@ import type {Haptics} from '../haptics';
 const FEEDBACK_TYPES = {
   selection: 'selection',
   impact: 'impactMedium',
-  success: 'notificationSuccess',
-  error: 'notificationError',
 } as const;
 
 export const nativeHaptics: Haptics = {

@@ -8,7 +8,7 @@ import type {PermissionRationale} from '../common';
 import {createEmitter} from '../emitter';
 import type {LocationProvider, PositionUpdate} from '../location';
 
-const POSITION_OPTIONS = {
+const WATCH_OPTIONS = {
   distanceFilter: 50,
   maximumAge: 60_000,
   timeout: 15_000,
@@ -77,12 +77,12 @@ export function createNativeLocation(): LocationProvider {
       Geolocation.getCurrentPosition(
         reportPosition,
         reportError,
-        POSITION_OPTIONS,
+        WATCH_OPTIONS,
       );
       watchId = Geolocation.watchPosition(
         reportPosition,
         reportError,
-        POSITION_OPTIONS,
+        WATCH_OPTIONS,
       );
     }
   }

@@ -2,6 +2,7 @@
 import {createPlace, updatePlace} from '../../services/places';
 import {zPlaceResponse} from '../../types/api/zod.gen';
 import type {Place} from '../../types/models';
+import {getChangedFields} from '../changedFields';
 import {
   createWrite,
   type OperationDefinition,
@@ -11,7 +12,6 @@ import {
 } from '../definitions';
 import {listsSnapshot} from '../lists/listsSnapshot';
 import {editSavedPlace} from '../savedPlaces/savedPlacesSnapshot';
-import {getChangedFields} from '../savedPlaces/writes';
 
 export type CustomPlaceFields = Pick<
   Place,

@@ -4,7 +4,7 @@ import type {SmartRules} from '../../types/filters';
 import type {PlaceList} from '../../types/lists';
 import type {OperationDefinition} from '../definitions';
 import {
-  dropList,
+  removeList,
   editList,
   listsSnapshot,
   mergeList,
@@ -88,7 +88,7 @@ export const deleteListOperation: OperationDefinition<
 > = {
   type: 'list.delete',
   getEntityIds: ({list}) => [list.id],
-  apply: (editor, {list}) => dropList(editor, list.id),
+  apply: (editor, {list}) => removeList(editor, list.id),
   send: (api, {list}, context) => deleteList(api, list.id, context),
   describe: ({list}, t) => ({
     title: list.name,

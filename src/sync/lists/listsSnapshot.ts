@@ -17,15 +17,15 @@ export function toListReference({id, name}: ListReference): ListReference {
   return {id, name};
 }
 
-/** A response can be overtaken by that of another member's later change. */
-function pickNewer(current: PlaceList, received: PlaceList): PlaceList {
+/** Responses can arrive out of order, so the higher `revision` wins. */
+function getNewerList(current: PlaceList, received: PlaceList): PlaceList {
   return current.revision > received.revision ? current : received;
 }
 
 /** Stores a list that the user has just created or joined. */
 export function mergeNewList(editor: SnapshotEditor, list: PlaceList): void {
   editor.setItem(listsSnapshot, list.id, current =>
-    pickNewer(current ?? list, list),
+    getNewerList(current ?? list, list),
   );
 }
 
@@ -34,7 +34,7 @@ export function mergeList(editor: SnapshotEditor, list: PlaceList): void {
   editor.setItem(
     listsSnapshot,
     list.id,
-    current => current && pickNewer(current, list),
+    current => current && getNewerList(current, list),
   );
 }
 
@@ -50,6 +50,6 @@ export function editList(
   );
 }
 
-export function dropList(editor: SnapshotEditor, listId: string): void {
+export function removeList(editor: SnapshotEditor, listId: string): void {
   editor.setItem(listsSnapshot, listId, () => undefined);
 }

@@ -8,7 +8,7 @@ import type {UserSummary} from '../../types/api';
 import type {InvitationAnswer, ListMember, PlaceList} from '../../types/lists';
 import type {OperationDefinition} from '../definitions';
 import {
-  dropList,
+  removeList,
   editList,
   mergeList,
   mergeNewList,
@@ -68,7 +68,7 @@ export const leaveListOperation: OperationDefinition<
 > = {
   type: 'list.leave',
   getEntityIds: ({list}) => [list.id],
-  apply: (editor, {list}) => dropList(editor, list.id),
+  apply: (editor, {list}) => removeList(editor, list.id),
   send: (api, {list, userId}, context) =>
     removeListMember(api, list.id, userId, context),
   describe: ({list}, t) => ({

@@ -31,10 +31,10 @@ export const logVisitOperation: OperationDefinition<VisitPayload, SavedPlace> =
         if (visits.some(({id}) => id === visit.id)) {
           return {};
         }
-        const times = {created_at: updatedAt, updated_at: updatedAt};
+        const timestamps = {created_at: updatedAt, updated_at: updatedAt};
         return {
           status: 'visited',
-          ...getVisitFields([{...visit, ...times}, ...visits]),
+          ...getVisitFields([{...visit, ...timestamps}, ...visits]),
         };
       }),
     send: (api, {place, visit}, context) =>

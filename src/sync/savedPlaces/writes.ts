@@ -7,6 +7,7 @@ import type {
   SavedPlaceStatus,
   Visit,
 } from '../../types/models';
+import {getChangedFields} from '../changedFields';
 import {createWrite, type Write} from '../definitions';
 import {
   editSavedPlaceOperation,
@@ -51,19 +52,6 @@ function normalizeVisit(visit: VisitInput): VisitInput {
     rating_scale: visit.rating === null ? null : visit.rating_scale,
     note: normalizeText(visit.note),
   };
-}
-
-/** Returns the defined fields of `next` that differ from `current`'s. */
-export function getChangedFields<Fields extends object>(
-  current: Fields,
-  next: Partial<Fields>,
-): Partial<Fields> {
-  return Object.fromEntries(
-    Object.entries(next).filter(
-      ([name, value]) =>
-        value !== undefined && value !== current[name as keyof Fields],
-    ),
-  ) as Partial<Fields>;
 }
 
 export function createSaveWrites({

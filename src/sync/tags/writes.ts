@@ -1,7 +1,7 @@
 import type {Tag} from '../../types/filters';
 import type {Place} from '../../types/models';
+import {getChangedFields} from '../changedFields';
 import {createWrite, type Write} from '../definitions';
-import {getChangedFields} from '../savedPlaces/writes';
 import {
   assignTagsOperation,
   createTagOperation,
