@@ -12,6 +12,12 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   });
 }
 
+/** Opens the screen's menu and presses the action `name`. */
+export async function chooseMenuAction(name: string) {
+  await pressControl('More actions');
+  await pressControl(name);
+}
+
 /** Replaces the text of the input with this label. */
 export async function enterText(label: string | RegExp, text: string) {
   const input = await screen.findByLabelText(label);

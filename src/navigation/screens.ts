@@ -1,7 +1,7 @@
 import {CreditsScreen} from '../components/Credits/CreditsScreen';
 import {AddFriendScreen} from '../components/Friends/AddFriendScreen';
 import {FriendProfileScreen} from '../components/Friends/FriendProfileScreen';
-import {FriendRequestsScreen} from '../components/Friends/FriendRequestsScreen';
+import {PendingRequestsScreen} from '../components/Friends/PendingRequestsScreen';
 import {FriendsScreen} from '../components/Friends/FriendsScreen';
 import {ImportReviewScreen} from '../components/Import/ImportReviewScreen';
 import {ImportScreen} from '../components/Import/ImportScreen';
@@ -36,7 +36,6 @@ export const stackScreens = {
   BlockedUsers: BlockedUsersScreen,
   DeleteAccount: DeleteAccountScreen,
   FriendProfile: FriendProfileScreen,
-  FriendRequests: FriendRequestsScreen,
   Friends: FriendsScreen,
   Import: ImportScreen,
   ImportReview: ImportReviewScreen,
@@ -45,6 +44,7 @@ export const stackScreens = {
   ListMap: ListMapScreen,
   Lists: ListsScreen,
   Notifications: NotificationsScreen,
+  PendingRequests: PendingRequestsScreen,
   PlaceDetail: PlaceDetailScreen,
   Recommendations: RecommendationsScreen,
   Search: SearchScreen,

@@ -6,9 +6,9 @@ import {AuthSession} from '../services/authSession';
 import {createQueryClient} from '../services/queryClient';
 import type {Account} from '../sync/accountManager';
 import {deviceStorage} from '../sync/deviceStorage';
-import {createTaskQueue} from '../sync/storage';
 import {eraseStoredAccount, readStoredUser} from '../sync/storedAccount';
 import {SyncEngine} from '../sync/syncEngine';
+import {createTaskQueue} from '../utils/taskQueue';
 
 const runExclusively = createTaskQueue();
 let mountedAccount: Account | null = null;

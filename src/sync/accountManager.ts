@@ -95,7 +95,7 @@ export class AccountManager {
     await tokenStorage.saveTokens(tokens);
     const api = this.startSession(tokens);
     void queryClient.invalidateQueries({queryKey: SERVER_CONFIG_QUERY_KEY});
-    await this.activate(await fetchCurrentUser(api), api);
+    await this.activateAccount(await fetchCurrentUser(api), api);
   }
 
   /** Deletes the user's data from the device, unsent changes included. */
@@ -148,7 +148,7 @@ export class AccountManager {
     const api = this.startSession(tokens);
     const user =
       (await readStoredUser(storage)) ?? (await fetchCurrentUser(api));
-    await this.activate(user, api);
+    await this.activateAccount(user, api);
   }
 
   private startSession(tokens: AuthTokens): ApiClient {
@@ -166,7 +166,10 @@ export class AccountManager {
     return new ApiClient(this.options.apiUrl, session);
   }
 
-  private async activate(user: CurrentUser, api: ApiClient): Promise<void> {
+  private async activateAccount(
+    user: CurrentUser,
+    api: ApiClient,
+  ): Promise<void> {
     const {queryClient, storage} = this.options;
     this.userId = user.id;
     this.removeUserQueries();

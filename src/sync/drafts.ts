@@ -1,7 +1,8 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
+import {createTaskQueue} from '../utils/taskQueue';
 
-import {createTaskQueue, parseStoredValue, readValues} from './storage';
+import {parseStoredValue, readValues} from './storage';
 
 const zDraft = z.record(z.string(), z.unknown());
 

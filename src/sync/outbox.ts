@@ -3,11 +3,12 @@ import {nanoid} from 'nanoid';
 import {createStore} from 'zustand/vanilla';
 
 import type {ApiError} from '../services/apiError';
+import {createTaskQueue} from '../utils/taskQueue';
 import type {Write} from './definitions';
 import {migrateValue} from './migrations';
 import {findBlockedOperations, zOperation, type Operation} from './operation';
 import {getOperationDefinition, isOperationType} from './registry';
-import {createTaskQueue, parseStoredValue, readValues} from './storage';
+import {parseStoredValue, readValues} from './storage';
 
 type UnstampedOperation = Omit<Operation, 'sequence' | 'updatedAt'>;
 

@@ -1,11 +1,11 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
+import {createTaskQueue} from '../utils/taskQueue';
 
 import type {SnapshotDefinition} from './definitions';
 import {createStoredSchema} from './migrations';
 import {EMPTY_SNAPSHOT, type Snapshot} from './snapshot';
 import {
-  createTaskQueue,
   listKeys,
   parseStoredValue,
   readCachedValue,

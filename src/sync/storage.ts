@@ -52,16 +52,6 @@ export async function readCachedValue<Value>(
   return parseStoredValue(schema, await storage.getItem(key).catch(() => null));
 }
 
-/** Returns a function that runs asynchronous tasks one at a time, in call order. */
-export function createTaskQueue() {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return <Result>(task: () => Promise<Result>): Promise<Result> => {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  };
-}
-
 function splitIntoBatches(keys: string[]): string[][] {
   return Array.from(
     {length: Math.ceil(keys.length / KEY_BATCH_SIZE)},

@@ -85,7 +85,7 @@ export class SyncEngine {
     void this.sender.drain();
   }
 
-  /** Stops for good. Unsent operations stay in the storage. */
+  /** Stops permanently. Unsent operations stay in the storage. */
   async stop(): Promise<void> {
     this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
     this.sender.stop();
@@ -101,20 +101,20 @@ export class SyncEngine {
   /** Stores `write` at once, and sends it when the offer of Undo has ended. */
   async enqueueUndoable(write: Write): Promise<Undoable> {
     const operationId = nanoid();
-    const holdOperation = () =>
+    const delayOperation = () =>
       this.sender.setDelay(
         operationId,
         'undo',
         UNDO_DURATION_MS + UNDO_MARGIN_MS,
       );
-    holdOperation();
+    delayOperation();
     await this.outbox.add([{...write, id: operationId}]);
     return {
       undo: async () => {
         if (!this.sender.isUnsent(operationId)) {
           return false;
         }
-        holdOperation();
+        delayOperation();
         await this.discard(operationId);
         return true;
       },

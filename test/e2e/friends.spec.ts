@@ -1,6 +1,6 @@
 import {pressControl} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {makeFriends, sendFriendRequest} from './support/friends';
+import {createFriendship, sendFriendRequest} from './support/friends';
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
@@ -35,7 +35,7 @@ test('acceptance check 7: friends’ ratings', async ({
 }) => {
   const ann = await createAccount({name: 'ann'});
   const ben = await createAccount({name: 'ben', tier: 'pro'});
-  await makeFriends(ann, ben);
+  await createFriendship(ann, ben);
   const place = await ben.savePlace('karl fazer');
   const benPage = await openApp(ben, {path: `/places/${place.id}`});
   await pressControl(benPage, 'Log visit');
@@ -107,7 +107,7 @@ test('a friend’s save appears in the feed, and one tap saves it with its sourc
   openApp,
 }) => {
   const friend = await createAccount({name: 'maya'});
-  await makeFriends(account, friend);
+  await createFriendship(account, friend);
   const page = await openApp(account, {path: '/social'});
   await expect(page.getByText('Nothing new yet')).toBeVisible();
 

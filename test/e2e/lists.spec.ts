@@ -1,7 +1,7 @@
 import {createIdentity, getDevApi} from './support/account';
 import {pressControl} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {makeFriends} from './support/friends';
+import {createFriendship} from './support/friends';
 import {addCollaborator, createList, getItemNames} from './support/lists';
 
 const COLLABORATION_TIMEOUT_MS = 5000;
@@ -15,7 +15,7 @@ test('acceptance check 8: collaboration', async ({
     await createAccount({name: 'ann'}),
     await createAccount({name: 'ben'}),
   ];
-  await makeFriends(ann, ben);
+  await createFriendship(ann, ben);
   const annPage = await openApp(ann);
   const benPage = await openApp(ben, {
     apiUrl: secondApi.url,
@@ -66,7 +66,7 @@ test('ending a friendship closes the collaborator’s open list', async ({
   openApp,
 }) => {
   const friend = await createAccount();
-  await makeFriends(account, friend);
+  await createFriendship(account, friend);
   const list = await createList(account, ['kappeli']);
   await addCollaborator(account, list.id, friend);
   const page = await openApp(friend, {path: `/lists/${list.id}`});

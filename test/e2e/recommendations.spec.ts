@@ -1,13 +1,13 @@
 import {pressControl} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {makeFriends} from './support/friends';
+import {createFriendship} from './support/friends';
 
 test('a recommendation becomes a list that the group is invited to', async ({
   createAccount,
   openApp,
 }) => {
   const [account, friend] = [await createAccount(), await createAccount()];
-  await makeFriends(account, friend);
+  await createFriendship(account, friend);
   const place = await account.savePlace('karl fazer');
   await friend.savePlace('karl fazer');
   const page = await openApp(account);

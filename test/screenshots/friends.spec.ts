@@ -1,6 +1,6 @@
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
-import {makeFriends, sendFriendRequest} from '../e2e/support/friends';
+import {createFriendship, sendFriendRequest} from '../e2e/support/friends';
 import {captureScreen} from './support/captureScreen';
 import {LONG_USER_NAME} from './support/extremes';
 
@@ -52,7 +52,7 @@ test('friends’ ratings', async ({account, createAccount, openApp}) => {
   for (const [name, rating, scale] of ratings) {
     const friend = await createAccount({tier: 'pro'});
     await friend.api.patch('/me', {display_name: name});
-    await makeFriends(account, friend);
+    await createFriendship(account, friend);
     await friend.savePlace('karl fazer');
     if (rating) {
       await friend.logVisit(place, {rating, rating_scale: scale});
@@ -112,7 +112,7 @@ test('search context and secondary states', async ({
 }) => {
   const friend = await createAccount({name: 'maya', tier: 'pro'});
   await friend.api.patch('/me', {display_name: 'Maya Reyes'});
-  await makeFriends(account, friend);
+  await createFriendship(account, friend);
   await friend.logVisit(await friend.savePlace('karl fazer'), {
     rating: 8,
     rating_scale: 'ten',

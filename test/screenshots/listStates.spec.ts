@@ -1,7 +1,7 @@
 import {DEMO_POSITION} from '../../dev/standIns/location';
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
-import {makeFriends} from '../e2e/support/friends';
+import {createFriendship} from '../e2e/support/friends';
 import {addCollaborator, createList} from '../e2e/support/lists';
 import {captureScreen} from './support/captureScreen';
 import {
@@ -16,7 +16,7 @@ import {
 
 test('loading and failure', async ({account, createAccount, openApp}) => {
   const friend = await createAccount();
-  await makeFriends(account, friend);
+  await createFriendship(account, friend);
   const list = await createList(friend, ['vltava'], {visibility: 'friends'});
   const page = await openApp(account);
   await captureLoadingAndError(page, 'lists', /^\/lists$/, () =>
@@ -86,7 +86,7 @@ test('long names and many rows', async ({account, createAccount, openApp}) => {
     await friend.api.patch('/me', {
       display_name: index % 2 ? '山田 花子' : LONG_USER_NAME,
     });
-    await makeFriends(account, friend);
+    await createFriendship(account, friend);
     if (index < 5) {
       await addCollaborator(account, list.id, friend);
     }

@@ -1,6 +1,6 @@
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
-import {makeFriends} from '../e2e/support/friends';
+import {createFriendship} from '../e2e/support/friends';
 import {createList} from '../e2e/support/lists';
 import {captureScreen} from './support/captureScreen';
 import {LONG_LIST_NAME} from './support/extremes';
@@ -68,7 +68,7 @@ test('friends’ lists', async ({openApp, demoAccount}) => {
 });
 
 test('empty and offline', async ({openApp, account, createAccount}) => {
-  await makeFriends(account, await createAccount());
+  await createFriendship(account, await createAccount());
   const page = await openApp(account);
   await pressControl(page, 'Lists');
   await expect(page.getByText('Make your first list')).toBeVisible();

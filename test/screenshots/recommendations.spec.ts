@@ -1,6 +1,6 @@
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
-import {makeFriends} from '../e2e/support/friends';
+import {createFriendship} from '../e2e/support/friends';
 import {captureScreen} from './support/captureScreen';
 import {captureLoadingAndError} from './support/requestStates';
 
@@ -25,7 +25,7 @@ test('a group with places in common', async ({demoAccount, openApp}) => {
 
 test('a group with nothing in common', async ({createAccount, openApp}) => {
   const [account, friend] = [await createAccount(), await createAccount()];
-  await makeFriends(account, friend);
+  await createFriendship(account, friend);
   await friend.logVisit(await friend.savePlace('karl fazer'), {rating: 5});
   const page = await openApp(account);
   await openRecommendations(page);

@@ -1,6 +1,6 @@
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
-import {makeFriends, sendFriendRequest} from '../e2e/support/friends';
+import {createFriendship, sendFriendRequest} from '../e2e/support/friends';
 import {createList} from '../e2e/support/lists';
 import {captureScreen} from './support/captureScreen';
 import {
@@ -78,7 +78,7 @@ test('long and Japanese names', async ({createAccount, openApp}) => {
   await account.api.patch('/me', {display_name: LONG_USER_NAME});
   await friend.api.patch('/me', {display_name: LONG_USER_NAME});
   await requester.api.patch('/me', {display_name: '山田 花子'});
-  await makeFriends(account, friend);
+  await createFriendship(account, friend);
   await sendFriendRequest(requester, account);
   const list = await createList(friend, ['vltava'], {
     name: LONG_LIST_NAME,

@@ -1,6 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {getVisibleOrder, pressControl} from '../../../test/actions';
+import {
+  chooseMenuAction,
+  getVisibleOrder,
+  pressControl,
+} from '../../../test/actions';
 import {createPlace} from '../../../test/factories';
 import {renderSocialApp} from '../../../test/renderSocialApp';
 import {createFriendRating, createProfile} from '../../../test/socialFactories';
@@ -29,11 +33,6 @@ async function renderFriendProfile() {
   );
   await screen.findByText('Untried');
   return {...app, friend};
-}
-
-async function chooseMenuAction(name) {
-  await pressControl('More actions');
-  await pressControl(name);
 }
 
 test('Ranked orders the friend’s visited places by rating', async () => {

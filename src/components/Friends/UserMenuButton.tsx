@@ -11,7 +11,7 @@ export function UserMenuButton({user}: {user: UserProfile}) {
   const navigation = useNavigation();
   const {changeRelationship} = useRelationshipActions(user);
 
-  async function blockAndLeave() {
+  async function blockUserAndGoBack() {
     if ((await changeRelationship('block')) && navigation.isFocused()) {
       navigation.goBack();
     }
@@ -31,14 +31,14 @@ export function UserMenuButton({user}: {user: UserProfile}) {
         openReportForm({
           name: `@${user.handle}`,
           subject: {user_id: user.id},
-          onBlock: blockAndLeave,
+          onBlock: blockUserAndGoBack,
         }),
     },
     {
       label: t('moderation.block'),
       icon: 'cancel',
       isDestructive: true,
-      onPress: blockAndLeave,
+      onPress: blockUserAndGoBack,
     },
   ];
 

@@ -20,7 +20,7 @@ export function ImportOutcome({result, onContinue}: ImportOutcomeProps) {
   const {isFull, requireCapacity} = useSaveLimit();
   const remainingCount = result?.remaining_row_count ?? 0;
 
-  function describeExtras(): string {
+  function describeOtherCounts(): string {
     const keys = ['visit_count', 'list_count', 'tag_count'] as const;
     return joinDetails(
       ...keys.map(key =>
@@ -38,7 +38,7 @@ export function ImportOutcome({result, onContinue}: ImportOutcomeProps) {
             ? t('imports.result.title', {count: result.saved_place_count})
             : t('imports.result.upToDate')
         }
-        message={describeExtras()}>
+        message={describeOtherCounts()}>
         <View style={styles.notices}>
           {remainingCount > 0 && (
             <Banner

@@ -24,9 +24,9 @@ export function ImportScreen() {
 
   function chooseFile() {
     upload.mutate(undefined, {
-      onSuccess(started) {
-        if (started) {
-          navigation.navigate('ImportReview', {importId: started.id});
+      onSuccess(summary) {
+        if (summary) {
+          navigation.navigate('ImportReview', {importId: summary.id});
         }
       },
     });

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
+  chooseMenuAction,
   createRatedPlace,
   enterText,
   getVisibleOrder,
@@ -13,11 +14,6 @@ import {
 } from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
 import {OutboxSender} from '../../sync/outboxSender';
-
-async function chooseMenuAction(name) {
-  await pressControl('More actions');
-  await pressControl(name);
-}
 
 it('shows the address, note and source', async () => {
   await renderPlaceDetail(

@@ -46,10 +46,10 @@ export function GroupPicker({
 
   function getLabel(friend: UserSummary): string {
     const name = getFirstName(friend);
-    const hasNamesake = shownFriends.some(
+    const hasDuplicateName = shownFriends.some(
       other => other !== friend && getFirstName(other) === name,
     );
-    return hasNamesake ? `@${friend.handle}` : name;
+    return hasDuplicateName ? `@${friend.handle}` : name;
   }
 
   return (

@@ -23,7 +23,7 @@ export function SocialOverview() {
             {
               label: t('social.requestCount', {count: requestCount ?? 0}),
               value: requestCount,
-              onPress: () => navigation.navigate('FriendRequests'),
+              onPress: () => navigation.navigate('PendingRequests'),
             },
           ]}
         />

@@ -42,4 +42,4 @@ export * from './paging';
 export * from './refreshQueries';
 export * from './useAnnouncement';
 export * from './useSheetDraft';
-export {closeAllSheets, openSheet, useCloseSheet} from './sheetStore';
+export {openSheet, useCloseSheet} from './sheetStore';

@@ -13,7 +13,7 @@ import {
 import {RelationshipRow} from './RelationshipRow';
 import {useAddFriendAction} from './useAddFriendAction';
 
-export function FriendRequestsScreen() {
+export function PendingRequestsScreen() {
   const {t} = useTranslation();
   const addFriendAction = useAddFriendAction();
   const query = useFriendRequests();
