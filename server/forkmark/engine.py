@@ -1,11 +1,12 @@
 """The PostgreSQL connection pool."""
 
 import asyncio
-from functools import cached_property, partial
+from functools import cached_property
+from typing import Any
 
-import asyncpg
 from sqlalchemy import event
-from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.engine import AdaptedConnection, Dialect
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.pool import AsyncAdaptedQueuePool, PoolProxiedConnection
@@ -15,20 +16,8 @@ from forkmark.config import DatabaseSettings
 
 POOL_SIZE = 15
 TIMEOUT_SECONDS = 10
-
-
-async def _open_connection(settings: DatabaseSettings) -> asyncpg.Connection:
-    try:
-        # asyncpg parses the URL itself, so libpq parameters such as sslmode keep their meaning.
-        return await asyncpg.connect(
-            str(settings.database_url),
-            timeout=TIMEOUT_SECONDS,
-            # JIT compilation takes longer than any of our queries takes to run.
-            server_settings={"timezone": "UTC", "jit": "off"},
-        )
-    except OSError as error:
-        # An unknown host, a missing socket file and a host with several addresses raise OSError.
-        raise ConnectionError(str(error)) from error
+# The routes run about 200 distinct statements. The default of 100 would keep evicting them.
+PREPARED_STATEMENT_COUNT = 500
 
 
 class FairPool(AsyncAdaptedQueuePool):
@@ -57,7 +46,14 @@ class FairPool(AsyncAdaptedQueuePool):
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(_open_connection, settings),
+        connect_args={
+            # asyncpg parses the URL itself, so libpq parameters such as sslmode keep their meaning.
+            "dsn": str(settings.database_url),
+            "timeout": TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_COUNT,
+            # JIT compilation takes longer than any of our queries takes to run.
+            "server_settings": {"timezone": "UTC", "jit": "off"},
+        },
         poolclass=FairPool,
         pool_size=POOL_SIZE,
         max_overflow=0,
@@ -65,8 +61,19 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         # Bound parameters hold users' notes, which must stay out of logged errors.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "do_connect", _open_connection)
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     return engine
+
+
+def _open_connection(
+    dialect: Dialect, _record: object, arguments: list[Any], options: dict[str, Any]
+) -> DBAPIConnection:
+    try:
+        return dialect.connect(*arguments, **options)
+    except OSError as error:
+        # An unknown host, a missing socket file and a host with several addresses raise OSError.
+        raise ConnectionError(str(error)) from error
 
 
 def _reject_closed_connection(connection: AdaptedConnection, *_pool_arguments: object) -> None:
