@@ -1,12 +1,12 @@
 """Sign-in by e-mail code.
 
-Hashing and SMTP are slow, so they run outside any transaction: a burst of sign-ins then holds no
-database connection that other requests need.
+SMTP is slow, so it runs outside any transaction: a burst of sign-ins then holds no database
+connection that other requests need.
 """
 
 import asyncio
+import hmac
 import secrets
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 from pwdlib import PasswordHash
@@ -16,6 +16,7 @@ from sqlmodel import col, delete, update
 
 from forkmark.auth.models import SignInCode
 from forkmark.clock import get_current_time
+from forkmark.config import Settings
 from forkmark.database import Session, open_transaction
 from forkmark.errors import ApiError
 from forkmark.resources import Resources
@@ -24,9 +25,9 @@ CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
 ADDRESS_RATE_LIMIT = "5/10 minutes;20/day"
 
-# OWASP's minimum Argon2id cost. Two threads bound the CPU and memory that sign-ins can take.
-_code_hasher = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19_456, parallelism=1)])
-_hashing_executor = ThreadPoolExecutor(max_workers=2)
+# No practical Argon2 cost protects a million possible codes from someone who can read the table.
+# The pepper in `_add_pepper` does, so the cost can be low enough to run on the event loop.
+_code_hasher = PasswordHash([Argon2Hasher(time_cost=1, memory_cost=1024, parallelism=1)])
 # A burst of sign-ins waits here, instead of ahead of other requests for a database connection.
 _sign_in_semaphore = asyncio.Semaphore(2)
 
@@ -41,10 +42,9 @@ async def send_code(resources: Resources, email: str) -> None:
     async with _sign_in_semaphore:
         await resources.rate_limiter.enforce(ADDRESS_RATE_LIMIT, "code-request-address", email)
         code = f"{secrets.randbelow(1_000_000):06}"
-        loop = asyncio.get_running_loop()
         values = SignInCode(
             email=email,
-            code_hash=await loop.run_in_executor(_hashing_executor, _code_hasher.hash, code),
+            code_hash=_code_hasher.hash(_add_pepper(resources.settings, code)),
             expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
         ).model_dump()
         async with open_transaction(resources) as session:
@@ -66,8 +66,7 @@ async def redeem_code(resources: Resources, session: Session, email: str, code: 
     """Consume the code in `session`, which must not have started its transaction yet."""
     async with _sign_in_semaphore:
         code_hash = await _reserve_attempt(resources, email)
-        loop = asyncio.get_running_loop()
-        if not await loop.run_in_executor(_hashing_executor, _code_hasher.verify, code, code_hash):
+        if not _code_hasher.verify(_add_pepper(resources.settings, code), code_hash):
             raise ApiError(
                 "code_incorrect", "That code isn’t right. Check the e-mail and try again."
             )
@@ -78,6 +77,12 @@ async def redeem_code(resources: Resources, session: Session, email: str, code: 
         )
     if result.rowcount == 0:
         raise ExpiredCodeError
+
+
+def _add_pepper(settings: Settings, code: str) -> str:
+    """An HMAC of `code` with the server's secret, which is not in the database."""
+    key = settings.jwt_secret.get_secret_value().encode()
+    return hmac.digest(key, f"sign-in-code:{code}".encode(), "sha256").hex()
 
 
 async def _reserve_attempt(resources: Resources, email: str) -> str:

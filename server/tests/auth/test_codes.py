@@ -3,6 +3,7 @@ import re
 from uuid import uuid4
 
 import pytest
+from pwdlib import PasswordHash
 from sqlmodel import select, update
 
 from forkmark.auth.models import SignInCode
@@ -58,6 +59,14 @@ async def test_only_an_argon2_hash_is_stored(factory, email, request_code):
     result = await factory.execute_statement(select(SignInCode).where(SignInCode.email == email))
 
     assert result.one().code_hash.startswith("$argon2id$")
+
+
+async def test_stored_hash_does_not_confirm_a_guessed_code(factory, email, request_code):
+    code = await request_code(email)
+
+    result = await factory.execute_statement(select(SignInCode).where(SignInCode.email == email))
+
+    assert not PasswordHash.recommended().verify(code, result.one().code_hash)
 
 
 async def test_code_works_once_under_concurrency(client, email, request_code):
