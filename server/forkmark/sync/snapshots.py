@@ -10,8 +10,17 @@ from typing import Annotated, Any
 
 from fastapi import Header, Response
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal_column
+from sqlalchemy import (
+    ColumnElement,
+    FunctionElement,
+    Label,
+    SQLColumnExpression,
+    func,
+    literal_column,
+)
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.compiler import compiles
+from sqlalchemy.sql.compiler import SQLCompiler
 
 from forkmark.tables import Table
 
@@ -25,15 +34,30 @@ SNAPSHOT_RESPONSES: dict[int | str, dict[str, Any]] = {
 }
 
 
+class JsonObject(FunctionElement[Any]):
+    """A JSON object of labelled expressions: faster and more compact than `json_build_object`."""
+
+    inherit_cache = True
+
+
+@compiles(JsonObject)
+def _compile_json_object(element: JsonObject, compiler: SQLCompiler, **options: Any) -> str:
+    # Written as text, so that subqueries among the fields still correlate to the enclosing query.
+    fields = ", ".join(
+        f'{compiler.process(field, **options)} AS "{field.name}"' for field in element.clauses
+    )
+    return f"(SELECT to_json(fields) FROM (SELECT {fields}) AS fields)"
+
+
 def build_json_object(
     schema: type[BaseModel], table: type[Table], **expressions: SQLColumnExpression[Any]
 ) -> ColumnElement[Any]:
     """A JSON object with `schema`'s fields, each from `expressions` or else `table`'s column."""
-    arguments: list[SQLColumnExpression[Any]] = []
-    for name in schema.model_fields:
-        value = expressions[name] if name in expressions else getattr(table, name)
-        arguments += [literal_column(f"'{name}'"), value]
-    return func.json_build_object(*arguments)
+    fields: list[Label[Any]] = [
+        (expressions[name] if name in expressions else getattr(table, name)).label(name)
+        for name in schema.model_fields
+    ]
+    return JsonObject(*fields)
 
 
 def build_json_array(element: Any, *order: Any) -> ColumnElement[Any]:
