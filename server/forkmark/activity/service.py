@@ -28,17 +28,21 @@ async def record_save_activity(session: Session, saved_place: SavedPlace) -> Non
     await record_activity(session, activity)
 
 
+async def record_rating_activity(session: Session, saved_place: SavedPlace, visit: Visit) -> None:
+    activity = Activity(
+        actor_id=saved_place.user_id,
+        type=ActivityType.RATED,
+        saved_place_id=saved_place.id,
+        visit_id=visit.id,
+        created_at=visit.updated_at,
+    )
+    await record_activity(session, activity)
+
+
 async def update_rating_activity(session: Session, saved_place: SavedPlace, visit: Visit) -> None:
     """Keep one activity for a visit while it has a rating, and none otherwise."""
     existing = (await session.exec(select(Activity).where(Activity.visit_id == visit.id))).first()
     if existing and visit.rating is None:
         await session.delete(existing)
     elif not existing and visit.rating is not None:
-        activity = Activity(
-            actor_id=saved_place.user_id,
-            type=ActivityType.RATED,
-            saved_place_id=saved_place.id,
-            visit_id=visit.id,
-            created_at=visit.updated_at,
-        )
-        await record_activity(session, activity)
+        await record_rating_activity(session, saved_place, visit)

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlmodel import select
 
-from forkmark.activity.service import update_rating_activity
+from forkmark.activity.service import record_rating_activity, update_rating_activity
 from forkmark.database import Session
 from forkmark.errors import ConflictError, NotFoundError
 from forkmark.reminders.review import schedule_review_reminder
@@ -35,9 +35,10 @@ async def log_visit(session: Session, user: User, body: VisitCreate) -> SavedPla
         created_at=body.updated_at,
     )
     session.add(visit)
-    saved_place.status = SavedPlaceStatus.VISITED
-    await update_rating_activity(session, saved_place, visit)
+    if visit.rating is not None:
+        await record_rating_activity(session, saved_place, visit)
     await _apply_visit_change(session, user, saved_place)
+    saved_place.status = SavedPlaceStatus.VISITED
     await schedule_review_reminder(session, user, saved_place, body.updated_at)
     return saved_place
 
