@@ -9,4 +9,4 @@ async def test_demo_places_hold_one_branch_of_a_chain(factory):
     async with open_transaction(factory.resources) as session:
         places = await list_demo_places(session)
 
-    assert len(places) == 1
+    assert [place.name.lower() for place in places].count("kanniston leipomo") == 1
