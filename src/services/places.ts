@@ -1,6 +1,6 @@
 import type {
   AreaResponse,
-  CityResponse,
+  CityMatch,
   PlaceCreate,
   PlacePatch,
 } from '../types/api';
@@ -63,7 +63,7 @@ export async function searchCities(
   api: ApiClient,
   text: string,
   signal: AbortSignal,
-): Promise<CityResponse[]> {
+): Promise<CityMatch[]> {
   const body = await api.fetchJson(zCityCollection, {
     url: '/places/cities',
     params: {q: text},

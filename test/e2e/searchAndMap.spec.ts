@@ -49,7 +49,7 @@ test('Near… searches another city', async ({openApp, account}) => {
   const page = await openSearch(openApp, account);
   await pressControl(page, 'Near Helsinki');
   await page.getByRole('searchbox', {name: 'Search cities'}).fill('montevideo');
-  await pressControl(page, /^Montevideo.*UY/);
+  await pressControl(page, /^Montevideo.*Uruguay/);
 
   await searchFor(page, 'mcdonalds');
 

@@ -1,6 +1,6 @@
 import type {
   AreaResponse,
-  CityResponse,
+  CityMatch,
   PlaceCreate,
   PlacePatch,
 } from '../../src/types/api';
@@ -11,15 +11,19 @@ import {createPlace} from '../factories';
 import {createErrorResponse, createSnapshotResponse} from './http';
 import type {InMemoryServer} from './InMemoryServer';
 
-export const HELSINKI: CityResponse = {
+export const HELSINKI: CityMatch = {
   name: 'Helsinki',
   country_code: 'FI',
+  region: 'Finland',
+  population: 658864,
   lat: 60.17,
   lng: 24.935,
 };
-export const LISBON: CityResponse = {
+export const LISBON: CityMatch = {
   name: 'Lisbon',
   country_code: 'PT',
+  region: 'Portugal',
+  population: 517802,
   lat: 38.725,
   lng: -9.15,
 };

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy.dialects.postgresql import TSQUERY
-from sqlmodel import case, cast, col, select, text
+from sqlmodel import BigInteger, case, cast, col, select, text
 
 from forkmark.database import Session
 from forkmark.places.city_naming import MAX_CITY_DISTANCE_M, CityEntry, choose_city
@@ -17,6 +17,8 @@ MAX_TERM_LENGTH = 100
 MIN_ALTERNATE_PREFIX_BYTES = 4
 # A match in the city's own name outranks one in an alternate name of a city this many times larger.
 OWN_NAME_WEIGHT = 20
+# Keeps Paris, Texas above the districts of Paris, whose names start with the city's.
+EXACT_NAME_WEIGHT = 400
 
 
 def create_city_term(name: str) -> str:
@@ -29,11 +31,15 @@ async def search_cities(session: Session, query: str) -> Sequence[City]:
     if not term:
         return []
     has_name_prefix = col(City.search_name).startswith(term)
-    weight = case((has_name_prefix, OWN_NAME_WEIGHT), else_=1)
+    weight = case(
+        (col(City.search_name) == term, EXACT_NAME_WEIGHT),
+        (has_name_prefix, OWN_NAME_WEIGHT),
+        else_=1,
+    )
     statement = (
         select(City)
         .where(col(City.search_terms).bool_op("@@")(cast(f"{term}:*", TSQUERY)))
-        .order_by((col(City.population) * weight).desc())
+        .order_by((cast(col(City.population), BigInteger) * weight).desc())
         .limit(MAX_CITY_COUNT)
     )
     if len(term.encode()) < MIN_ALTERNATE_PREFIX_BYTES:

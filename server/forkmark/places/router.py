@@ -8,10 +8,12 @@ from forkmark.database import SessionDep
 from forkmark.errors import InvalidInputError
 from forkmark.places import cities, nearby, user_places
 from forkmark.places.geo import MAX_DISTANCE_M, Position, create_position
+from forkmark.places.regions import format_region
 from forkmark.places.schemas import (
     INCOMPLETE_POSITION_MESSAGE,
     AreaResponse,
     CityCollection,
+    CityMatch,
     CityResponse,
     Latitude,
     Longitude,
@@ -78,7 +80,19 @@ async def describe_area(
 @router.get("/cities")
 async def search_cities(q: QueryText, session: SessionDep, _user: CurrentUser) -> CityCollection:
     """The cities with a name, in any language, that starts with `q`."""
-    return CityCollection.model_validate({"items": await cities.search_cities(session, q)})
+    return CityCollection(
+        items=[
+            CityMatch(
+                name=city.name,
+                country_code=city.country_code,
+                lat=city.lat,
+                lng=city.lng,
+                region=format_region(city.country_code, city.region_code),
+                population=city.population,
+            )
+            for city in await cities.search_cities(session, q)
+        ]
+    )
 
 
 @router.post("", status_code=201, responses=REPEATED_WRITE_RESPONSES)

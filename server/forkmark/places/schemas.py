@@ -82,7 +82,12 @@ class CityResponse(ResponseModel):
     lng: float
 
 
-class CityCollection(Collection[CityResponse]):
+class CityMatch(CityResponse):
+    region: str = Field(description="The country, after the state in the US.")
+    population: int
+
+
+class CityCollection(Collection[CityMatch]):
     pass
 
 

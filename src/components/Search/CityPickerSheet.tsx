@@ -3,11 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../context/PlatformProvider';
 import {useCitySearch} from '../../hooks/useCitySearch';
+import {useUserPosition} from '../../hooks/useUserPosition';
 import {spacing} from '../../theme';
-import type {CityResponse} from '../../types/api';
+import type {CityMatch, CityResponse} from '../../types/api';
+import {formatDistance, getDistanceMeters} from '../../utils/distance';
 import {
   AppText,
   Banner,
+  joinDetails,
   ListRow,
   SearchField,
   Sheet,
@@ -72,9 +75,19 @@ interface CityResultsProps {
   onSelect(city: CityResponse): void;
 }
 
+function hasNamesakeInRegion(city: CityMatch, cities: CityMatch[]): boolean {
+  return cities.some(
+    other =>
+      other !== city &&
+      other.name === city.name &&
+      other.region === city.region,
+  );
+}
+
 function CityResults({text, onSelect}: CityResultsProps) {
   const {t} = useTranslation();
   const {data: cities, error, refetch} = useCitySearch(text);
+  const {position} = useUserPosition();
 
   if (cities === undefined) {
     return error ? (
@@ -98,7 +111,16 @@ function CityResults({text, onSelect}: CityResultsProps) {
       key={`${city.name},${city.lat},${city.lng}`}
       icon="city-variant-outline"
       title={city.name}
-      value={city.country_code}
+      subtitle={joinDetails(
+        city.region,
+        hasNamesakeInRegion(city, cities)
+          ? t('search.population', {count: city.population})
+          : null,
+      )}
+      value={
+        position ? formatDistance(getDistanceMeters(position, city)) : undefined
+      }
+      trailing={null}
       onPress={() => onSelect(city)}
     />
   ));

@@ -184,3 +184,28 @@ describe('offline', () => {
     expect(screen.getByText('Ekberg')).toBeVisible();
   });
 });
+
+describe('the city picker', () => {
+  async function renderCityMatches(items) {
+    const {server} = await renderSearch();
+    server.on('GET /places/cities', () => ({items}));
+    await pressControl('Near Helsinki');
+    await enterText('Search cities', 'lis');
+  }
+
+  it('tells same-named cities apart by their region', async () => {
+    await renderCityMatches([
+      LISBON,
+      {...LISBON, lat: 44, region: 'Maine, United States'},
+    ]);
+
+    expect(await screen.findByText('Portugal')).toBeVisible();
+    expect(screen.getByText('Maine, United States')).toBeVisible();
+  });
+
+  it('adds the population where the region is the same too', async () => {
+    await renderCityMatches([LISBON, {...LISBON, lat: 41, population: 900}]);
+
+    expect(await screen.findByText('Portugal · Population 900')).toBeVisible();
+  });
+});

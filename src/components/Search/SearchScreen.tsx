@@ -1,8 +1,9 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSearchArea} from '../../hooks/useSearchArea';
-import {categoryStyles} from '../../theme';
+import {categoryStyles, spacing} from '../../theme';
 import type {CityResponse} from '../../types/api';
 import type {Category} from '../../types/models';
 import {Chip, ChipBar, Screen, SearchField, StackHeader} from '../shared';
@@ -32,15 +33,17 @@ export function SearchScreen({
 
   return (
     <Screen isKeyboardAvoiding>
-      <StackHeader hasDivider={false}>
-        <SearchField
-          autoFocus
-          placeholder={t('search.placeholder')}
-          maxLength={MAX_SEARCH_LENGTH}
-          value={text}
-          onChangeText={setText}
-        />
-      </StackHeader>
+      <View style={styles.header}>
+        <StackHeader hasDivider={false}>
+          <SearchField
+            autoFocus
+            placeholder={t('search.placeholder')}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={text}
+            onChangeText={setText}
+          />
+        </StackHeader>
+      </View>
       <ChipBar>
         <AreaChip {...areaChipProps} />
         {searchText === '' &&
@@ -65,3 +68,5 @@ export function SearchScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({header: {paddingTop: spacing.sm}});
