@@ -4,6 +4,7 @@ import {useTags} from '../../hooks/useTags';
 import {useTheme} from '../../theme';
 import {tagColors} from '../../theme/tagColors';
 import {ChoiceChips, type Choice} from '../Filters/ChoiceChips';
+import {useMergedTagReplacement} from './useMergedTagReplacement';
 
 interface TagChoicesProps {
   value: string[];
@@ -17,6 +18,7 @@ export function TagChoices(props: TagChoicesProps) {
   const {t} = useTranslation();
   const {scheme} = useTheme();
   const {tags} = useTags();
+  useMergedTagReplacement(tags, props.value, props.onChange);
 
   function getChoice(tagId: string): Choice {
     const tag = tags.find(({id}) => id === tagId);

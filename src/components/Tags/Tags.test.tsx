@@ -49,6 +49,24 @@ describe('the Save sheet', () => {
     expect(getSave().tag_ids).toEqual([terrace.id]);
   });
 
+  it('selects the existing tag that a new tag was merged into', async () => {
+    const {server, tags} = await renderSaveSheet(place);
+    const existingTag = createTag('Late night');
+    server.on('POST /tags', () => {
+      tags.set(existingTag.id, existingTag);
+      return existingTag;
+    });
+    const respond = server.delayNextResponse('POST /tags');
+    await submitNewTag('late NIGHT');
+
+    await act(async () => respond());
+
+    expect(
+      await screen.findByRole('button', {name: 'Late night', selected: true}),
+    ).toBeVisible();
+    expect(screen.queryByText('Deleted tag')).toBeNull();
+  });
+
   it('changes the tags of a saved place', async () => {
     const {getSave} = await renderSaveSheet(tagged.place);
 
