@@ -1,13 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../../context/PlatformProvider';
 import type {SmartListMatches} from '../../hooks/useSmartLists';
-import {EmptyState, SkeletonList} from '../shared';
+import {EmptyState, SkeletonList, type ButtonProps} from '../shared';
 
 /** Says why a Smart List shows no place: nothing matches, or the position is unknown. */
 export function NoSmartListMatches({
   result: {matches, status},
+  editAction,
 }: {
   result: SmartListMatches;
+  editAction: ButtonProps;
 }) {
   const {t} = useTranslation();
   const {links} = usePlatform();
@@ -18,6 +20,11 @@ export function NoSmartListMatches({
         icon="auto-fix"
         title={t('smartLists.emptyTitle')}
         message={t('smartLists.emptyMessage')}
+        action={{
+          ...editAction,
+          label: t('smartLists.changeRules'),
+          variant: 'secondary',
+        }}
       />
     );
   }

@@ -107,7 +107,7 @@ function SmartListContent({list}: {list: SmartList}) {
         ) : (
           <ScrollContent isFullBleed>
             <View style={styles.summary}>{summary}</View>
-            <NoSmartListMatches result={result} />
+            <NoSmartListMatches result={result} editAction={editAction} />
           </ScrollContent>
         )}
       </SavedPlacesBoundary>

@@ -66,6 +66,18 @@ function createDeniedLocation() {
 }
 
 describe('the editor', () => {
+  it('orders a radius that is no preset among the presets', async () => {
+    const radius = Math.round(3 * getDistanceUnitMeters());
+    await renderSmartList({radius_m: radius});
+
+    await pressControl('Edit rules');
+
+    const labels = screen
+      .getAllByText(/^\d+ (mi|km)$/)
+      .map(text => parseInt(text.props.children, 10));
+    expect(labels).toEqual([1, 2, 3, 5, 10, 25]);
+  });
+
   it('stores every rule in a private list', async () => {
     const {lists} = await renderLists();
     await pressControl(/New Smart List/);

@@ -21,6 +21,13 @@ export function SmartRuleFields({rules, onChange}: SmartRuleFieldsProps) {
   const {t} = useTranslation();
   const {savedPlaces} = useSavedPlaces();
   const unitMeters = getDistanceUnitMeters();
+  const selectedRadii = rules.radius_m === null ? [] : [rules.radius_m];
+  // A radius that was chosen in other units is none of the presets.
+  const radiusOptions = RADIUS_OPTIONS.map(radius =>
+    Math.round(radius * unitMeters),
+  )
+    .concat(selectedRadii)
+    .sort((a, b) => a - b);
 
   return (
     <>
@@ -45,11 +52,10 @@ export function SmartRuleFields({rules, onChange}: SmartRuleFieldsProps) {
       </View>
       <Section label={t('smartLists.form.distance')}>
         <ChoiceChips
-          options={RADIUS_OPTIONS.map(radius =>
-            Math.round(radius * unitMeters),
-          )}
-          value={rules.radius_m === null ? [] : [rules.radius_m]}
+          options={radiusOptions}
+          value={selectedRadii}
           onChange={radii => onChange({radius_m: radii.at(-1) ?? null})}
+          getKey={radius => formatDistance(radius)}
           getChoice={radius => ({label: formatDistance(radius)})}
         />
       </Section>
