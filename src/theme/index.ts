@@ -1,5 +1,6 @@
 export * from './categories';
 export * from './colors';
+export * from './largeText';
 export * from './metrics';
 export * from './theme';
 export * from './typography';

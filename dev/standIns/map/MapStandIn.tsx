@@ -115,7 +115,10 @@ export function MapStandIn(props: MapViewProps) {
             </Pressable>
           );
         })}
-        <AppText color="textSecondary" style={styles.credit}>
+        <AppText
+          color="textSecondary"
+          allowFontScaling={false}
+          style={styles.credit}>
           {STREET_MAP_CREDIT}
         </AppText>
       </View>

@@ -93,6 +93,6 @@ export function FiltersSheet({
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: spacing.sm},
-  apply: {flex: 1},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  apply: {flexGrow: 1, flexShrink: 1},
 });

@@ -47,7 +47,7 @@ export function PaywallScreen({route}: PaywallScreenProps) {
   const heading = (
     <View style={styles.heading}>
       <Badge label={t('pro.badge')} style={styles.badge} />
-      <AppText role="heading" variant="tabTitle" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="tabTitle">
         {isPro ? t('pro.active.title') : t('pro.title')}
       </AppText>
       <AppText color="textSecondary">

@@ -5,7 +5,7 @@ import {useFilteredPlaces} from '../../hooks/useFilteredPlaces';
 import {useProAccess} from '../../hooks/useProAccess';
 import {useTags} from '../../hooks/useTags';
 import {useUserPosition} from '../../hooks/useUserPosition';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import type {SavedPlace} from '../../types/models';
 import {sortSavedPlaces, type SortOrder} from '../../utils/sorting';
 import {filterByText} from '../../utils/textFilter';
@@ -30,6 +30,7 @@ export function SavedPlaceBrowser({
   hasFloatingButton,
 }: SavedPlaceBrowserProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {isPro} = useProAccess();
   const {tags} = useTags();
   const [filter, setFilter] = useProFilter();
@@ -60,7 +61,9 @@ export function SavedPlaceBrowser({
     <>
       <SearchField
         icon="text-search"
-        placeholder={t('savedPlaces.find')}
+        placeholder={
+          isLargeText ? t('savedPlaces.findShort') : t('savedPlaces.find')
+        }
         value={text}
         onChangeText={setText}
         style={styles.findField}

@@ -10,7 +10,11 @@ export function SavedPlacesBoundary({children}: {children: ReactNode}) {
     return <SkeletonList />;
   }
   return error ? (
-    <ErrorState message={error.message} onRetry={refresh} />
+    <ErrorState
+      icon={error.isConnectionError ? 'cloud-off-outline' : undefined}
+      message={error.message}
+      onRetry={refresh}
+    />
   ) : (
     children
   );

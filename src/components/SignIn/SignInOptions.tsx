@@ -5,15 +5,17 @@ import {usePlatform} from '../../context/PlatformProvider';
 import {spacing} from '../../theme';
 import {LegalConsent} from '../Legal/LegalLinks';
 import {Button} from '../shared';
+import {useToastClearance} from '../shared/useToastClearance';
 import {AppleSignInButton} from './AppleSignInButton';
 
 export function SignInOptions() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {appleSignIn} = usePlatform();
+  const handleLayout = useToastClearance();
 
   return (
-    <View style={styles.options}>
+    <View onLayout={handleLayout} style={styles.options}>
       {appleSignIn.isSupported && <AppleSignInButton />}
       <Button
         label={t('signIn.welcome.continueWithEmail')}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAuth} from '../../hooks/useAuth';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import {
   ALL_EDGES,
   AppText,
@@ -16,6 +16,7 @@ import {WelcomeIllustration} from './WelcomeIllustration';
 export function WelcomeScreen() {
   const {t} = useTranslation();
   const {isSessionExpired, isAccountDeleted} = useAuth();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen edges={ALL_EDGES}>
@@ -30,15 +31,21 @@ export function WelcomeScreen() {
           <ForkmarkMark />
           <AppText variant="heading">{t('common.appName')}</AppText>
         </View>
-        <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="headline">
           {t('signIn.welcome.headline')}
         </AppText>
         <AppText variant="lead" color="textSecondary">
           {t('signIn.welcome.subhead')}
         </AppText>
-        <WelcomeIllustration />
+        {isLargeText ? (
+          <View style={styles.scrollingOptions}>
+            <SignInOptions />
+          </View>
+        ) : (
+          <WelcomeIllustration />
+        )}
       </ScrollContent>
-      <SignInOptions />
+      {!isLargeText && <SignInOptions />}
     </Screen>
   );
 }
@@ -50,6 +57,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: 0,
   },
+  // SignInOptions has its own gutter.
+  scrollingOptions: {marginTop: 'auto', marginHorizontal: -spacing.lg},
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

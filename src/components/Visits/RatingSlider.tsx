@@ -26,12 +26,7 @@ export function RatingSlider({value, onChange, caption}: RatingSliderProps) {
 
   return (
     <View>
-      <AppText
-        aria-hidden
-        variant="score"
-        color={color}
-        align="center"
-        maxFontSizeMultiplier={1.2}>
+      <AppText aria-hidden variant="score" color={color} align="center">
         {value ?? '–'}
       </AppText>
       {caption}

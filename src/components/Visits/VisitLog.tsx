@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import type {Place, SavedPlace, Visit} from '../../types/models';
 import {formatCalendarDate, parseCalendarDate} from '../../utils/calendarDate';
 import {OwnRating} from '../SavedPlaces/OwnRating';
@@ -41,8 +41,10 @@ export function VisitLog({
 
 function VisitCard({place, visit}: {place: Place; visit: Visit}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const date = parseCalendarDate(visit.visited_on);
   const isThisYear = date.getFullYear() === new Date().getFullYear();
+  const rating = <OwnRating rating={visit.rating} scale={visit.rating_scale} />;
 
   return (
     <Card
@@ -54,7 +56,11 @@ function VisitCard({place, visit}: {place: Place; visit: Visit}) {
         aria-label={formatCalendarDate(visit.visited_on)}
         style={styles.date}>
         <AppText variant="sectionLabel" color="primary">
-          {date.toLocaleDateString(undefined, {month: 'short'})}
+          {/* The day and year below are Gregorian, whatever the locale's calendar. */}
+          {date.toLocaleDateString(undefined, {
+            month: 'short',
+            calendar: 'gregory',
+          })}
         </AppText>
         <AppText variant="heading">{date.getDate()}</AppText>
         {!isThisYear && (
@@ -63,12 +69,13 @@ function VisitCard({place, visit}: {place: Place; visit: Visit}) {
           </AppText>
         )}
       </View>
-      <AppText
-        color={visit.note ? 'text' : 'textSecondary'}
-        style={styles.note}>
-        {visit.note ?? t('visits.noNote')}
-      </AppText>
-      <OwnRating rating={visit.rating} scale={visit.rating_scale} />
+      <View style={styles.lines}>
+        {isLargeText && rating}
+        <AppText color={visit.note ? 'text' : 'textSecondary'}>
+          {visit.note ?? t('visits.noNote')}
+        </AppText>
+      </View>
+      {!isLargeText && rating}
     </Card>
   );
 }
@@ -76,5 +83,5 @@ function VisitCard({place, visit}: {place: Place; visit: Visit}) {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   date: {minWidth: 44, alignItems: 'center'},
-  note: {flex: 1},
+  lines: {flex: 1},
 });

@@ -59,7 +59,7 @@ export function useVisitForm(place: Place, visit: Visit | undefined) {
       );
     } else {
       await logVisit(place, input);
-      showToast({message: t('visits.logged')});
+      showToast({message: t('visits.logged'), entityId: place.id});
     }
   });
 

@@ -1,5 +1,6 @@
 import {Text, type TextProps} from 'react-native';
 import {
+  getMaxFontScale,
   typography,
   useTheme,
   type ColorName,
@@ -22,7 +23,7 @@ export function AppText({
   const {colors} = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

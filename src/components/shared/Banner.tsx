@@ -1,5 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {radii, spacing, tones, useTheme, type Tone} from '../../theme';
+import {
+  radii,
+  spacing,
+  tones,
+  useIsLargeText,
+  useTheme,
+  type Tone,
+} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -23,6 +30,7 @@ export function Banner({
 }: BannerProps) {
   const {colors} = useTheme();
   const {foreground, background} = tones[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
 
   return (
@@ -30,15 +38,16 @@ export function Banner({
       style={[
         styles.banner,
         isRounded && styles.rounded,
+        isLargeText && styles.wrapping,
         {backgroundColor: colors[background]},
       ]}>
-      <Icon name={icon} size={18} color={foreground} />
+      {!isLargeText && <Icon name={icon} size={18} color={foreground} />}
       <AppText
         role="alert"
         aria-live="polite"
         variant="label"
         color={foreground}
-        style={styles.message}>
+        style={isLargeText ? styles.wrappingMessage : styles.message}>
         {message}
       </AppText>
       {action && (
@@ -62,5 +71,8 @@ const styles = StyleSheet.create({
   },
   rounded: {paddingHorizontal: spacing.md, borderRadius: radii.input},
   message: {flex: 1},
+  // The action moves below a message that it would otherwise squeeze.
+  wrapping: {flexWrap: 'wrap', rowGap: 0},
+  wrappingMessage: {flexGrow: 1, flexShrink: 1},
   action: {fontWeight: '700', textDecorationLine: 'underline'},
 });

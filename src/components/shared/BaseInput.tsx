@@ -1,5 +1,5 @@
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
-import {useTheme} from '../../theme';
+import {spacing, useTheme} from '../../theme';
 
 /** The themed text input inside TextField and SearchField. */
 export function BaseInput({style, ...inputProps}: TextInputProps) {
@@ -22,7 +22,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
-    padding: 0,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: 0,
     fontSize: 15,
     // The surrounding field draws the focus indicator.
     outlineWidth: 0,

@@ -3,6 +3,7 @@ import {
   getHitSlop,
   radii,
   spacing,
+  useIsLargeText,
   useTheme,
   type ColorName,
 } from '../../theme';
@@ -62,6 +63,7 @@ export function Button({
   const {colors} = useTheme();
   const {fill, content, border} = variants[variant];
   const {minHeight, paddingHorizontal, iconSize, text} = sizes[size];
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -77,6 +79,7 @@ export function Button({
           backgroundColor: colors[fill],
           borderColor: colors[border],
         },
+        isLargeText && styles.largeTextButton,
         variant === 'text' && styles.textButton,
         style,
       ]}
@@ -85,7 +88,11 @@ export function Button({
       {icon && !isLoading && (
         <Icon name={icon} size={iconSize} color={content} />
       )}
-      <AppText variant={text} color={content} style={styles.label}>
+      <AppText
+        variant={text}
+        color={content}
+        maxFontSizeMultiplier={1.8}
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -102,6 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
+  largeTextButton: {paddingVertical: spacing.sm, paddingHorizontal: 14},
   textButton: {paddingHorizontal: 0},
   label: {flexShrink: 1, fontWeight: '700', textAlign: 'center'},
 });

@@ -1,11 +1,18 @@
 import type {PropsWithChildren} from 'react';
 import {ScrollView, View} from 'react-native';
-import {createStyles, getHitSlop, radii, spacing} from '../../theme';
+import {
+  createStyles,
+  getHitSlop,
+  radii,
+  spacing,
+  useIsLargeText,
+} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
 
 const HEIGHT = 32;
+const MAX_WIDTH = 280;
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -30,7 +37,13 @@ export function Chip({
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'text';
   const iconName = isLocked ? 'lock-outline' : icon;
-  const chipStyle = [styles.chip, isSelected && styles.selected, style];
+  const maxWidth = useIsLargeText() ? ('100%' as const) : MAX_WIDTH;
+  const chipStyle = [
+    styles.chip,
+    {maxWidth},
+    isSelected && styles.selected,
+    style,
+  ];
   const content = (
     <>
       {iconName && (
@@ -93,7 +106,7 @@ const useStyles = createStyles(({colors}) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: HEIGHT,
-    maxWidth: 280,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,

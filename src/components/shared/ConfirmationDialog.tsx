@@ -105,7 +105,7 @@ const useStyles = createStyles(({colors}) => ({
   },
   dialog: {
     width: '100%',
-    maxWidth: 320,
+    maxWidth: 342,
     gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.sheet,

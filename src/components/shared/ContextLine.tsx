@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing, tones, type Tone} from '../../theme';
+import {spacing, tones, useIsLargeText, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 
@@ -15,18 +15,19 @@ export function ContextLine({
   icon,
   text,
   tone = 'neutral',
-  numberOfLines = 1,
+  numberOfLines,
 }: ContextLineProps) {
   const color = tones[tone].foreground;
+  const defaultLineCount = useIsLargeText() ? 2 : 1;
   return (
     <View style={styles.line}>
       <View style={styles.icon}>
-        <Icon name={icon} size={14} color={color} />
+        <Icon isInline name={icon} size={14} color={color} />
       </View>
       <AppText
         variant="captionStrong"
         color={color}
-        numberOfLines={numberOfLines}
+        numberOfLines={numberOfLines ?? defaultLineCount}
         style={styles.text}>
         {text}
       </AppText>

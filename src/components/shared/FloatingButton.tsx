@@ -1,6 +1,7 @@
 import {createStyles, radii, shadows, spacing} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
+import {useToastClearance} from './useToastClearance';
 
 interface FloatingButtonProps {
   label: string;
@@ -15,8 +16,13 @@ export function FloatingButton({
   onPress,
 }: FloatingButtonProps) {
   const styles = useStyles();
+  const handleLayout = useToastClearance(spacing.gutter);
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      onLayout={handleLayout}
+      style={styles.button}>
       <Icon name={icon} size={28} color="onPrimary" />
     </Touchable>
   );

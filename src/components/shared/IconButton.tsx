@@ -20,6 +20,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: 'outlined' | 'plain';
   color?: ColorName;
+  iconSize?: number;
   badgeCount?: number;
 }
 
@@ -28,6 +29,7 @@ export function IconButton({
   label,
   variant = 'outlined',
   color,
+  iconSize = variant === 'plain' ? 26 : 21,
   badgeCount = 0,
   style,
   ...touchableProps
@@ -44,7 +46,7 @@ export function IconButton({
       hitSlop={getHitSlop(SIZE)}
       style={[styles.button, variant === 'outlined' && styles.outlined, style]}
       {...touchableProps}>
-      <Icon name={icon} size={variant === 'plain' ? 26 : 21} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
       {hasBadge && (
         <View style={styles.badge}>
           <AppText variant="tabLabel" color="onBadge" allowFontScaling={false}>

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {Switch, View, type StyleProp, type ViewStyle} from 'react-native';
-import {createStyles, spacing, useTheme} from '../../theme';
+import {createStyles, spacing, useIsLargeText, useTheme} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './Tiles';
@@ -9,6 +9,8 @@ import {Touchable} from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A line below the subtitle, usually a ContextLine. */
+  context?: ReactNode;
   icon?: IconName;
   /** Replaces the icon tile, for example with an Avatar. */
   leading?: ReactNode;
@@ -31,6 +33,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  context,
   icon,
   leading,
   value,
@@ -44,18 +47,28 @@ export function ListRow({
   style,
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const valueText = !!value && (
+    <AppText
+      variant="secondary"
+      color="textSecondary"
+      numberOfLines={1}
+      style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
   const hasIndicator = onPress && trailing === undefined && !action;
   const content = (
     <>
       {leading ??
-        (icon && (
+        (icon && !isLargeText && (
           <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />
         ))}
       <View style={styles.lines}>
         <AppText
           variant="rowTitle"
           color={isDestructive ? 'error' : 'text'}
-          numberOfLines={2}>
+          numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </AppText>
         {!!subtitle && (
@@ -63,16 +76,10 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && valueText}
+        {context}
       </View>
-      {!!value && (
-        <AppText
-          variant="secondary"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {trailing}
       {hasIndicator && (
         <Icon
@@ -102,7 +109,7 @@ export function ListRow({
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'hasDivider'
+  'title' | 'subtitle' | 'context' | 'icon' | 'hasDivider'
 > {
   value: boolean;
   onValueChange: (value: boolean) => void;

@@ -1,7 +1,7 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {createStyles, spacing} from '../../theme';
+import {createStyles, spacing, useIsLargeText} from '../../theme';
 import type {Category} from '../../types/models';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -45,6 +45,8 @@ export const PlaceCard = memo(function PlaceCardContent({
 }: PlaceCardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const detailLineCount = variant === 'row' ? 1 : 2;
 
   return (
     <Card style={[styles.card, variant === 'row' && styles.row, style]}>
@@ -62,18 +64,20 @@ export const PlaceCard = memo(function PlaceCardContent({
             {rank}
           </AppText>
         )}
-        <CategoryTile
-          category={place.category}
-          size={variant === 'card' ? 52 : 42}
-        />
+        {!isLargeText && (
+          <CategoryTile
+            category={place.category}
+            size={variant === 'card' ? 52 : 42}
+          />
+        )}
         <View style={styles.lines}>
-          <AppText variant="rowTitle" numberOfLines={2}>
+          <AppText variant="rowTitle" numberOfLines={isLargeText ? 4 : 2}>
             {place.name}
           </AppText>
           <AppText
             variant="secondary"
             color="textSecondary"
-            numberOfLines={variant === 'row' ? 1 : 2}>
+            numberOfLines={isLargeText ? 3 : detailLineCount}>
             {joinDetails(
               t(`categories.${place.category}`),
               detail ?? place.city,

@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {createStyles, spacing} from '../../theme';
 import {Banner} from './Banner';
+import {useToastClearance} from './useToastClearance';
 
 interface ScreenFooterProps extends PropsWithChildren {
   errorMessage?: string;
@@ -10,8 +11,9 @@ interface ScreenFooterProps extends PropsWithChildren {
 /** Keeps a screen's main action, and its failure, visible below the scrolling content. */
 export function ScreenFooter({errorMessage, children}: ScreenFooterProps) {
   const styles = useStyles();
+  const handleLayout = useToastClearance();
   return (
-    <View style={styles.footer}>
+    <View onLayout={handleLayout} style={styles.footer}>
       {!!errorMessage && (
         <Banner isRounded tone="error" message={errorMessage} />
       )}

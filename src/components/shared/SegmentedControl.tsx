@@ -1,5 +1,11 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {createStyles, getHitSlop, radii, spacing} from '../../theme';
+import {
+  createStyles,
+  getHitSlop,
+  radii,
+  spacing,
+  useIsLargeText,
+} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -20,8 +26,11 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" style={[styles.group, style]}>
+    <View
+      role="radiogroup"
+      style={[styles.group, isLargeText && styles.wrappingGroup, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'primary' : 'textSecondary';
@@ -33,7 +42,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={getHitSlop(HEIGHT)}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}>
+            style={[
+              styles.segment,
+              isLargeText ? styles.fittedSegment : styles.equalSegment,
+              isSelected && styles.selected,
+            ]}>
             {option.icon && <Icon name={option.icon} size={16} color={color} />}
             <AppText
               variant="label"
@@ -51,13 +64,16 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles(({colors}) => ({
   group: {flexDirection: 'row', gap: spacing.sm},
+  wrappingGroup: {flexWrap: 'wrap'},
+  equalSegment: {flex: 1},
+  fittedSegment: {flexGrow: 1, paddingHorizontal: spacing.md},
   segment: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     minHeight: HEIGHT,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,

@@ -67,7 +67,9 @@ export function Sheet({
             <GestureDetector gesture={dragGesture}>
               <SheetHeader {...headerProps} onDismiss={dismissSheet} />
             </GestureDetector>
-            <SheetContent isFullBleed={isFullBleed}>{children}</SheetContent>
+            <SheetContent isFullBleed={isFullBleed} hasFooter={!!footer}>
+              {children}
+            </SheetContent>
             {!!footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>

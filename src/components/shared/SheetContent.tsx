@@ -1,4 +1,4 @@
-import {useRef, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -6,20 +6,34 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
-import {spacing} from '../../theme';
+import {spacing, useTheme} from '../../theme';
 
 interface SheetContentProps {
   isFullBleed: boolean;
+  hasFooter: boolean;
   children: ReactNode;
 }
 
 /** A sheet's scrolling body. Keeps the focused input visible as the keyboard shrinks it. */
-export function SheetContent({isFullBleed, children}: SheetContentProps) {
+export function SheetContent({
+  isFullBleed,
+  hasFooter,
+  children,
+}: SheetContentProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const {colors} = useTheme();
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // Shows that the content continues under the footer. Heights are rounded to pixels.
+  const hasDivider = hasFooter && contentHeight > visibleHeight + 1;
 
-  function revealFocusedInput({nativeEvent}: LayoutChangeEvent) {
-    const viewportHeight = nativeEvent.layout.height;
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+    setVisibleHeight(layout.height);
+    revealFocusedInput(layout.height);
+  }
+
+  function revealFocusedInput(viewportHeight: number) {
     if (contentRef.current) {
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         contentRef.current,
@@ -32,22 +46,29 @@ export function SheetContent({isFullBleed, children}: SheetContentProps) {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedInput}>
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleLayout}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={!isFullBleed && styles.padded}>
+          {children}
+        </View>
+      </ScrollView>
       <View
-        ref={contentRef}
-        collapsable={false}
-        style={!isFullBleed && styles.padded}>
-        {children}
-      </View>
-    </ScrollView>
+        style={[styles.divider, hasDivider && {backgroundColor: colors.border}]}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  divider: {height: 1},
   padded: {
     gap: spacing.gutter,
     paddingHorizontal: spacing.gutter,

@@ -1,9 +1,12 @@
 import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
-import {createStyles, radii, spacing} from '../../theme';
+import {createStyles, radii, spacing, useIsLargeText} from '../../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+
+// The header does not scroll, and must leave room for a field above the keyboard.
+const MAX_FONT_SCALE = 1.6;
 
 export interface SheetHeaderProps {
   title: string;
@@ -22,6 +25,7 @@ export function SheetHeader({
   const {t} = useTranslation();
   const styles = useStyles();
   const titlesRef = useRef<View>(null);
+  const isLargeText = useIsLargeText();
 
   // The control that opened the sheet is now hidden from screen readers.
   useEffect(() => {
@@ -35,16 +39,21 @@ export function SheetHeader({
     <View collapsable={false}>
       <View style={styles.handle} />
       <View style={styles.header}>
-        {leading}
+        {!isLargeText && leading}
         <View ref={titlesRef} accessible style={styles.titles}>
-          <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="sheetTitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </AppText>
           {!!subtitle && (
             <AppText
               variant="secondary"
               color="textSecondary"
-              numberOfLines={1}>
+              numberOfLines={isLargeText ? 2 : 1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {subtitle}
             </AppText>
           )}

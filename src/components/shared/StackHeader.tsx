@@ -40,7 +40,11 @@ export function StackHeader({
       <View style={styles.title}>
         {children}
         {!!title && (
-          <AppText role="heading" variant="sheetTitle" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="sheetTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.6}>
             {title}
           </AppText>
         )}
@@ -56,6 +60,7 @@ const useStyles = createStyles(({colors}) => ({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 52,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.gutter,
   },

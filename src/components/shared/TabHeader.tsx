@@ -16,13 +16,14 @@ export function TabHeader({title, subtitle, actions}: TabHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="tabTitle" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="tabTitle">
           {title}
         </AppText>
         <AppText
           variant="label"
           color="textSecondary"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
           style={styles.subtitle}>
           {subtitle}
         </AppText>

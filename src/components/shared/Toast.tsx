@@ -4,24 +4,21 @@ import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {create} from 'zustand';
 import {i18n} from '../../i18n';
-import {
-  createStyles,
-  FLOATING_BUTTON_CLEARANCE,
-  radii,
-  shadows,
-  spacing,
-} from '../../theme';
+import {createStyles, radii, shadows, spacing} from '../../theme';
 import {AppText} from './AppText';
 import {useSheetStore} from './sheetStore';
 import {Touchable} from './Touchable';
+import {useBottomControlsHeight} from './useToastClearance';
 
 const DEFAULT_DURATION_MS = 4000;
-const TAB_BAR_HEIGHT = 56;
+const TAB_BAR_HEIGHT = 61;
 
 interface Toast {
   message: string;
   action?: {label: string; onPress: () => void};
   durationMs?: number;
+  /** The entity whose write the toast confirms. A refusal of that write hides it. */
+  entityId?: string;
 }
 
 const useToastStore = create<{toast: Toast | null}>(() => ({toast: null}));
@@ -37,7 +34,11 @@ export function showSaveFailure(): void {
   showToast({message: i18n.t('common.saveFailed')});
 }
 
-function hideToast(): void {
+export function useToastEntityId(): string | undefined {
+  return useToastStore(({toast}) => toast?.entityId);
+}
+
+export function hideToast(): void {
   useToastStore.setState({toast: null});
 }
 
@@ -47,6 +48,7 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const {toast} = useToastStore();
   const hasOpenSheet = useSheetStore(({sheets}) => sheets.length > 0);
+  const controlsHeight = useBottomControlsHeight();
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -63,7 +65,7 @@ export function ToastHost() {
     return null;
   }
   const {message, action} = toast;
-  const bottom = insets.bottom + TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE;
+  const bottom = insets.bottom + TAB_BAR_HEIGHT + controlsHeight + spacing.md;
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
