@@ -39,9 +39,13 @@ function getDeviceLocale(): string {
   return Intl.DateTimeFormat().resolvedOptions().locale;
 }
 
+export function isImperialLocale(locale = getDeviceLocale()): boolean {
+  return IMPERIAL_LOCALE.test(locale);
+}
+
 /** Returns the length of a mile or a kilometer, whichever the device's locale uses. */
 export function getDistanceUnitMeters(): number {
-  return IMPERIAL_LOCALE.test(getDeviceLocale()) ? METERS_PER_MILE : 1000;
+  return isImperialLocale() ? METERS_PER_MILE : 1000;
 }
 
 /** Formats in the units of `locale`, which defaults to the device's. */
@@ -53,7 +57,7 @@ export function formatDistance(
     const maximumFractionDigits = value < 10 ? 1 : 0;
     return `${value.toLocaleString(locale, {maximumFractionDigits})} ${unit}`;
   };
-  if (IMPERIAL_LOCALE.test(locale)) {
+  if (isImperialLocale(locale)) {
     const miles = meters / METERS_PER_MILE;
     return miles < 0.1
       ? formatValue(roundToTens(meters / METERS_PER_FOOT), 'ft')

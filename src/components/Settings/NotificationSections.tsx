@@ -2,18 +2,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useUpdateNotificationSettings} from '../../hooks/useNotificationSettings';
 import {useSnapshot} from '../../hooks/useSnapshot';
-import {useEntitySyncStatus} from '../../hooks/useSyncStatus';
 import {
   notificationSettingsSnapshot,
-  SETTINGS_KEY,
   type NotificationSettings,
 } from '../../sync/reminders/reminders';
 import {spacing} from '../../theme';
 import {Banner, SectionLabel, SkeletonList, SwitchRow} from '../shared';
 import {showStorageError} from '../Sync/showStorageError';
-import {SyncMarker} from '../Sync/SyncMarker';
 import {PushPermissionBanner} from './PushPermissionBanner';
 import {ReminderRows} from './ReminderRows';
+import {SettingSyncMarker} from './SettingSyncMarker';
 
 export function NotificationSections() {
   const {t} = useTranslation();
@@ -23,7 +21,6 @@ export function NotificationSections() {
     refresh,
   } = useSnapshot(notificationSettingsSnapshot);
   const updateSettings = useUpdateNotificationSettings();
-  const isSynced = useEntitySyncStatus(SETTINGS_KEY) === 'synced';
 
   function changeSettings(changes: Partial<NotificationSettings>) {
     updateSettings(changes).catch(showStorageError);
@@ -34,10 +31,13 @@ export function NotificationSections() {
       <>
         <SectionLabel isInset label={t('reminders.notifications.title')} />
         {error ? (
-          <Banner
-            message={error.message}
-            action={{label: t('common.retry'), onPress: refresh}}
-          />
+          <View style={styles.failure}>
+            <Banner
+              isRounded
+              message={error.message}
+              action={{label: t('common.retry'), onPress: refresh}}
+            />
+          </View>
         ) : (
           <SkeletonList variant="row" rowCount={4} />
         )}
@@ -50,6 +50,7 @@ export function NotificationSections() {
       <SectionLabel isInset label={t('reminders.notifications.title')} />
       <SwitchRow
         title={t('reminders.notifications.friendRequests')}
+        context={<SettingSyncMarker name="friend_requests_enabled" />}
         icon="account-multiple-outline"
         value={settings.friend_requests_enabled}
         onValueChange={value =>
@@ -58,6 +59,7 @@ export function NotificationSections() {
       />
       <SwitchRow
         title={t('reminders.notifications.listInvitations')}
+        context={<SettingSyncMarker name="list_invitations_enabled" />}
         icon="playlist-plus"
         value={settings.list_invitations_enabled}
         onValueChange={value =>
@@ -66,15 +68,10 @@ export function NotificationSections() {
       />
       <SectionLabel isInset label={t('reminders.title')} />
       <ReminderRows settings={settings} onChange={changeSettings} />
-      {!isSynced && (
-        <View style={styles.marker}>
-          <SyncMarker entityId={SETTINGS_KEY} />
-        </View>
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: {paddingHorizontal: spacing.gutter, paddingTop: spacing.md},
+  failure: {paddingTop: spacing.xs, paddingHorizontal: spacing.gutter},
 });

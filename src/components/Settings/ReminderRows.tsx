@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../../context/PlatformProvider';
 import {
@@ -6,7 +7,7 @@ import {
 } from '../../hooks/usePermissions';
 import {useProAccess} from '../../hooks/useProAccess';
 import type {NotificationSettings} from '../../sync/reminders/reminders';
-import {formatDistance} from '../../utils/distance';
+import {formatDistance, isImperialLocale} from '../../utils/distance';
 import {
   Banner,
   ListRow,
@@ -14,8 +15,11 @@ import {
   SwitchRow,
   type IconName,
 } from '../shared';
+import {SettingSyncMarker} from './SettingSyncMarker';
 
-const RADII_METERS = [100, 200, 300, 500, 750, 1000];
+const METRIC_RADII_METERS = [100, 200, 300, 500, 750, 1000];
+/** 500 ft, then 0.2 to 0.6 mi. */
+const IMPERIAL_RADII_METERS = [152, 322, 483, 644, 805, 966];
 const MIN_RELIABLE_RADIUS_METERS = 200;
 const DELAYS_DAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -36,6 +40,7 @@ export function ReminderRows(props: ReminderRowsProps) {
 interface ProSwitchRowProps {
   title: string;
   subtitle: string;
+  context: ReactNode;
   icon: IconName;
   value: boolean;
   onValueChange: (value: boolean) => void;
@@ -79,15 +84,19 @@ function NearbyRows({settings, onChange}: ReminderRowsProps) {
   }
 
   function openRadiusMenu() {
+    const radii = isImperialLocale()
+      ? IMPERIAL_RADII_METERS
+      : METRIC_RADII_METERS;
     openActionMenu({
       title: t('reminders.nearby.radius'),
-      actions: RADII_METERS.map(radius => ({
+      actions: radii.map(radius => ({
         label: formatDistance(radius),
         description:
           radius < MIN_RELIABLE_RADIUS_METERS
             ? t('reminders.nearby.smallRadius')
             : undefined,
-        isSelected: radius === settings.nearby_radius_m,
+        // The stored radius may have been chosen in other units.
+        isSelected: formatDistance(radius) === distance,
         onPress: () => onChange({nearby_radius_m: radius}),
       })),
     });
@@ -98,6 +107,7 @@ function NearbyRows({settings, onChange}: ReminderRowsProps) {
       <ProSwitchRow
         title={t('reminders.nearby.title')}
         subtitle={t('reminders.nearby.subtitle', {distance})}
+        context={<SettingSyncMarker name="nearby_enabled" />}
         icon="map-marker-radius-outline"
         value={settings.nearby_enabled}
         onValueChange={setEnabled}
@@ -112,6 +122,7 @@ function NearbyRows({settings, onChange}: ReminderRowsProps) {
       {isActive && (
         <ListRow
           title={t('reminders.nearby.radius')}
+          context={<SettingSyncMarker name="nearby_radius_m" />}
           icon="radius-outline"
           value={distance}
           onPress={openRadiusMenu}
@@ -151,6 +162,7 @@ function ReviewRows({settings, onChange}: ReminderRowsProps) {
       <ProSwitchRow
         title={t('reminders.review.title')}
         subtitle={t('reminders.review.subtitle', {count})}
+        context={<SettingSyncMarker name="review_enabled" />}
         icon="star-outline"
         value={settings.review_enabled}
         onValueChange={setEnabled}
@@ -158,6 +170,7 @@ function ReviewRows({settings, onChange}: ReminderRowsProps) {
       {isPro && settings.review_enabled && (
         <ListRow
           title={t('reminders.review.delay')}
+          context={<SettingSyncMarker name="review_delay_days" />}
           icon="clock-outline"
           value={t('reminders.review.days', {count})}
           onPress={openDelayMenu}
