@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {shadows, spacing} from '../../theme';
+import {shadows, spacing, useIsLargeText} from '../../theme';
 import type {Place} from '../../types/models';
 import {Button, IconButton, openSheet} from '../shared';
+import {useToastClearance} from '../shared/useToastClearance';
 import {AreaResultsSheet} from './AreaResultsSheet';
 
 export const MAX_AREA_RESULT_COUNT = 30;
@@ -29,6 +30,8 @@ export function MapControls({
   onRecenter,
 }: MapControlsProps) {
   const {t} = useTranslation();
+  const handleLayout = useToastClearance(ORNAMENT_HEIGHT);
+  const isLargeText = useIsLargeText();
   const count = results.length;
   const title =
     count === MAX_AREA_RESULT_COUNT
@@ -36,7 +39,10 @@ export function MapControls({
       : t('map.placesHere', {count});
 
   return (
-    <View pointerEvents="box-none" style={styles.controls}>
+    <View
+      pointerEvents="box-none"
+      onLayout={handleLayout}
+      style={styles.controls}>
       <View pointerEvents="box-none" style={styles.side}>
         {count > 0 && (
           <IconButton
@@ -50,7 +56,7 @@ export function MapControls({
       {isAreaSearched && count > 0 ? (
         <Button
           label={title}
-          icon="format-list-bulleted"
+          icon={isLargeText ? undefined : 'format-list-bulleted'}
           variant="inverse"
           size="medium"
           style={styles.mainButton}
@@ -61,7 +67,7 @@ export function MapControls({
       ) : (
         <Button
           label={t('map.searchArea')}
-          icon="refresh"
+          icon={isLargeText ? undefined : 'refresh'}
           size="medium"
           isLoading={isSearching}
           style={styles.mainButton}

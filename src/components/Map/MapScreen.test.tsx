@@ -249,6 +249,27 @@ describe('Search this area', () => {
   });
 });
 
+describe('offline', () => {
+  it('says so once, with Retry', async () => {
+    const {setOnline} = await renderMap();
+
+    await setOnline(false);
+    await emitMapEvent('loadError');
+
+    expect(screen.getAllByText(/You’re offline/)).toHaveLength(1);
+    expect(screen.getByRole('button', {name: 'Retry'})).toBeVisible();
+  });
+
+  it('replaces the banner about the location', async () => {
+    const {setOnline} = await renderMapWithoutLocation();
+
+    await setOnline(false);
+
+    expect(screen.getByText('You’re offline')).toBeVisible();
+    expect(screen.queryByText(/Location is off/)).toBeNull();
+  });
+});
+
 describe('when tiles fail', () => {
   it('keeps the pins and says that the user is offline', async () => {
     await renderMap();

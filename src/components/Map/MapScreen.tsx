@@ -1,9 +1,8 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {usePlatform} from '../../context/PlatformProvider';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSearchArea} from '../../hooks/useSearchArea';
 import type {NearbyQuery} from '../../services/places';
 import {getDistanceMeters} from '../../utils/distance';
@@ -13,11 +12,13 @@ import {
 } from '../../utils/mapProjection';
 import {openAddPlaceSheet} from '../CustomPlace/CustomPlaceSheet';
 import {showToast} from '../shared';
-import {MapBanners} from './MapBanners';
+import {StatusBarScrim} from '../shared/StatusBarScrim';
+import {MapBanner} from './MapBanner';
 import {MapControls, MAX_AREA_RESULT_COUNT} from './MapControls';
 import {MapHeader} from './MapHeader';
 import {useMapCamera} from './useMapCamera';
 import {useMapContent, type MapLayer} from './useMapContent';
+import {useMapReload} from './useMapReload';
 import {useOpenPlaces} from './useOpenPlaces';
 
 /** True if the two differ by less than a twentieth of the radius. */
@@ -33,14 +34,13 @@ export function MapScreen() {
   const {t} = useTranslation();
   const {MapView} = usePlatform();
   const size = useWindowDimensions();
-  const isOnline = useIsOnline();
   const area = useSearchArea(null);
   const {targetCamera, visibleCamera, setVisibleCamera, moveCamera, recenter} =
     useMapCamera(area);
   const [selectedLayers, setSelectedLayers] = useState<MapLayer[]>([]);
   const [areaQuery, setAreaQuery] = useState<NearbyQuery | null>(null);
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  const [reloadCount, setReloadCount] = useState(0);
+  const {isOffline, reloadCount, reloadFailedMap, handleLoadError} =
+    useMapReload(() => moveCamera(visibleCamera));
 
   const bounds = getVisibleBounds(visibleCamera, size);
   const content = useMapContent(selectedLayers, bounds, areaQuery);
@@ -52,17 +52,6 @@ export function MapScreen() {
   };
   const isAreaSearched =
     areaQuery !== null && isSameArea(areaQuery, visibleArea);
-
-  function reloadFailedMap(): void {
-    if (hasLoadFailed) {
-      setHasLoadFailed(false);
-      moveCamera(visibleCamera);
-      setReloadCount(count => count + 1);
-    }
-  }
-
-  const handleReconnect = useEffectEvent(reloadFailedMap);
-  useEffect(() => (isOnline ? handleReconnect() : undefined), [isOnline]);
 
   function handleRecenter(): void {
     recenter();
@@ -81,18 +70,19 @@ export function MapScreen() {
         accessibilityLabel={t('map.label')}
         onPinsPress={openPlaces}
         onCameraChange={setVisibleCamera}
-        onLoadError={() => setHasLoadFailed(true)}
+        onLoadError={handleLoadError}
       />
+      <StatusBarScrim />
       <SafeAreaView pointerEvents="box-none" edges={['top', 'left', 'right']}>
         <MapHeader
           selectedLayers={selectedLayers}
           onChangeLayers={setSelectedLayers}
         />
-        <MapBanners
+        <MapBanner
           area={area}
           content={content}
           selectedLayers={selectedLayers}
-          hasLoadFailed={hasLoadFailed}
+          isOffline={isOffline}
           onRetry={() => {
             reloadFailedMap();
             content.refetch();

@@ -7,6 +7,7 @@ import type {Place} from '../../types/models';
 import {createPins} from '../../utils/mapPins';
 import {fitCamera} from '../../utils/mapProjection';
 import {Banner} from '../shared';
+import {useMapReload} from './useMapReload';
 import {useOpenPlaces} from './useOpenPlaces';
 
 interface PlacesMapProps {
@@ -23,8 +24,8 @@ export function PlacesMap({places, style}: PlacesMapProps) {
   const {savedPlaces} = useSavedPlaces();
   const openPlaces = useOpenPlaces(places);
   const [{width, height}, setSize] = useState({width: 0, height: 0});
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  const [reloadCount, setReloadCount] = useState(0);
+  const {isOffline, reloadCount, reloadFailedMap, handleLoadError} =
+    useMapReload();
 
   const pins = useMemo(() => {
     const statuses = new Map(
@@ -40,11 +41,6 @@ export function PlacesMap({places, style}: PlacesMapProps) {
     return positions.length > 0 ? fitCamera(positions, {width, height}) : null;
   }, [places, width, height]);
 
-  function reloadMap(): void {
-    setHasLoadFailed(false);
-    setReloadCount(count => count + 1);
-  }
-
   return (
     <View
       style={[styles.frame, style]}
@@ -57,14 +53,14 @@ export function PlacesMap({places, style}: PlacesMapProps) {
           camera={camera}
           accessibilityLabel={t('map.label')}
           onPinsPress={openPlaces}
-          onLoadError={() => setHasLoadFailed(true)}
+          onLoadError={handleLoadError}
         />
       )}
-      {hasLoadFailed && (
+      {isOffline && (
         <Banner
           icon="cloud-off-outline"
           message={t('map.offline')}
-          action={{label: t('common.retry'), onPress: reloadMap}}
+          action={{label: t('common.retry'), onPress: reloadFailedMap}}
         />
       )}
     </View>

@@ -9,7 +9,8 @@ import {MiniMap} from '../Map/MiniMap';
 import {Chip, Icon} from '../shared';
 import {DirectionsButton} from './DirectionsButton';
 
-const HEIGHT = 180;
+/** Without the status bar. */
+export const HERO_HEIGHT = 180;
 
 /** The mini-map, or the category's icon without a position. It extends under the status bar. */
 export function PlaceHero({place}: {place: Place}) {
@@ -18,7 +19,7 @@ export function PlaceHero({place}: {place: Place}) {
   const insets = useSafeAreaInsets();
   const status = useSavedPlace(place.id)?.status;
   const pin = createPins([place], () => status ?? 'unsaved').at(0);
-  const height = HEIGHT + insets.top;
+  const height = HERO_HEIGHT + insets.top;
 
   if (pin) {
     return (

@@ -19,7 +19,10 @@ export function usePlaceMenu(): (savedPlace: SavedPlace) => void {
   async function toggleStatus(savedPlace: SavedPlace) {
     const status = savedPlace.status === 'visited' ? 'wishlist' : 'visited';
     await editSavedPlace(savedPlace, {status});
-    showToast({message: t(`placeDetail.movedTo.${status}`)});
+    showToast({
+      message: t(`placeDetail.movedTo.${status}`),
+      entityId: savedPlace.place.id,
+    });
   }
 
   async function undoRemoval(removal: Undoable) {

@@ -57,6 +57,27 @@ it('marks the result as saved before the server responds', async () => {
   expect(await screen.findByText('Saved')).toBeVisible();
 });
 
+it('confirms the save with a toast', async () => {
+  await renderSaveSheet();
+  await submitSheet();
+
+  expect(await screen.findByText('Saved to Wishlist')).toBeVisible();
+});
+
+it('hides the toast when the server refuses the save', async () => {
+  const {server} = await renderSaveSheet();
+  server.refuseNext(
+    'POST /saved-places',
+    404,
+    'place_not_found',
+    'No such place.',
+  );
+  await submitSheet();
+
+  await screen.findByText('1 change needs your attention.');
+  expect(screen.queryByText('Saved to Wishlist')).toBeNull();
+});
+
 it('refuses a note above the limit and keeps it', async () => {
   const note = 'a'.repeat(1001);
   await renderSaveSheet();

@@ -66,7 +66,10 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
         : undefined;
     await savePlace({place, ...fields, visit});
     await assignTags(place, values.tagIds);
-    showToast({message: t(`savePlace.savedTo.${values.status}`)});
+    showToast({
+      message: t(`savePlace.savedTo.${values.status}`),
+      entityId: place.id,
+    });
     await applyListChoices(values.listChoices);
   });
 

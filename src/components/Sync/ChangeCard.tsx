@@ -62,6 +62,7 @@ export function TypedText({text, label}: {text: string; label?: string}) {
         icon="content-copy"
         label={t('sync.unsent.copy')}
         variant="plain"
+        iconSize={18}
         color="textSecondary"
         onPress={copyText}
       />
@@ -81,8 +82,9 @@ const useStyles = createStyles(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingLeft: spacing.md,
+    paddingVertical: 2,
     borderRadius: radii.input,
     backgroundColor: colors.input,
   },
-  lines: {flex: 1, gap: 2, paddingVertical: spacing.md},
+  lines: {flex: 1, gap: 2, paddingVertical: 10},
 }));

@@ -14,16 +14,19 @@ import {navigationRef} from '../../navigation/navigationRef';
 import {getOperationStatus, isRejected} from '../../sync/operation';
 import {createStyles} from '../../theme';
 import {Banner} from '../shared';
+import {useRefusedToastDismissal} from './useRefusedToastDismissal';
+
+const ROUTES_WITH_OFFLINE_BANNER = ['Map', 'ListMap'];
 
 function subscribeToNavigation(listener: () => void): () => void {
   return navigationRef.addListener('state', listener);
 }
 
-function isUnsentChangesOpen(): boolean {
-  return (
-    navigationRef.isReady() &&
-    navigationRef.getCurrentRoute()?.name === 'UnsentChanges'
-  );
+function getRouteName(): string {
+  const route = navigationRef.isReady()
+    ? navigationRef.getCurrentRoute()
+    : null;
+  return route?.name ?? '';
 }
 
 /** Returns the banner for the most relevant problem, or null if there is none. */
@@ -33,15 +36,16 @@ function useBannerProps(): ComponentProps<typeof Banner> | null {
   const operations = useOperations();
   const reviewCount =
     operations.filter(isRejected).length + useTextConflicts().length;
-  const isReviewing = useSyncExternalStore(
-    subscribeToNavigation,
-    isUnsentChangesOpen,
-  );
+  const routeName = useSyncExternalStore(subscribeToNavigation, getRouteName);
+  const isReviewing = routeName === 'UnsentChanges';
   const action = {
     label: t('sync.review'),
     onPress: () => navigationRef.navigate('UnsentChanges'),
   };
 
+  if (!isOnline && ROUTES_WITH_OFFLINE_BANNER.includes(routeName)) {
+    return null;
+  }
   if (!isOnline) {
     const icon = 'cloud-off-outline';
     const count = operations.length;
@@ -67,6 +71,7 @@ function useBannerProps(): ComponentProps<typeof Banner> | null {
 
 function SyncBanner() {
   const bannerProps = useBannerProps();
+  useRefusedToastDismissal();
   return (
     bannerProps && (
       <SafeAreaView edges={['top', 'left', 'right']}>

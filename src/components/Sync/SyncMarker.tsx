@@ -45,7 +45,7 @@ export function SyncMarker({entityId, children}: SyncMarkerProps) {
       onPress={() =>
         canRetry ? engine.retryNow() : navigation.navigate('UnsentChanges')
       }>
-      <Icon name={icon} size={14} color={color} />
+      <Icon isInline name={icon} size={14} color={color} />
       <AppText variant="captionStrong" color={color} style={styles.text}>
         {t(`sync.marker.${status}`)}{' '}
         <AppText variant="captionStrong" color={color} style={styles.action}>

@@ -9,42 +9,55 @@ import type {MapContent, MapLayer} from './useMapContent';
 
 type BannerProps = ComponentProps<typeof Banner>;
 
-interface MapBannersProps {
+interface MapBannerProps {
   area: SearchArea;
   content: MapContent;
   selectedLayers: MapLayer[];
-  hasLoadFailed: boolean;
+  isOffline: boolean;
   onRetry(): void;
   onAddPlace(): void;
 }
 
-/** Returns the most urgent notice about the map's content, or null if there is none. */
-function useContentBanner({
+/** Returns the most urgent notice, or null if there is none. */
+function useBannerProps({
   area,
   content: {error, isLoading, pins, results},
   selectedLayers,
-  hasLoadFailed,
+  isOffline,
   onRetry,
   onAddPlace,
-}: MapBannersProps): BannerProps | null {
+}: MapBannerProps): BannerProps | null {
   const {t} = useTranslation();
+  const {links} = usePlatform();
   const retryAction = {label: t('common.retry'), onPress: onRetry};
 
-  if (hasLoadFailed || error?.isConnectionError) {
+  if (isOffline || error?.isConnectionError) {
     const icon = 'cloud-off-outline';
     return {icon, message: t('map.offline'), action: retryAction};
   }
   if (error) {
     return {message: error.message, action: retryAction};
   }
-  const isEmpty = !isLoading && pins.length === 0;
-  if (results?.length === 0 || (isEmpty && area.isUncovered)) {
+  const nothingHereProps: BannerProps = {
+    tone: 'neutral',
+    icon: 'map-marker-off-outline',
+    message: t('map.nothingHere'),
+    action: {label: t('customPlace.addTitle'), onPress: onAddPlace},
+  };
+  if (results?.length === 0) {
+    return nothingHereProps;
+  }
+  if (area.locationStatus === 'denied') {
+    const city = area.cityName;
     return {
-      tone: 'neutral',
-      icon: 'map-marker-off-outline',
-      message: t('map.nothingHere'),
-      action: {label: t('customPlace.addTitle'), onPress: onAddPlace},
+      icon: 'crosshairs-off',
+      message: city ? t('map.deniedInCity', {city}) : t('map.denied'),
+      action: {label: t('map.settings'), onPress: links.openSettings},
     };
+  }
+  const isEmpty = !isLoading && pins.length === 0;
+  if (isEmpty && area.isUncovered) {
+    return nothingHereProps;
   }
   if (isEmpty) {
     return {
@@ -59,40 +72,20 @@ function useContentBanner({
   return null;
 }
 
-export function MapBanners(props: MapBannersProps) {
-  const {t} = useTranslation();
-  const {links} = usePlatform();
-  const contentBanner = useContentBanner(props);
-  const {locationStatus, cityName} = props.area;
-
+export function MapBanner(props: MapBannerProps) {
+  const bannerProps = useBannerProps(props);
   return (
-    <>
-      {locationStatus === 'denied' && (
-        <FloatingBanner
-          icon="crosshairs-off"
-          message={
-            cityName ? t('map.deniedInCity', {city: cityName}) : t('map.denied')
-          }
-          action={{label: t('map.settings'), onPress: links.openSettings}}
-        />
-      )}
-      {contentBanner && <FloatingBanner {...contentBanner} />}
-    </>
-  );
-}
-
-function FloatingBanner(props: BannerProps) {
-  return (
-    <View style={styles.banner}>
-      <Banner isRounded {...props} />
-    </View>
+    bannerProps && (
+      <View style={styles.banner}>
+        <Banner isRounded {...bannerProps} />
+      </View>
+    )
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
     marginHorizontal: spacing.gutter,
-    marginBottom: spacing.sm,
     borderRadius: radii.input,
     boxShadow: shadows.raised,
   },
