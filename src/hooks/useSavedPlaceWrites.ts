@@ -17,7 +17,6 @@ import {useSyncEngine} from './useAuth';
 import {useEnqueue} from './useEnqueue';
 
 export type {VisitInput} from '../sync/savedPlaces/visitOperations';
-export type {SavePlaceInput} from '../sync/savedPlaces/writes';
 export {UNDO_DURATION_MS} from '../sync/syncEngine';
 
 function createVisitDeletionWrite(place: Place, visit: Visit): Write {

@@ -1,5 +1,6 @@
 import type {Place} from '../types/models';
 import {getPlaceDistance, type Coordinates} from './distance';
+import {sortByKey} from './sorting';
 import {foldText} from './textFilter';
 
 const MAX_RESULT_COUNT = 20;
@@ -9,9 +10,10 @@ export function sortByDistance(
   places: readonly Place[],
   origin: Coordinates | null,
 ): Place[] {
-  const getDistance = (place: Place) =>
-    getPlaceDistance(place, origin) ?? Number.MAX_SAFE_INTEGER;
-  return [...places].sort((a, b) => getDistance(a) - getDistance(b));
+  return sortByKey(
+    places,
+    place => getPlaceDistance(place, origin) ?? Infinity,
+  );
 }
 
 /** Returns the nearest places whose name and city contain every word of `text`. */

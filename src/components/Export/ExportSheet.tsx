@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
-import {useSyncEngine} from '../../hooks/useAuth';
 import {EXPORT_FILE_NAMES, useExport} from '../../hooks/useExport';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useOperations} from '../../hooks/useSyncStatus';
 import {spacing} from '../../theme';
 import {
   Banner,
@@ -42,7 +41,7 @@ function ExportFooter() {
   const {t} = useTranslation();
   const closeSheet = useCloseSheet();
   const isOnline = useIsOnline();
-  const unsentCount = useStore(useSyncEngine().outbox.store).length;
+  const unsentCount = useOperations().length;
   const {isRunning, writtenCount, errorMessage, startExport} = useExport();
   const idleLabel = errorMessage ? t('common.retry') : t('dataExport.action');
 

@@ -31,7 +31,7 @@ export function usePlaceMenu(): (savedPlace: SavedPlace) => void {
     }
   }
 
-  async function removeWithUndo(savedPlace: SavedPlace) {
+  async function removePlaceWithUndo(savedPlace: SavedPlace) {
     const removal = await removeSavedPlace(savedPlace);
     navigation.goBack();
     showToast({
@@ -60,7 +60,7 @@ export function usePlaceMenu(): (savedPlace: SavedPlace) => void {
           label: t('common.remove'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: () => removeWithUndo(savedPlace).catch(showSaveFailure),
+          onPress: () => removePlaceWithUndo(savedPlace).catch(showSaveFailure),
         },
       ],
     });

@@ -17,7 +17,6 @@ import {saveFormSchema, type SaveFormValues} from './saveForm';
 
 export interface SaveDefaults {
   status?: SavedPlaceStatus;
-  sourceNote?: string;
 }
 
 /** The Save sheet's form. It edits the existing record if `place` is already saved. */
@@ -36,8 +35,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
     resolver: zodResolver(saveFormSchema),
     defaultValues: {
       status: savedPlace?.status ?? defaults.status ?? 'wishlist',
-      sourceNote:
-        (savedPlace ? savedPlace.source_note : defaults.sourceNote) ?? '',
+      sourceNote: savedPlace?.source_note ?? '',
       note: savedPlace?.note ?? '',
       listChoices: {},
       tagIds: savedPlace?.tag_ids ?? [],

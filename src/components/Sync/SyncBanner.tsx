@@ -87,7 +87,7 @@ export function SyncBannerLayout({children}: PropsWithChildren) {
   return (
     <View style={styles.layout}>
       <SyncBanner />
-      {/* Measures anew, so that a screen below the banner gets no top inset. */}
+      {/* Measures the insets again, so that a screen below the banner gets no top inset. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>
     </View>
   );

@@ -1,20 +1,20 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import {endOfDay, format, parseISO} from 'date-fns';
+import {endOfDay} from 'date-fns';
 import {useEffect, useRef} from 'react';
 import {Platform} from 'react-native';
 
+import {parseCalendarDate, toCalendarDate} from '../../utils/calendarDate';
 import type {DatePickerProps} from '../datePicker';
 
-/** `parseISO` and `format` both use local time, so the calendar date is the same in every zone. */
 function getPickerOptions({value, maximumDate, onChange}: DatePickerProps) {
   return {
     mode: 'date' as const,
-    value: parseISO(value),
-    maximumDate: endOfDay(parseISO(maximumDate)),
+    value: parseCalendarDate(value),
+    maximumDate: endOfDay(parseCalendarDate(maximumDate)),
     onValueChange: (_event: unknown, date: Date) =>
-      onChange(format(date, 'yyyy-MM-dd')),
+      onChange(toCalendarDate(date)),
   };
 }
 
