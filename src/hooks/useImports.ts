@@ -37,7 +37,9 @@ export function useImport(importId: string) {
     queryKey: [...IMPORTS_QUERY_KEY, importId],
     queryFn: () => fetchImport(api, importId),
     refetchInterval: query =>
-      query.state.data?.status === 'processing' && POLL_INTERVAL_MS,
+      query.state.data?.status === 'processing' &&
+      query.state.error?.status !== 404 &&
+      POLL_INTERVAL_MS,
     // A cached review would show groups and a selection that are out of date.
     gcTime: 0,
   });

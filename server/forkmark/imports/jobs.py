@@ -4,11 +4,11 @@ A step reads from PostgreSQL what remains, so a job that is lost, repeated or in
 """
 
 import asyncio
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, delete, insert, select
+from sqlmodel import case, col, delete, insert, select
 
 from forkmark.clock import get_current_time
 from forkmark.database import Session, open_transaction
@@ -23,7 +23,9 @@ BATCH_SIZE = 200
 MAX_NOTICE_COUNT = 10
 STALL_TIMEOUT = timedelta(seconds=45)
 MAX_RESTART_COUNT = 5
+# Both run from the last progress or confirmation.
 FINISHED_IMPORT_LIFETIME = timedelta(days=1)
+UNFINISHED_IMPORT_LIFETIME = timedelta(days=30)
 
 IS_UNFINISHED = (col(Import.status) == ImportStatus.PROCESSING) | (
     col(Import.confirmed_row_count) < Import.row_count
@@ -62,8 +64,14 @@ async def _parse_upload(session: Session, job: Import, upload: ImportFile) -> No
     await session.delete(upload)
     collections = SourceCollections(lists=parsed.lists, tags=parsed.tags)
     job.collections = collections.model_dump(mode="json")
-    job.notices = list(dict.fromkeys(parsed.notices))[:MAX_NOTICE_COUNT]
+    job.notices = _limit_notices(list(dict.fromkeys(parsed.notices)))
     job.row_count = len(rows)
+
+
+def _limit_notices(notices: list[str]) -> list[str]:
+    if len(notices) <= MAX_NOTICE_COUNT:
+        return notices
+    return [*notices[:MAX_NOTICE_COUNT], f"And {len(notices) - MAX_NOTICE_COUNT:,} more."]
 
 
 def _encode_rows(import_id: UUID, parsed: ParsedFile) -> list[dict[str, Any]]:
@@ -102,7 +110,7 @@ async def _fail_import(session: Session, job: Import, message: str) -> None:
 
 
 async def sweep_imports(ctx: JobContext) -> None:
-    """Enqueue the imports whose job was lost, and delete those with nothing left to confirm."""
+    """Enqueue the imports whose job was lost."""
     now = get_current_time()
     async with open_transaction(ctx["resources"]) as session:
         stalled = await session.exec(
@@ -121,5 +129,11 @@ async def sweep_imports(ctx: JobContext) -> None:
                 )
             else:
                 enqueue_import(session, job.id)
-        is_expired = col(Import.updated_at) < now - FINISHED_IMPORT_LIFETIME
-        await session.exec(delete(Import).where(~IS_UNFINISHED, is_expired))
+
+
+async def delete_expired_imports(session: Session, now: datetime) -> None:
+    """The import's rows and file are deleted by cascade. What was confirmed stays saved."""
+    expiry_threshold = case(
+        (IS_UNFINISHED, now - UNFINISHED_IMPORT_LIFETIME), else_=now - FINISHED_IMPORT_LIFETIME
+    )
+    await session.exec(delete(Import).where(col(Import.updated_at) < expiry_threshold))

@@ -102,6 +102,28 @@ it('lists an import that failed after the user left', async () => {
   expect(await screen.findByText(/^Too long/)).toBeVisible();
 });
 
+describe('an expired import', () => {
+  const REVIEW_ROUTE = 'GET /imports/{id}';
+  const refusal = [404, 'import_not_found', 'Not found.'] as const;
+
+  it('leads back to choosing a file', async () => {
+    const {server} = await openImport(createImport([{}]), {isUploaded: true});
+    server.refuseNext(REVIEW_ROUTE, ...refusal);
+    await pressControl(/1 place left to review/);
+    await pressControl('Import again');
+    expect(await screen.findByText('Bring your places')).toBeVisible();
+  });
+
+  it('replaces a review that was left open', async () => {
+    const {server} = await openReview(createImport([matched]));
+    await screen.findByText('Savoy');
+    server.refuseNext(CONFIRM_ROUTE, ...refusal);
+    server.refuseNext(REVIEW_ROUTE, ...refusal);
+    await pressControl('Save 1 place');
+    expect(await screen.findByText(/no longer here/)).toBeVisible();
+  });
+});
+
 describe('the review', () => {
   it('saves every row but those that need a choice', async () => {
     const app = await openReview(createImport([matched, chain, {}]));

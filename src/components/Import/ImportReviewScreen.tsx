@@ -29,8 +29,12 @@ export function ImportReviewScreen({
   const query = useImport(importId);
   const confirmation = useConfirmImport(importId);
   const removal = useDiscardImport(importId);
+  const isDeleted = query.error?.status === 404;
   const isDiscardable =
-    !confirmation.data && query.data && query.data.status !== 'failed';
+    !isDeleted &&
+    !confirmation.data &&
+    query.data &&
+    query.data.status !== 'failed';
 
   function renderImport(review: ImportResponse) {
     if (review.status === 'processing') {
@@ -78,9 +82,21 @@ export function ImportReviewScreen({
         title={query.data?.file_name ?? t('imports.title')}
         actions={isDiscardable && <DiscardButton importId={importId} />}
       />
-      <QueryContent query={query} skeleton="card">
-        {renderImport}
-      </QueryContent>
+      {isDeleted ? (
+        <EmptyState
+          icon="file-clock-outline"
+          title={t('imports.expired.title')}
+          message={t('imports.expired.message')}
+          action={{
+            label: t('imports.expired.action'),
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      ) : (
+        <QueryContent query={query} skeleton="card">
+          {renderImport}
+        </QueryContent>
+      )}
     </Screen>
   );
 }
