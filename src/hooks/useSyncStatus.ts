@@ -1,7 +1,10 @@
 import {useStore} from 'zustand';
 
 import {getOperationStatus, type Operation} from '../sync/operation';
-import {replacedTextsSnapshot} from '../sync/replacedTexts/replacedTexts';
+import {
+  isConflictText,
+  replacedTextsSnapshot,
+} from '../sync/replacedTexts/replacedTexts';
 import {useSyncEngine} from './useAuth';
 import {useIsOnline} from './useIsOnline';
 import {useSnapshot} from './useSnapshot';
@@ -42,6 +45,8 @@ export function useEntitySyncStatus(entityId: string): EntitySyncStatus {
     getEntitySyncStatus(operations, entityId, isOnline),
   );
   const {items: replacedTexts} = useSnapshot(replacedTextsSnapshot);
-  const hasConflict = replacedTexts.some(text => text.place_id === entityId);
+  const hasConflict = replacedTexts.some(
+    text => text.place_id === entityId && isConflictText(text),
+  );
   return status === 'synced' && hasConflict ? 'conflict' : status;
 }

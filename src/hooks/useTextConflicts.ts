@@ -3,13 +3,14 @@ import {useMemo} from 'react';
 import {createWrite, type Write} from '../sync/definitions';
 import {
   dismissReplacedTextOperation,
+  isConflictText,
   replacedTextsSnapshot,
+  type ConflictText,
 } from '../sync/replacedTexts/replacedTexts';
 import {
   createEditWrites,
   createVisitEditWrites,
 } from '../sync/savedPlaces/writes';
-import type {ReplacedTextResponse} from '../types/api';
 import type {SavedPlace, Visit} from '../types/models';
 import {useEnqueue} from './useEnqueue';
 import {useSavedPlaces} from './useSavedPlaces';
@@ -17,7 +18,7 @@ import {useSnapshot} from './useSnapshot';
 
 /** A replaced text, with the record that it belonged to. */
 export interface TextConflict {
-  replacedText: ReplacedTextResponse;
+  replacedText: ConflictText;
   savedPlace: SavedPlace;
   /** Set if the text was a visit's note. */
   visit?: Visit;
@@ -29,7 +30,7 @@ export function useTextConflicts(): TextConflict[] {
   const {savedPlaces} = useSavedPlaces();
   return useMemo(
     () =>
-      replacedTexts.flatMap(replacedText => {
+      replacedTexts.filter(isConflictText).flatMap(replacedText => {
         const {place_id: placeId, visit_id: visitId} = replacedText;
         const savedPlace = savedPlaces.find(({place}) => place.id === placeId);
         const visit = savedPlace?.visits.find(({id}) => id === visitId);

@@ -11,17 +11,18 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import Text, case, cast, col, func
 
 from forkmark.database import Session
+from forkmark.exports.formulas import escape_formulas
 from forkmark.exports.schemas import ExportFileName
 from forkmark.lists.access import is_in_lists_of
 from forkmark.lists.models import ListItem, PlaceList
 from forkmark.places.models import Place
+from forkmark.replaced_texts.service import IMPORTED_TEXTS
 from forkmark.saved_places.models import RatingScale, SavedPlace, Visit
 from forkmark.tags.models import SavedPlaceTag, Tag
 
 BATCH_SIZE = 200
 # Without it, Excel reads the file in the computer's legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
-FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 CsvQuery = Select[*tuple[Any, ...]]
 
@@ -50,13 +51,12 @@ def format_csv_rows(rows: Iterable[Iterable[object]]) -> str:
     output = io.StringIO()
     # All text is quoted: Excel splits unquoted text at semicolons in locales with a decimal comma.
     writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
-    writer.writerows(map(_escape_formula, row) for row in rows)
+    writer.writerows(map(_escape_cell, row) for row in rows)
     return output.getvalue()
 
 
-def _escape_formula(cell: object) -> object:
-    is_formula = isinstance(cell, str) and cell.lstrip().startswith(FORMULA_PREFIXES)
-    return f"'{cell}" if is_formula else cell
+def _escape_cell(cell: object) -> object:
+    return escape_formulas(cell) if isinstance(cell, str) else cell
 
 
 def _format_time(column: Any, label: str) -> ColumnElement[str]:
@@ -91,6 +91,7 @@ def _select_saved_places(user_id: UUID) -> CsvQuery:
             tag_names.label("tags"),
             col(SavedPlace.note),
             col(SavedPlace.source_note),
+            func.array_to_string(IMPORTED_TEXTS, "\n\n").label("imported_text"),
             col(Place.website),
             col(Place.phone),
             _format_time(SavedPlace.created_at, "saved_at"),

@@ -20,6 +20,7 @@ from forkmark.exports.schemas import (
 from forkmark.lists.access import is_in_lists_of
 from forkmark.lists.models import ListItem, PlaceList
 from forkmark.places.models import Place
+from forkmark.replaced_texts.service import IMPORTED_TEXTS
 from forkmark.saved_places.documents import TAG_IDS, build_visits_array
 from forkmark.saved_places.models import SavedPlace
 from forkmark.sync.snapshots import build_json_array, build_json_object
@@ -61,6 +62,7 @@ def _select_saved_places(user_id: UUID) -> Select[str]:
         ExportedSavedPlace,
         SavedPlace,
         place=_PLACE,
+        imported_texts=IMPORTED_TEXTS,
         tag_ids=TAG_IDS,
         visits=build_visits_array(ExportedVisit),
     )

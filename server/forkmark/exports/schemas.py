@@ -58,6 +58,7 @@ class ExportedSavedPlace(BaseModel):
     status: SavedPlaceStatus
     note: Note | None
     source_note: Note | None
+    imported_texts: list[Text] = Field([], description="Imported text that the notes cannot hold.")
     current_rating: Rating | None
     rating_scale: RatingScale | None
     tag_ids: TagIds

@@ -66,6 +66,10 @@ class SourceRow(BaseModel):
     status: SavedPlaceStatus | None = SavedPlaceStatus.WISHLIST
     note: Text | None = None
     source_note: Text | None = None
+    # A "Header: value" line for each cell of a spreadsheet that has no field of its own.
+    extra_text: Text | None = None
+    # From a Forkmark export.
+    imported_texts: list[Text] = []
     visits: list[SourceVisit] = []
     tag_names: list[Name] = []
     list_items: list[SourceListItem] = []

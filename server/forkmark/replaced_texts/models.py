@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlmodel import Field
+from sqlmodel import Field, col
 
 from forkmark.clock import get_current_time
 from forkmark.tables import Table, create_enum_type
@@ -11,10 +11,12 @@ from forkmark.tables import Table, create_enum_type
 class TextField(StrEnum):
     NOTE = "note"
     SOURCE_NOTE = "source_note"
+    # Not a conflict: the part of an imported text that fitted in neither of the above.
+    IMPORTED_TEXT = "imported_text"
 
 
 class ReplacedText(Table, table=True):
-    """Text that lost a conflict between two devices, kept until its owner dismisses it."""
+    """Text that lost a conflict or overflowed in an import, kept until its owner dismisses it."""
 
     __tablename__ = "replaced_texts"
 
@@ -27,3 +29,6 @@ class ReplacedText(Table, table=True):
     field: TextField = Field(sa_type=create_enum_type(TextField))
     text: str
     created_at: datetime = Field(default_factory=get_current_time)
+
+
+IS_IMPORTED_TEXT = col(ReplacedText.field) == TextField.IMPORTED_TEXT

@@ -6,17 +6,26 @@ The response to that write can be lost, so the text is stored instead of returne
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import Text, cast, col, delete, select
+from sqlmodel import Text, cast, col, delete, func, select
 
 from forkmark.database import Session
 from forkmark.errors import NotFoundError
-from forkmark.replaced_texts.models import ReplacedText, TextField
+from forkmark.replaced_texts.models import IS_IMPORTED_TEXT, ReplacedText, TextField
 from forkmark.replaced_texts.schemas import ReplacedTextResponse, TextPatch
 from forkmark.saved_places.models import SavedPlace, Visit
 from forkmark.sync.snapshots import build_json_object
 
 _DOCUMENT = build_json_object(
     ReplacedTextResponse, ReplacedText, place_id=col(SavedPlace.place_id).label("place_id")
+)
+_OLDEST_FIRST = (col(ReplacedText.created_at), col(ReplacedText.id))
+
+# An array of the imported texts of the enclosing query's `SavedPlace`.
+IMPORTED_TEXTS = func.array(
+    select(ReplacedText.text)
+    .where(ReplacedText.saved_place_id == SavedPlace.id, IS_IMPORTED_TEXT)
+    .order_by(*_OLDEST_FIRST)
+    .scalar_subquery()
 )
 
 
@@ -53,7 +62,7 @@ async def read_replaced_text_documents(session: Session, user_id: UUID) -> Seque
         .select_from(ReplacedText)
         .join(SavedPlace)
         .where(SavedPlace.user_id == user_id)
-        .order_by(col(ReplacedText.created_at), col(ReplacedText.id))
+        .order_by(*_OLDEST_FIRST)
     )
     return (await session.exec(query)).all()
 

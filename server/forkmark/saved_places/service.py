@@ -81,7 +81,7 @@ def _merge_repeated_save(session: Session, saved_place: SavedPlace, body: SavedP
     Stored text is replaced only by a save that states a later `updated_at`.
     """
     is_newer = "updated_at" in body.model_fields_set and body.updated_at > saved_place.updated_at
-    for field in TextField:
+    for field in (TextField.NOTE, TextField.SOURCE_NOTE):
         stored_text, sent_text = getattr(saved_place, field), getattr(body, field)
         if sent_text and (is_newer or not stored_text):
             keep_losing_text(session, saved_place, field, stored_text, sent_text)

@@ -137,11 +137,18 @@ async def test_csv_keeps_accents_commas_quotes_and_line_breaks(factory, pro_user
     assert (await read_csv(pro_user, "saved_places.csv"))[0]["note"] == note
 
 
-@pytest.mark.parametrize("note", ["=SUM(A1)", "+1 for pie", "-5 °C", "@jon", "\t=1", " =1"])
+@pytest.mark.parametrize("note", ["=SUM(A1)", "+1 for pie", "-5 °C", "@jon", " =1"])
 async def test_csv_cell_that_looks_like_a_formula_stays_text(pro_user, place, note):
     await pro_user.save_place(place, note=note)
 
     assert (await read_csv(pro_user, "saved_places.csv"))[0]["note"] == f"'{note}"
+
+
+async def test_csv_formula_after_a_separator_stays_text(pro_user, place):
+    await pro_user.save_place(place, note="\t=1;=2\n- 3")
+
+    note = (await read_csv(pro_user, "saved_places.csv"))[0]["note"]
+    assert note == "'\t\u2060=1;\u2060=2\n\u2060- 3"
 
 
 async def test_negative_coordinates_stay_numbers(factory, pro_user):

@@ -25,6 +25,11 @@ def create_numbered_csv(row_count, header="Name"):
     return "\n".join([header, *(f"Zyx stall {number}" for number in range(row_count))])
 
 
+def create_long_text(length):
+    """Distinct words of nine characters and a space, with no space at the end."""
+    return " ".join(f"word{number:05}" for number in range(length // 10))
+
+
 def create_review_json(name, **properties):
     feature = {"properties": {"location": {"name": name}, **properties}}
     return json.dumps({"features": [feature]})
@@ -73,6 +78,13 @@ class Importer:
 
     async def get_saves_by_name(self):
         return {save["place"]["name"]: save for save in await self.user.list_items("/saved-places")}
+
+    async def read_texts(self, name):
+        """The text of the saved place `name`, in the order in which an import fills its fields."""
+        save = (await self.get_saves_by_name())[name]
+        texts = [*(visit["note"] for visit in save["visits"]), save["note"], save["source_note"]]
+        texts += [item["text"] for item in await self.user.list_items("/replaced-texts")]
+        return " ".join(text.strip() for text in texts if text)
 
     async def read_account(self):
         return [await self.user.list_items(path) for path in ("/saved-places", "/lists", "/tags")]

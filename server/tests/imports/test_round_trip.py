@@ -1,10 +1,12 @@
+import json
 from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
 
+from forkmark.imports.parsing.files import parse_file
 from tests.factories import format_time_ago
-from tests.imports.helpers import Importer
+from tests.imports.helpers import Importer, create_long_text
 from tests.lists.factories import create_list, create_rules
 
 
@@ -85,3 +87,34 @@ async def test_exported_csv_is_read_as_a_spreadsheet(exporter, pro_importer):
     assert [
         visit["rating"] for item in review["items"] for visit in item["visits"] if visit["rating"]
     ] == [9]
+
+
+async def test_exported_csv_does_not_turn_a_website_into_a_source_note(factory, pro_importer):
+    user = pro_importer.user
+    await user.save_place(await factory.create_place(website="https://example.com"))
+    export = await download_export(user, "saved_places.csv")
+
+    [row] = parse_file("saved_places.csv", export.content).rows
+
+    assert (row.source_note, row.extra_text) == (None, None)
+
+
+@pytest.mark.parametrize("file_name", ["forkmark.json", "saved_places.csv"])
+async def test_imported_text_is_exported_and_imported_again(pro_importer, importer, file_name):
+    text = create_long_text(4_000)
+    await pro_importer.import_file(f"Name,Note\nZyx,{text}")
+    export = await download_export(pro_importer.user, file_name)
+
+    await importer.import_file(export.content, file_name)
+
+    assert (await importer.read_texts("Zyx")).split() == text.split()
+
+
+async def test_export_without_imported_texts_is_imported(exporter, pro_importer):
+    document = (await download_export(exporter)).json()
+    for saved_place in document["saved_places"]:
+        del saved_place["imported_texts"]
+
+    result = await pro_importer.import_file(json.dumps(document), "forkmark.json")
+
+    assert result["saved_place_count"] == 3

@@ -7,6 +7,7 @@ import {FriendRatings} from '../Friends/FriendRatings';
 import {ErrorState, Screen, SkeletonList, StackHeader} from '../shared';
 import {SyncMarker} from '../Sync/SyncMarker';
 import {VisitLog} from '../Visits/VisitLog';
+import {ImportedTexts} from './ImportedTexts';
 import {PlaceActions} from './PlaceActions';
 import {PlaceChips} from './PlaceChips';
 import {PlaceHero} from './PlaceHero';
@@ -47,6 +48,7 @@ export function PlaceDetailScreen({
             <PlaceLinks place={place} />
           </View>
           {savedPlace && <PlaceNotes savedPlace={savedPlace} />}
+          {savedPlace && <ImportedTexts place={place} />}
           <FriendRatings placeId={place.id} />
           {savedPlace && <VisitLog savedPlace={savedPlace} />}
         </View>

@@ -15,6 +15,7 @@ class Column(StrEnum):
     NOTE = auto()
     COMMENT = auto()
     SOURCE = auto()
+    IMPORTED_TEXT = auto()
     URL = auto()
     TAGS = auto()
     ADDRESS = auto()
@@ -40,6 +41,7 @@ _HEADERS = {
     Column.COMMENT: "comment comments kommentar commentaire comentario commento opmerking "
     "kommentti komentarz комментарий コメント review",
     Column.SOURCE: "source sourcenote recommendedby",
+    Column.IMPORTED_TEXT: "importedtext",
     Column.URL: "url link googlemapsurl itemcontenturl website",
     Column.TAGS: "tags tag labels etiquetas tagi tunnisteet タグ",
     Column.ADDRESS: "address streetaddress street adresse direccion indirizzo adres osoite 住所",

@@ -1,10 +1,20 @@
 """Google's list files, Mapstr's CSV and plain spreadsheets."""
 
 import re
+from collections.abc import Sequence
 from datetime import UTC, date, datetime, time
 from pathlib import PurePosixPath
 
 from forkmark.imports.parsing.columns import Column
+from forkmark.imports.parsing.csv_records import (
+    AFFIRMATIVE_VALUES,
+    MISSING_VALUES,
+    NEGATIVE_VALUES,
+    format_extra_text,
+    get_name,
+    is_blank_record,
+    is_summary_record,
+)
 from forkmark.imports.parsing.csv_table import CsvTable, Record, read_table
 from forkmark.imports.parsing.dates import DateReader
 from forkmark.imports.parsing.errors import UnreadableFileError, locate_errors, quote_value
@@ -17,52 +27,69 @@ from forkmark.places.categories import find_category
 from forkmark.places.geo import Position
 from forkmark.places.models import Category
 from forkmark.saved_places.models import SavedPlaceStatus
-from forkmark.schemas import MAX_NOTE_LENGTH
 
 DEFAULT_LIST_NAME = "Google Maps"
-AFFIRMATIVE_VALUES = {"yes", "y", "true", "x", "1", "✓", "✔", "visited", "been", "ja"}
-NEGATIVE_VALUES = {"no", "n", "false", "0", "not yet", "nein"}
-MISSING_VALUES = {"-", "–", "—", "?", "n/a", "#n/a", "na", "null", "none", "nan"}
 # Mapstr writes "#" between tags. One that precedes a digit is part of a name, as in "Top #1".
 _TAG_SEPARATOR = re.compile(r"[,;|\n]|#(?=\D)")
 
 
 def parse_csv(path: PurePosixPath, text: str) -> ParsedFile:
     table = read_table(text)
-    converter = _RecordConverter(table)
     parsed = ParsedFile()
+    records = []
     for record in table.records:
+        if is_summary_record(record):
+            parsed.notices.append(f"We skipped the totals in line {record.line_number}.")
+        elif not is_blank_record(record):
+            records.append(record)
+    converter = _RecordConverter(table, records)
+    for record in records:
         with locate_errors(f"Line {record.line_number}"):
             parsed.rows.append(converter.convert_record(record))
-    if table.ignored_headers:
-        headers = ", ".join(map(quote_value, table.ignored_headers))
-        parsed.notices.append(f"These columns aren’t imported: {headers}.")
-    if {Column.TITLE, Column.URL} <= table.headers.keys() and parsed.rows:
+    parsed.notices += _describe_extra_columns(table, records)
+    if {Column.TITLE, Column.URL} <= table.headers.keys() and (parsed.rows or table.preamble):
         _add_google_list(parsed, path, table.preamble)
     return parsed
 
 
+def _describe_extra_columns(table: CsvTable, records: Sequence[Record]) -> list[str]:
+    headers = dict.fromkeys(header for record in records for header, _ in record.extra_cells)
+    if not (names := ", ".join(map(quote_value, filter(None, headers)))):
+        return []
+    if table.is_forkmark_export:
+        return [f"These columns aren’t imported: {names}. To bring everything, use forkmark.json."]
+    return [f"These columns go into each place’s note: {names}."]
+
+
 def _add_google_list(parsed: ParsedFile, path: PurePosixPath, description: str) -> None:
     name = path.stem.strip() or DEFAULT_LIST_NAME
-    if len(name) > MAX_LIST_NAME_LENGTH or len(description) > MAX_NOTE_LENGTH:
-        parsed.notices.append(f"We shortened the name or description of {quote_value(name)}.")
-    source_list = SourceList(
-        key=str(path),
-        name=name[:MAX_LIST_NAME_LENGTH],
-        description=description[:MAX_NOTE_LENGTH] or None,
-    )
+    overlong_name = name if len(name) > MAX_LIST_NAME_LENGTH else None
+    if overlong_name:
+        parsed.notices.append(f"The full name of {quote_value(name)} is in its description.")
+    with locate_errors("Above the header"):
+        source_list = SourceList(
+            key=str(path),
+            name=name[:MAX_LIST_NAME_LENGTH],
+            description=join_paragraphs(overlong_name, description),
+            is_empty=not parsed.rows,
+        )
     parsed.lists.append(source_list)
     for position, row in enumerate(parsed.rows):
         row.list_items.append(SourceListItem(list_key=source_list.key, position=position))
 
 
 class _RecordConverter:
-    """Reads each record with the date order and the rating scale of the whole table."""
+    """Reads each record with the date order and the rating scale of all of `records`."""
 
-    def __init__(self, table: CsvTable) -> None:
-        self._dates = DateReader(table.list_values(Column.VISITED, Column.SAVED))
+    def __init__(self, table: CsvTable, records: Sequence[Record]) -> None:
+        self._table = table
+        self._dates = DateReader(
+            record.get_cell(column)
+            for record in records
+            for column in (Column.VISITED, Column.SAVED)
+        )
         rating_header = table.headers.get(Column.RATING, "")
-        self._ratings = RatingReader(rating_header, map(_get_rating_text, table.records))
+        self._ratings = RatingReader(rating_header, map(_get_rating_text, records))
 
     def convert_record(self, record: Record) -> SourceRow:
         url = record.get_cell(Column.URL)
@@ -71,8 +98,11 @@ class _RecordConverter:
         is_visited = visit or answers & AFFIRMATIVE_VALUES
         saved_on = self._read_date(record, Column.SAVED)
         tag_names = _TAG_SEPARATOR.split(_get_value(record, Column.TAGS))
+        imported_text = record.get_cell(Column.IMPORTED_TEXT)
+        # An export's URL is the place's website, and its other columns are not a place's text.
+        is_export = self._table.is_forkmark_export
         return create_row(
-            record.get_cell(Column.NAME) or record.get_cell(Column.TITLE),
+            get_name(record),
             _get_value(record, Column.ADDRESS),
             _read_position(record),
             url,
@@ -82,8 +112,10 @@ class _RecordConverter:
             status=SavedPlaceStatus.VISITED if is_visited else SavedPlaceStatus.WISHLIST,
             note=join_paragraphs(record.get_cell(Column.NOTE), record.get_cell(Column.COMMENT)),
             source_note=join_paragraphs(
-                record.get_cell(Column.SOURCE), None if is_maps_url(url) else url
+                record.get_cell(Column.SOURCE), None if is_export or is_maps_url(url) else url
             ),
+            extra_text=None if is_export else format_extra_text(self._table, record),
+            imported_texts=[imported_text] if imported_text else [],
             visits=[visit] if visit else [],
             tag_names=[name for name in tag_names if name.strip()],
             # Noon is the same calendar day in nearly every time zone.

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from itertools import islice
 from typing import NamedTuple
 
-from forkmark.exports.csv_files import FORMULA_PREFIXES
+from forkmark.exports.formulas import unescape_formulas
 from forkmark.imports.limits import MAX_ROW_COUNT
 from forkmark.imports.parsing.columns import Column, find_columns
 from forkmark.imports.parsing.errors import (
@@ -27,9 +27,14 @@ _EXCEL_DELIMITER_HINT = re.compile(r"\A\"?sep=.\"?\n", re.IGNORECASE)
 class Record(NamedTuple):
     line_number: int
     cells: dict[Column, str]
+    # The header and value of each filled cell in an unknown column.
+    extra_cells: list[tuple[str, str]]
 
     def get_cell(self, column: Column) -> str:
         return self.cells.get(column, "")
+
+    def list_values(self) -> list[str]:
+        return [*self.cells.values(), *(value for _, value in self.extra_cells)]
 
 
 class _Header(NamedTuple):
@@ -43,11 +48,8 @@ class _Header(NamedTuple):
 class CsvTable:
     preamble: str
     headers: dict[Column, str]
-    ignored_headers: list[str]
+    is_forkmark_export: bool
     records: list[Record]
-
-    def list_values(self, *columns: Column) -> list[str]:
-        return [record.get_cell(column) for record in self.records for column in columns]
 
 
 def read_table(text: str) -> CsvTable:
@@ -58,14 +60,11 @@ def read_table(text: str) -> CsvTable:
     *preamble_lines, _header_line = islice(lines, header.line_index + 1)
     rows = list(islice(_read_rows(lines, header), MAX_ROW_COUNT + 1))
     enforce_row_limit(len(rows))
-    used_indexes = {index for _, cells in rows for index, cell in enumerate(cells) if cell}
-    ignored_indexes = sorted(used_indexes - set(header.columns.values()))
-    records = [Record(number, _map_cells_to_columns(cells, header)) for number, cells in rows]
     return CsvTable(
         preamble=_clean_preamble("".join(preamble_lines), header.delimiter),
         headers={column: header.cells[index] for column, index in header.columns.items()},
-        ignored_headers=[header.cells[index] or f"No. {index + 1}" for index in ignored_indexes],
-        records=[record for record in records if any(record.cells.values())],
+        is_forkmark_export=",".join(header.cells).endswith("_at_utc,place_id"),
+        records=[_create_record(line_number, cells, header) for line_number, cells in rows],
     )
 
 
@@ -90,7 +89,7 @@ def _read_rows(lines: Iterator[str], header: _Header) -> Iterator[tuple[int, lis
     line_number = first_line_number = header.line_index + 2
     try:
         for raw_cells in reader:
-            cells = list(map(_clean_cell, raw_cells))
+            cells = [unescape_formulas(cell).strip() for cell in raw_cells]
             if len(header.cells) == 1:
                 cells = [f"{header.delimiter} ".join(filter(None, cells))]
             if any(cells[len(header.cells) :]):
@@ -107,14 +106,14 @@ def _read_rows(lines: Iterator[str], header: _Header) -> Iterator[tuple[int, lis
         ) from None
 
 
-def _clean_cell(cell: str) -> str:
-    """Also removes the apostrophe with which exports keep a spreadsheet from running a formula."""
-    cell = cell.strip()
-    return cell[1:] if cell.startswith("'") and cell[1:].startswith(FORMULA_PREFIXES) else cell
-
-
-def _map_cells_to_columns(cells: list[str], header: _Header) -> dict[Column, str]:
-    return {column: cells[index] for column, index in header.columns.items() if index < len(cells)}
+def _create_record(line_number: int, cells: list[str], header: _Header) -> Record:
+    values = {index: cell for index, cell in enumerate(cells) if cell}
+    known_cells = {column: values.pop(index, "") for column, index in header.columns.items()}
+    # A number in an unknown first column is the row's number.
+    if values.get(0, "").isdigit():
+        del values[0]
+    extra_cells = [(header.cells[index], value) for index, value in values.items()]
+    return Record(line_number, known_cells, extra_cells)
 
 
 def _clean_preamble(text: str, delimiter: str) -> str:

@@ -38,6 +38,7 @@ def _convert_export(export: ExportDocument) -> ParsedFile:
             **saved_place.model_dump(
                 include={"status", "note", "source_note", "created_at", "updated_at"}
             ),
+            imported_texts=saved_place.imported_texts,
             visits=[SourceVisit(**visit.model_dump()) for visit in saved_place.visits],
             tag_names=[tag_names[tag_id] for tag_id in saved_place.tag_ids if tag_id in tag_names],
         )

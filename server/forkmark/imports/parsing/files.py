@@ -2,6 +2,7 @@
 
 import io
 import json
+import re
 import zipfile
 import zlib
 from collections.abc import Iterator
@@ -27,6 +28,8 @@ READABLE_SUFFIXES = (".csv", ".json", ".geojson")
 WORKBOOK_SUFFIXES = (".xls", ".xlsx", ".ods", ".numbers")
 MAX_MEMBER_COUNT = 2 * MAX_LIST_COUNT
 SAVE_AS_CSV_HINT = "In your spreadsheet app, save it as “CSV UTF-8”, and import that."
+# Around text copied from a chat or a Markdown file. The group keeps the lines' numbers.
+_CODE_FENCE = re.compile(r"```\w*([\r\n].*)```", re.DOTALL)
 
 
 def parse_file(file_name: str, content: bytes) -> ParsedFile:
@@ -53,6 +56,8 @@ def _parse_document(path: PurePosixPath, content: bytes) -> ParsedFile:
         raise UnreadableFileError(
             f"This file isn’t text in the UTF-8 encoding, so we can’t read it. {SAVE_AS_CSV_HINT}"
         )
+    if fenced := _CODE_FENCE.fullmatch(text.strip()):
+        text = fenced[1]
     if not text.strip():
         return ParsedFile()
     is_json = text.lstrip().startswith("{") or path.suffix.lower() in (".json", ".geojson")

@@ -8,7 +8,7 @@ from typing import Any
 from pydantic import AliasChoices, AliasPath, BaseModel, Field
 
 from forkmark.imports.parsing.errors import enforce_row_limit, locate_errors
-from forkmark.imports.parsing.rows import create_row
+from forkmark.imports.parsing.rows import create_row, join_paragraphs
 from forkmark.imports.records import ParsedFile, SourceRow, SourceTag, SourceVisit
 from forkmark.places.categories import find_category
 from forkmark.places.geo import Position, create_position
@@ -55,7 +55,9 @@ class _Feature(BaseModel, str_strip_whitespace=True, coerce_numbers_to_str=True)
     )
     url: str = _read_property("googlemapsurl", default="")
     date: datetime | None = _read_property("date", "published")
-    note: str | None = _read_property("usercomment", "note", "description")
+    comment: str | None = _read_property("usercomment")
+    note: str | None = _read_property("note")
+    description: str | None = _read_property("description")
     icon: str = _read_property("icon", "category", default="")
     tags: list[_Tag | str] = _read_property("tags", default=[])
     rating: int | None = _read_property("fivestarratingpublished", "starrating")
@@ -116,7 +118,7 @@ def _convert_feature(feature: _Feature) -> SourceRow:
         country_code=feature.country_code.upper(),
         category=find_category([feature.icon]) or Category.OTHER,
         status=SavedPlaceStatus.VISITED if visits else SavedPlaceStatus.WISHLIST,
-        note=feature.note,
+        note=join_paragraphs(feature.comment, feature.note, feature.description),
         visits=visits,
         tag_names=[tag.name for tag in feature.list_tags()],
         created_at=timestamp,

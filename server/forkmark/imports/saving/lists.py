@@ -10,6 +10,7 @@ from forkmark.clock import get_current_time
 from forkmark.database import Session
 from forkmark.imports.parsing.errors import quote_value
 from forkmark.imports.records import SourceList, SourceListItem
+from forkmark.imports.saving.notes import append_to_field, contains_text
 from forkmark.imports.saving.places import ResolvedRow
 from forkmark.lists.changes import announce_list_change
 from forkmark.lists.items import MAX_ITEM_COUNT
@@ -87,12 +88,18 @@ class ListWriter:
         """Fill the matching lists that have the same viewers, then create lists for the rest."""
         open_lists = []
         for place_list in await self._lock_matching_lists(source):
+            has_same_visibility = place_list.visibility == source.visibility
+            is_open = has_same_visibility and await self._has_no_members(place_list)
+            if source.description and not contains_text(place_list.description, source.description):
+                if not (is_open and append_to_field(place_list, "description", source.description)):
+                    # A new list keeps the description.
+                    continue
+                place_list.updated_at = self._now
+                await announce_list_change(self._session, place_list)
             query = select(ListItem.place_id, ListItem.position).filter_by(list_id=place_list.id)
             positions = dict((await self._session.exec(query)).all())
             items = {key: item for key, item in items.items() if key not in positions}
-            if place_list.visibility == source.visibility and await self._has_no_members(
-                place_list
-            ):
+            if is_open:
                 open_lists.append((place_list, list(positions.values())))
         pending_items = sorted(items.items(), key=lambda entry: entry[1].position)
         while pending_items:

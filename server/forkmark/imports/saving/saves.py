@@ -12,19 +12,16 @@ from sqlmodel import select
 
 from forkmark.clock import get_current_time
 from forkmark.database import Session
-from forkmark.imports.parsing.errors import quote_value
 from forkmark.imports.parsing.rows import join_paragraphs
 from forkmark.imports.queries import is_any_of
 from forkmark.imports.records import SourceRow, SourceVisit
-from forkmark.imports.saving.notes import NOTE_FIRST, SOURCE_NOTE_FIRST, append_text, split_text
+from forkmark.imports.saving.notes import SOURCE_NOTE_FIRST, NoteWriter, contains_text, split_text
 from forkmark.imports.saving.places import ResolvedRow
 from forkmark.imports.saving.tags import TagWriter
 from forkmark.saved_places.models import RatingScale, SavedPlace, SavedPlaceStatus, Visit
 from forkmark.saved_places.ratings import update_current_ratings
 from forkmark.tags.models import SavedPlaceTag
 from forkmark.users.models import Tier, User
-
-MAX_NAMED_PLACE_COUNT = 3
 
 # One saved place's visits, so that a source visit is compared only with those of its date.
 VisitsByDate = defaultdict[date, list[Visit]]
@@ -36,7 +33,8 @@ class SaveWriter:
         self._user = user
         self._tags = tags
         self._now = get_current_time()
-        self._shortened_names: dict[str, None] = {}
+        self._notes = NoteWriter([])
+        self._has_imported_texts = False
         self._has_tags_in_notes = False
         self._has_converted_ratings = False
         self.saved_place_count = 0
@@ -45,22 +43,24 @@ class SaveWriter:
     async def write_rows(self, rows: Sequence[ResolvedRow]) -> None:
         rows = [row for row in rows if row.source.status]
         saved_places = await self._read_saved_places([row.place_id for row in rows])
-        visits = await self._read_visits([saved_place.id for saved_place in saved_places.values()])
+        saved_place_ids = [saved_place.id for saved_place in saved_places.values()]
+        visits = await self._read_visits(saved_place_ids)
+        self._notes = await NoteWriter.load(self._session, saved_place_ids)
         stored_texts = {key: (save.note, save.source_note) for key, save in saved_places.items()}
         new_visits, assignments = [], []
         for row in rows:
             if row.place_id not in saved_places:
                 saved_places[row.place_id] = self._add_saved_place(row)
             saved_place = saved_places[row.place_id]
-            self._append_text(saved_place, row.source, row.source.note)
-            self._append_text(saved_place, row.source, row.source.source_note, SOURCE_NOTE_FIRST)
+            self._write_texts(saved_place, row.source)
             new_visits += self._merge_visits(saved_place, row.source, visits[saved_place.id])
             assignments += self._list_tag_assignments(saved_place, row.source)
         for place_id, texts in stored_texts.items():
             if (saved_places[place_id].note, saved_places[place_id].source_note) != texts:
                 saved_places[place_id].updated_at = self._now
         await self._session.flush()
-        self._session.add_all(new_visits)
+        self._session.add_all([*new_visits, *self._notes.new_imported_texts])
+        self._has_imported_texts |= bool(self._notes.new_imported_texts)
         await update_current_ratings(self._session, saved_places.values())
         self.visit_count += len(new_visits)
         if assignments:
@@ -75,12 +75,8 @@ class SaveWriter:
             notices.append(f"{reason}, so we wrote them in each place’s note.")
         if self._has_converted_ratings:
             notices.append("Ratings out of 10 became stars. Each visit’s note has the original.")
-        if names := list(map(quote_value, self._shortened_names)):
-            others = " and others" if len(names) > MAX_NAMED_PLACE_COUNT else ""
-            notices.append(
-                f"The text for {', '.join(names[:MAX_NAMED_PLACE_COUNT])}{others} was too long "
-                "to keep in full, so keep your file."
-            )
+        if self._has_imported_texts:
+            notices.append("Text that is too long for a note continues on its place’s page.")
         return notices
 
     async def _read_saved_places(self, place_ids: Sequence[UUID]) -> dict[UUID, SavedPlace]:
@@ -112,25 +108,25 @@ class SaveWriter:
         self.saved_place_count += 1
         return saved_place
 
-    def _append_text(
-        self,
-        saved_place: SavedPlace,
-        source: SourceRow,
-        text: str | None,
-        fields: tuple[str, ...] = NOTE_FIRST,
-    ) -> None:
-        if not append_text(saved_place, text, fields):
-            self._shortened_names[source.name] = None
+    def _write_texts(self, saved_place: SavedPlace, source: SourceRow) -> None:
+        self._notes.append_text(saved_place, source.name, source.note)
+        self._notes.append_text(saved_place, source.name, source.source_note, SOURCE_NOTE_FIRST)
+        self._notes.append_text(saved_place, source.name, source.extra_text)
+        for text in source.imported_texts:
+            self._notes.add_imported_text(saved_place, source.name, text)
 
     def _merge_visits(
         self, saved_place: SavedPlace, source: SourceRow, visits: VisitsByDate
     ) -> list[Visit]:
         """Add those of `source` to `visits`, the saved place's own, and return the new ones."""
-        new_visits = [
-            self._create_visit(saved_place, source, source_visit)
-            for source_visit in source.visits
-            if not _has_visit(visits, source_visit)
-        ]
+        new_visits = []
+        for source_visit in source.visits:
+            if _has_visit(visits, source_visit):
+                # Only the part that fits in a visit's note was compared.
+                overflow = "".join(split_text(source_visit.note)[1:])
+                self._notes.append_text(saved_place, source.name, overflow)
+            else:
+                new_visits.append(self._create_visit(saved_place, source, source_visit))
         # Ids break ties between visits of the same time, so they ascend in the file's order.
         visit_ids = sorted(uuid4() for _ in new_visits)
         for visit, visit_id in zip(new_visits, visit_ids, strict=True):
@@ -147,7 +143,7 @@ class SaveWriter:
             rating, scale = _get_star_count(source), RatingScale.FIVE
             self._has_converted_ratings = True
         parts = split_text(text)
-        self._append_text(saved_place, row, "".join(parts[1:]))
+        self._notes.append_text(saved_place, row.name, "".join(parts[1:]))
         return Visit(
             saved_place_id=saved_place.id,
             visited_on=source.visited_on or saved_place.created_at.date(),
@@ -164,7 +160,7 @@ class SaveWriter:
         """The tags that the user cannot have go into the note."""
         tag_ids = {name: self._tags.get_or_create_id(name) for name in source.tag_names}
         if other_names := [name for name, tag_id in tag_ids.items() if tag_id is None]:
-            self._append_text(saved_place, source, f"Tags: {', '.join(other_names)}")
+            self._notes.append_text(saved_place, source.name, f"Tags: {', '.join(other_names)}")
             self._has_tags_in_notes = True
         return [
             {"saved_place_id": saved_place.id, "tag_id": tag_id}
@@ -186,6 +182,10 @@ def _get_star_count(visit: SourceVisit | Visit) -> int | None:
 
 def _is_same_visit(source: SourceVisit, visit: Visit) -> bool:
     """Whether `visit` has all that `source` says, also if it was imported on another tier."""
-    return _get_star_count(source) in (None, _get_star_count(visit)) and all(
-        part in (visit.note or "") for part in split_text(source.note)[:1]
+    if source.rating_scale == visit.rating_scale:
+        has_rating = source.rating == visit.rating
+    else:
+        has_rating = _get_star_count(source) in (None, _get_star_count(visit))
+    return has_rating and all(
+        contains_text(visit.note, part) for part in split_text(source.note)[:1]
     )
