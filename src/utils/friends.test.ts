@@ -12,6 +12,17 @@ test('a rating hides the save of the same place directly below it', () => {
   expect(collapseActivity([rating, save])).toEqual([rating]);
 });
 
+test('a rating hides the save of the same place further down', () => {
+  const save = createActivity();
+  const rating = {...save, id: 'rating', type: 'rated'};
+  const otherSave = createActivity();
+
+  expect(collapseActivity([rating, otherSave, save])).toEqual([
+    rating,
+    otherSave,
+  ]);
+});
+
 test('a rating does not hide another friend’s save of the same place', () => {
   const save = createActivity();
   const rating = createActivity({type: 'rated', place: save.place});

@@ -22,16 +22,17 @@ export function filterUsers(users: UserSummary[], text: string): UserSummary[] {
   );
 }
 
-/** Drops a save that sits directly below the same friend's rating of that place. */
+/** Drops a save that sits below the same friend's rating of that place. */
 export function collapseActivity(
   entries: ActivityResponse[],
 ): ActivityResponse[] {
-  return entries.filter((entry, index) => {
-    const isRatedAbove =
-      index > 0 &&
-      entries[index - 1].actor.id === entry.actor.id &&
-      entries[index - 1].place?.id === entry.place?.id;
-    return !(entry.type === 'saved' && isRatedAbove);
+  const ratedKeys = new Set<string>();
+  return entries.filter(({type, actor, place}) => {
+    const key = `${actor.id}/${place?.id}`;
+    if (type === 'rated') {
+      ratedKeys.add(key);
+    }
+    return !(type === 'saved' && ratedKeys.has(key));
   });
 }
 
