@@ -39,7 +39,7 @@ body {
 
 main { flex: 1; padding: 24px 0; }
 footer { color: var(--secondary-text); font-size: 0.75rem; text-align: center; }
-h1 { margin-bottom: 6px; font-size: 1.75rem; font-weight: 800; line-height: 1.15; }
+h1 { margin-bottom: 6px; font-size: min(1.75rem, 40px); font-weight: 800; line-height: 1.15; }
 h2 { font-size: 0.9375rem; }
 a { color: inherit; }
 a:active { opacity: 0.7; }
@@ -53,17 +53,18 @@ a:active { opacity: 0.7; }
 .button, .chip, .tile, .avatar { display: grid; flex: none; place-items: center; font-weight: 700; }
 .chip, .tile, .avatar { background: var(--tint); color: var(--primary); }
 .button, .chip { border-radius: 999px; text-decoration: none; }
-.button { min-height: 50px; margin: 20px 0; background: var(--primary); color: var(--on-primary); }
+.button { min-height: 50px; margin: 20px 0; padding: 8px 16px; text-align: center; background: var(--primary); color: var(--on-primary); }
 .chip { min-height: 44px; padding: 0 14px; font-size: 0.8125rem; }
 .tile { width: 44px; height: 44px; border-radius: 12px; }
-.avatar { width: 88px; height: 88px; margin: 0 auto 20px; border-radius: 50%; font-size: 2.25rem; }
+.avatar { width: 88px; height: 88px; margin: 0 auto 20px; border-radius: 50%; font-size: 36px; }
 
 .cards { display: grid; gap: 8px; padding: 0; list-style: none; }
-.card > div { flex: 1; }
+.card > div { flex: 1 1 7rem; }
 .card p { font-size: 0.8125rem; }
 
 .card {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 12px;
   padding: 12px;
