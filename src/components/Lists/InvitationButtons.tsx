@@ -11,20 +11,18 @@ const ANSWERS: InvitationAnswer[] = ['accept', 'decline'];
 
 interface InvitationButtonsProps {
   list: Pick<PlaceList, 'id' | 'name'>;
-  onDecline?: () => void;
+  onAnswer: (answer: InvitationAnswer) => void;
 }
 
 /** Accept and Decline, or the answer while it is pending. */
-export function InvitationButtons({list, onDecline}: InvitationButtonsProps) {
+export function InvitationButtons({list, onAnswer}: InvitationButtonsProps) {
   const {t} = useTranslation();
   const {answerInvitation} = useListWrites();
   const pendingAnswer = useInvitationAnswer(list.id);
 
   async function submitAnswer(answer: InvitationAnswer) {
     await answerInvitation(list, answer);
-    if (answer === 'decline') {
-      onDecline?.();
-    }
+    onAnswer(answer);
   }
 
   if (pendingAnswer) {

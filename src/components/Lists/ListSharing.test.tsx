@@ -183,6 +183,16 @@ describe('an invitation', () => {
     expect(lists.get(list.id).role).toBe('collaborator');
   });
 
+  it('marks its notification read when it is answered offline', async () => {
+    const {setOnline} = await renderInvitation();
+    await screen.findByLabelText('Unread');
+    await setOnline(false);
+
+    await pressControl(/^Decline/);
+
+    await waitFor(() => expect(screen.queryByLabelText('Unread')).toBeNull());
+  });
+
   it('opens a preview that becomes editable once it is accepted', async () => {
     await renderInvitation();
     await pressControl(/invited you to/);

@@ -3,8 +3,8 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useAuth';
-import {spacing} from '../../theme';
-import type {PlaceList} from '../../types/lists';
+import {spacing, useIsLargeText} from '../../theme';
+import type {InvitationAnswer, PlaceList} from '../../types/lists';
 import {getFirstName} from '../../utils/friends';
 import {canEditItems, getActiveUsers} from '../../utils/lists';
 import {getPlacePosition} from '../../utils/mapPins';
@@ -47,9 +47,16 @@ export function ListSummary({list}: {list: PlaceList}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const userId = useCurrentUser().id;
+  const isLargeText = useIsLargeText();
   const invitedCount = list.members.filter(
     ({status}) => status === 'invited',
   ).length;
+
+  function leaveOnDecline(answer: InvitationAnswer) {
+    if (answer === 'decline') {
+      navigation.goBack();
+    }
+  }
 
   return (
     <View style={styles.summary}>
@@ -59,16 +66,20 @@ export function ListSummary({list}: {list: PlaceList}) {
       {!!list.description && <AppText>{list.description}</AppText>}
       <Touchable
         role={canEditItems(list) ? 'button' : 'none'}
-        hitSlop={spacing.sm}
+        hitSlop={{top: spacing.md, bottom: spacing.sm}}
         onPress={
           canEditItems(list)
             ? () => openListSheet(list.id, MembersSheet)
             : undefined
         }
         style={styles.people}>
-        <AvatarStrip
-          names={getActiveUsers(list).map(user => user.display_name)}
-        />
+        {!isLargeText && (
+          <View aria-hidden>
+            <AvatarStrip
+              names={getActiveUsers(list).map(user => user.display_name)}
+            />
+          </View>
+        )}
         <AppText
           variant="secondary"
           color="textSecondary"
@@ -89,7 +100,7 @@ export function ListSummary({list}: {list: PlaceList}) {
           <AppText>
             {t('lists.detail.invitation', {name: getFirstName(list.owner)})}
           </AppText>
-          <InvitationButtons list={list} onDecline={navigation.goBack} />
+          <InvitationButtons list={list} onAnswer={leaveOnDecline} />
         </Card>
       ) : (
         <SyncMarker entityId={list.id} />

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useNotificationWrites} from '../../hooks/useNotifications';
-import {createStyles, radii, spacing} from '../../theme';
+import {createStyles, radii, spacing, useIsLargeText} from '../../theme';
 import type {NotificationResponse} from '../../types/api';
 import {RelationshipButtons} from '../Friends/RelationshipButtons';
 import {InvitationButtons} from '../Lists/InvitationButtons';
@@ -25,21 +25,39 @@ interface NotificationProps {
 export function NotificationRow({notification}: NotificationProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const {markRead} = useNotificationWrites();
   const {type, actor, place, list, resolution} = notification;
   const isUnread = notification.read_at === null;
 
-  function openNotification() {
+  function readNotification() {
     if (isUnread) {
       markRead(notification.id).catch(showSaveFailure);
     }
+  }
+
+  function openNotification() {
+    readNotification();
     openNotificationTarget(notification);
   }
+
+  const status = (
+    <View style={styles.status}>
+      <RelativeTime timestamp={notification.created_at} />
+      {isUnread && (
+        <View
+          role="img"
+          aria-label={t('notifications.unread')}
+          style={styles.dot}
+        />
+      )}
+    </View>
+  );
 
   return (
     <View style={[styles.row, isUnread && styles.unread]}>
       <Touchable onPress={openNotification} style={styles.main}>
-        <NotificationIcon notification={notification} />
+        {!isLargeText && <NotificationIcon notification={notification} />}
         <View style={styles.lines}>
           <EmphasizedText
             i18nKey={`notifications.message.${type}`}
@@ -55,17 +73,16 @@ export function NotificationRow({notification}: NotificationProps) {
               text={t(`notifications.resolution.${resolution}`)}
             />
           )}
+          {isLargeText && status}
         </View>
-        <RelativeTime timestamp={notification.created_at} />
-        {isUnread && (
-          <View
-            role="img"
-            aria-label={t('notifications.unread')}
-            style={styles.dot}
-          />
-        )}
+        {!isLargeText && status}
       </Touchable>
-      {resolution === null && <AnswerButtons notification={notification} />}
+      {resolution === null && (
+        <AnswerButtons
+          notification={notification}
+          onInvitationAnswer={readNotification}
+        />
+      )}
     </View>
   );
 }
@@ -85,13 +102,26 @@ function NotificationIcon({notification: {type, actor}}: NotificationProps) {
   );
 }
 
-function AnswerButtons({notification: {type, actor, list}}: NotificationProps) {
+interface AnswerButtonsProps extends NotificationProps {
+  /** An invitation can be answered offline, long before the server marks it read. */
+  onInvitationAnswer: () => void;
+}
+
+function AnswerButtons({
+  notification: {type, actor, list},
+  onInvitationAnswer,
+}: AnswerButtonsProps) {
   const styles = useStyles();
+  const style = [styles.buttons, !useIsLargeText() && styles.belowMessage];
 
   if (type === 'list_invite' && list !== null) {
     return (
-      <View style={styles.buttons}>
-        <InvitationButtons key={list.id} list={list} />
+      <View style={style}>
+        <InvitationButtons
+          key={list.id}
+          list={list}
+          onAnswer={onInvitationAnswer}
+        />
       </View>
     );
   }
@@ -99,7 +129,7 @@ function AnswerButtons({notification: {type, actor, list}}: NotificationProps) {
     return null;
   }
   return (
-    <View style={styles.buttons}>
+    <View style={style}>
       <RelationshipButtons user={actor} relationship="request_received" />
     </View>
   );
@@ -116,16 +146,17 @@ const useStyles = createStyles(({colors}) => ({
     paddingHorizontal: spacing.gutter,
   },
   lines: {flex: 1, gap: 2},
+  status: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   dot: {
     width: spacing.sm,
     height: spacing.sm,
-    marginLeft: -spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
   buttons: {
     marginTop: -spacing.xs,
-    paddingLeft: spacing.gutter + LEADING_SIZE + spacing.md,
+    paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
+  belowMessage: {marginLeft: LEADING_SIZE + spacing.md},
 }));

@@ -4,12 +4,15 @@ import {
   useNotificationWrites,
   useUnreadCount,
 } from '../../hooks/useNotifications';
+import {useIsLargeText} from '../../theme';
+import type {NotificationResponse} from '../../types/api';
 import {useAddFriendAction} from '../Friends/useAddFriendAction';
 import {PushPermissionBanner} from '../Settings/PushPermissionBanner';
 import {
   Button,
   EmptyState,
   getPagingProps,
+  HeaderIconButton,
   ItemList,
   QueryContent,
   refreshQueries,
@@ -23,7 +26,6 @@ export function NotificationsScreen() {
   const {t} = useTranslation();
   const query = useNotificationHistory();
   const hasUnread = !!useUnreadCount();
-  const {markAllRead} = useNotificationWrites();
   const addFriendAction = useAddFriendAction();
   const newest = query.data?.at(0);
 
@@ -31,34 +33,27 @@ export function NotificationsScreen() {
     <Screen>
       <StackHeader
         title={t('notifications.title')}
-        actions={
-          hasUnread &&
-          newest && (
-            <Button
-              label={t('notifications.markAllRead')}
-              variant="text"
-              size="small"
-              onPress={() => markAllRead(newest).catch(showSaveFailure)}
-            />
-          )
-        }
+        actions={hasUnread && newest && <MarkAllReadButton newest={newest} />}
       />
-      <PushPermissionBanner />
       <QueryContent query={query}>
         {notifications =>
           notifications.length === 0 ? (
-            <EmptyState
-              icon="bell-outline"
-              title={t('notifications.emptyTitle')}
-              message={t('notifications.emptyMessage')}
-              action={{...addFriendAction, variant: 'secondary'}}
-            />
+            <>
+              <PushPermissionBanner />
+              <EmptyState
+                icon="bell-outline"
+                title={t('notifications.emptyTitle')}
+                message={t('notifications.emptyMessage')}
+                action={{...addFriendAction, variant: 'secondary'}}
+              />
+            </>
           ) : (
             <ItemList
               isFullBleed
               data={notifications}
               keyExtractor={notification => notification.id}
               renderItem={({item}) => <NotificationRow notification={item} />}
+              ListHeaderComponent={PushPermissionBanner}
               onRefresh={() => refreshQueries(query)}
               {...getPagingProps(query)}
             />
@@ -66,5 +61,20 @@ export function NotificationsScreen() {
         }
       </QueryContent>
     </Screen>
+  );
+}
+
+function MarkAllReadButton({newest}: {newest: NotificationResponse}) {
+  const {t} = useTranslation();
+  const {markAllRead} = useNotificationWrites();
+  const action = {
+    label: t('notifications.markAllRead'),
+    onPress: () => markAllRead(newest).catch(showSaveFailure),
+  };
+
+  return useIsLargeText() ? (
+    <HeaderIconButton icon="check-all" color="primary" {...action} />
+  ) : (
+    <Button variant="text" size="small" {...action} />
   );
 }
