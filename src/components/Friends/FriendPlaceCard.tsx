@@ -4,6 +4,7 @@ import {useSavedPlace} from '../../hooks/useSavedPlaces';
 import type {Place, RatingScale} from '../../types/models';
 import {SaveButton} from '../SavePlace/SaveButton';
 import {IconButton, PlaceCard, RatingBadge} from '../shared';
+import {SyncMarker} from '../Sync/SyncMarker';
 
 interface FriendPlaceCardProps {
   place: Place;
@@ -50,6 +51,7 @@ export function FriendPlaceCard({
       variant="compact"
       place={place}
       rank={rank}
+      context={<SyncMarker entityId={place.id} />}
       trailing={isRated && <RatingBadge rating={rating} scale={scale} />}
       action={renderAction()}
       onPress={() => openPlace(place)}

@@ -9,8 +9,12 @@ export function UserIdentity({user}: {user: UserSummary}) {
   return (
     <View style={styles.identity}>
       <Avatar name={user.display_name} size={IDENTITY_AVATAR_SIZE} />
-      <View>
-        <AppText role="heading" variant="heading" align="center">
+      <View style={styles.names}>
+        <AppText
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.5}
+          align="center">
           {user.display_name}
         </AppText>
         <AppText variant="label" color="textSecondary" align="center">
@@ -22,5 +26,6 @@ export function UserIdentity({user}: {user: UserSummary}) {
 }
 
 const styles = StyleSheet.create({
-  identity: {alignItems: 'center', gap: spacing.sm},
+  identity: {alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm},
+  names: {alignSelf: 'stretch'},
 });

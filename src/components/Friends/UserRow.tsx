@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
 import type {UserSummary} from '../../types/api';
-import {Avatar, ListRow} from '../shared';
+import {PersonRow, type PersonRowProps} from './PersonRow';
 
-interface UserRowProps {
+interface UserRowProps extends Pick<
+  PersonRowProps,
+  'action' | 'isActionBelow'
+> {
   user: UserSummary;
-  action?: ReactNode;
-  hasDivider?: boolean;
 }
 
 /** Opens the user's profile. */
@@ -14,10 +14,9 @@ export function UserRow({user, ...rowProps}: UserRowProps) {
   const navigation = useNavigation();
 
   return (
-    <ListRow
-      title={user.display_name}
+    <PersonRow
+      name={user.display_name}
       subtitle={`@${user.handle}`}
-      leading={<Avatar name={user.display_name} />}
       onPress={() => navigation.navigate('FriendProfile', {userId: user.id})}
       {...rowProps}
     />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePlatform} from '../../context/PlatformProvider';
 import {createStyles, radii, spacing} from '../../theme';
-import {AppText, Button, Card, Chip, ChipGroup, showToast} from '../shared';
+import {AppText, Button, Card, Chip, ChipBar, showToast} from '../shared';
 
 const SOURCES = ['google', 'mapstr', 'spreadsheet', 'forkmark'] as const;
 const STEPS = ['first', 'second', 'third'] as const;
@@ -24,7 +24,7 @@ export function ImportSteps() {
 
   return (
     <>
-      <ChipGroup>
+      <ChipBar isInsideGutter>
         {SOURCES.map(option => (
           <Chip
             key={option}
@@ -33,12 +33,15 @@ export function ImportSteps() {
             onPress={() => setSource(option)}
           />
         ))}
-      </ChipGroup>
+      </ChipBar>
       <Card style={styles.card}>
         {STEPS.map((step, index) => (
           <View key={step} style={styles.step}>
             <View style={styles.number}>
-              <AppText variant="bodyStrong" color="primary">
+              <AppText
+                variant="bodyStrong"
+                color="primary"
+                maxFontSizeMultiplier={1.4}>
                 {index + 1}
               </AppText>
             </View>

@@ -66,7 +66,11 @@ function InlineLink({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', justifyContent: 'center'},
-  target: {minHeight: MIN_TOUCH_SIZE, padding: spacing.sm},
+  target: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    padding: spacing.sm,
+  },
   consent: {paddingTop: spacing.xs},
   link: {textDecorationLine: 'underline'},
 });

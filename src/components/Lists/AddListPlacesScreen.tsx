@@ -6,6 +6,7 @@ import {useList} from '../../hooks/useLists';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {useSearchArea} from '../../hooks/useSearchArea';
 import {useSearchResults} from '../../hooks/useSearchResults';
+import {getItemEntityId} from '../../sync/lists/itemOperations';
 import {spacing} from '../../theme';
 import type {PlaceList} from '../../types/lists';
 import type {Place} from '../../types/models';
@@ -26,6 +27,7 @@ import {
   SkeletonList,
   StackHeader,
 } from '../shared';
+import {SyncMarker} from '../Sync/SyncMarker';
 import {ListBoundary} from './ListBoundary';
 import {useItemToggle} from './useItemToggle';
 
@@ -145,6 +147,7 @@ function PlaceChoice({list, place}: {list: PlaceList; place: Place}) {
       variant="row"
       place={place}
       detail={[place.address, place.city].filter(Boolean).join(', ')}
+      context={<SyncMarker entityId={getItemEntityId(list.id, place.id)} />}
       action={
         <Button
           label={t(`lists.add.${state}`)}

@@ -1,17 +1,24 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLists} from '../../hooks/useLists';
 import type {Place} from '../../types/models';
 import {containsPlace, toListPreview} from '../../utils/lists';
+import {foldText} from '../../utils/textFilter';
 import {
   AppText,
   Button,
   openSheet,
   QueryContent,
+  SearchField,
   Sheet,
   showSaveFailure,
 } from '../shared';
-import {ChoiceRow} from './ChoiceRow';
+import {
+  ChoiceRow,
+  MAX_CHOICE_COUNT,
+  MIN_FILTERED_CHOICE_COUNT,
+} from './ChoiceRow';
 import {ListCover} from './ListCover';
 import {openListForm} from './ListForm';
 import {useItemToggle} from './useItemToggle';
@@ -32,7 +39,12 @@ function AddToListSheet({place}: {place: Place}) {
   const {t} = useTranslation();
   const {lists, isLoading, error, refresh} = useLists();
   const toggleItem = useItemToggle();
+  const [text, setText] = useState('');
   const data = isLoading || error ? undefined : lists;
+  const foldedText = foldText(text.trim());
+  const matches = lists
+    .filter(({name}) => foldText(name).includes(foldedText))
+    .slice(0, MAX_CHOICE_COUNT);
 
   return (
     <Sheet
@@ -46,10 +58,17 @@ function AddToListSheet({place}: {place: Place}) {
           onPress={() => openListForm({places: [place]})}
         />
       }>
+      {lists.length >= MIN_FILTERED_CHOICE_COUNT && (
+        <SearchField
+          placeholder={t('lists.add.filter')}
+          value={text}
+          onChangeText={setText}
+        />
+      )}
       <QueryContent query={{data, error, refetch: refresh}}>
         {() => (
           <View>
-            {lists.map(list => (
+            {matches.map(list => (
               <ChoiceRow
                 key={list.id}
                 role="checkbox"
@@ -65,8 +84,12 @@ function AddToListSheet({place}: {place: Place}) {
                 onPress={() => toggleItem(list, place).catch(showSaveFailure)}
               />
             ))}
-            {lists.length === 0 && (
-              <AppText color="textSecondary">{t('lists.add.noLists')}</AppText>
+            {matches.length === 0 && (
+              <AppText color="textSecondary">
+                {lists.length === 0
+                  ? t('lists.add.noLists')
+                  : t('lists.add.noMatch')}
+              </AppText>
             )}
           </View>
         )}

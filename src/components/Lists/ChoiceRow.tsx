@@ -1,7 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import {AppText, Icon, Touchable} from '../shared';
+
+/** A sheet with this many choices shows a filter. */
+export const MIN_FILTERED_CHOICE_COUNT = 7;
+/** A sheet's scroll view renders every row. The filter reaches the choices past this count. */
+export const MAX_CHOICE_COUNT = 100;
 
 const INDICATORS = {
   checkbox: {
@@ -29,13 +34,14 @@ export function ChoiceRow({
   isChecked,
   ...touchableProps
 }: ChoiceRowProps) {
+  const isLargeText = useIsLargeText();
   const {checked, unchecked} = INDICATORS[touchableProps.role];
 
   return (
     <Touchable aria-checked={isChecked} style={styles.row} {...touchableProps}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.lines}>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

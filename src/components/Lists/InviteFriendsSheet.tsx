@@ -21,11 +21,11 @@ import {
   showToast,
   useCloseSheet,
 } from '../shared';
-import {ChoiceRow} from './ChoiceRow';
-
-const MIN_FILTERED_FRIEND_COUNT = 7;
-// The sheet's scroll view renders every row. The filter reaches the friends past this count.
-const MAX_ROW_COUNT = 100;
+import {
+  ChoiceRow,
+  MAX_CHOICE_COUNT,
+  MIN_FILTERED_CHOICE_COUNT,
+} from './ChoiceRow';
 
 export function InviteFriendsSheet({list}: {list: PlaceList}) {
   const {t} = useTranslation();
@@ -39,7 +39,7 @@ export function InviteFriendsSheet({list}: {list: PlaceList}) {
   const candidates =
     query.data?.filter(({id}) => !memberIds.includes(id)) ?? [];
   const selection = candidates.filter(({id}) => selectedIds.includes(id));
-  const matches = filterUsers(candidates, text).slice(0, MAX_ROW_COUNT);
+  const matches = filterUsers(candidates, text).slice(0, MAX_CHOICE_COUNT);
   const isFull = memberIds.length + selection.length >= MAX_COLLABORATOR_COUNT;
 
   async function sendInvitations() {
@@ -93,7 +93,7 @@ export function InviteFriendsSheet({list}: {list: PlaceList}) {
           </>
         )
       }>
-      {candidates.length >= MIN_FILTERED_FRIEND_COUNT && (
+      {candidates.length >= MIN_FILTERED_CHOICE_COUNT && (
         <SearchField
           placeholder={t('lists.invite.filter')}
           value={text}

@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {ApiError} from '../../services/apiError';
-import {spacing} from '../../theme';
 import {EmptyState, QueryContent, Screen, StackHeader} from '../shared';
 
 interface ListBoundaryProps<Data> {
@@ -44,16 +42,10 @@ export function ListBoundary<Data>({
           }}
         />
       ) : (
-        <View style={styles.content}>
-          <QueryContent query={query} skeleton="card">
-            {children}
-          </QueryContent>
-        </View>
+        <QueryContent query={query} skeleton="card">
+          {children}
+        </QueryContent>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {flex: 1, paddingTop: spacing.gutter},
-});

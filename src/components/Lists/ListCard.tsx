@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import type {ListPreview} from '../../types/lists';
 import {AppText, Card, Icon, joinDetails, type IconName} from '../shared';
 import {SyncMarker} from '../Sync/SyncMarker';
@@ -26,19 +26,20 @@ export function ListCard({
 }: ListCardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card
       style={styles.card}
       onPress={() => navigation.navigate('ListDetail', {listId: preview.id})}>
-      <ListCover categories={preview.categories} />
+      {!isLargeText && <ListCover categories={preview.categories} />}
       <View style={styles.lines}>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={isLargeText ? 4 : 2}>
           {preview.name}
         </AppText>
         <View style={styles.details}>
           {detailIcon && (
-            <Icon name={detailIcon} size={14} color="textSecondary" />
+            <Icon isInline name={detailIcon} size={14} color="textSecondary" />
           )}
           <AppText
             variant="secondary"

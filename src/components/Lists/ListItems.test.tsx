@@ -160,6 +160,31 @@ describe('adding places', () => {
     expect([...lists.values()]).toMatchObject([{items: [{place}]}]);
   });
 
+  it('filters many lists by name in Add to list', async () => {
+    const lists = [...'ABCDEFG'].map(letter =>
+      createList({name: `Trip ${letter}`}),
+    );
+    await renderAppWithLists(lists, {savedPlaces: [createSavedPlace({place})]});
+    await pressControl('Dora');
+    await pressControl('Add to list');
+
+    await enterText('Find a list', 'trip g');
+
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/Trip G/);
+  });
+
+  it('marks a place that was added offline as waiting', async () => {
+    const {setOnline} = await renderListDetail(createList(), {
+      savedPlaces: [createSavedPlace({place})],
+    });
+    await pressControl('Add places');
+    await setOnline(false);
+
+    await pressControl('Add Dora');
+
+    expect(await screen.findByText('Waiting to sync')).toBeVisible();
+  });
+
   it('applies the Save sheet’s chips only when it is saved', async () => {
     const oldList = createList({name: 'Old', items: [{place, added_by: null}]});
     const newList = createList({name: 'Next'});

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useListWrites} from '../../hooks/useListWrites';
 import type {ListMember, PlaceList} from '../../types/lists';
+import {PersonRow} from '../Friends/PersonRow';
 import {
   askConfirmation,
-  Avatar,
   Button,
-  ListRow,
   Sheet,
   showSaveFailure,
   useCloseSheet,
@@ -50,18 +49,16 @@ export function MembersSheet({list}: {list: PlaceList}) {
           />
         )
       }>
-      <ListRow
-        title={list.owner.display_name}
+      <PersonRow
+        name={list.owner.display_name}
         subtitle={t('lists.members.owner')}
-        leading={<Avatar name={list.owner.display_name} />}
         hasDivider={false}
       />
       {list.members.map(member => (
-        <ListRow
+        <PersonRow
           key={member.user.id}
-          title={member.user.display_name}
+          name={member.user.display_name}
           subtitle={t(`lists.members.${member.status}`)}
-          leading={<Avatar name={member.user.display_name} />}
           hasDivider={false}
           action={
             isOwner && (

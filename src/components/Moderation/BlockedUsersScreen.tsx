@@ -3,14 +3,13 @@ import {StyleSheet} from 'react-native';
 import {useBlockedUsers} from '../../hooks/useModeration';
 import {spacing} from '../../theme';
 import type {UserSummary} from '../../types/api';
+import {PersonRow} from '../Friends/PersonRow';
 import {useRelationshipActions} from '../Friends/useRelationshipActions';
 import {
   AppText,
-  Avatar,
   Button,
   EmptyState,
   ItemList,
-  ListRow,
   QueryContent,
   refreshQueries,
   Screen,
@@ -61,10 +60,9 @@ function BlockedUserRow({user}: {user: UserSummary}) {
   const action = t('moderation.unblock');
 
   return (
-    <ListRow
-      title={user.display_name}
+    <PersonRow
+      name={user.display_name}
       subtitle={`@${user.handle}`}
-      leading={<Avatar name={user.display_name} />}
       action={
         <Button
           label={action}

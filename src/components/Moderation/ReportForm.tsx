@@ -16,6 +16,7 @@ import {
   Sheet,
   showToast,
   SubmitButton,
+  useAnnouncement,
   useSheetDraft,
   useSheetSubmit,
 } from '../shared';
@@ -43,6 +44,10 @@ function ReportForm({name, subject, onBlock}: ReportFormProps) {
   });
   useSheetDraft(form, `report/${Object.values(subject).join('/')}`);
   const reason = useController({control: form.control, name: 'reason'});
+  const reasonError = reason.fieldState.invalid
+    ? t('moderation.form.reasonRequired')
+    : undefined;
+  useAnnouncement(reasonError);
   const submitForm = useSheetSubmit(form, async values => {
     await sendReport({...subject, ...values, details: values.details || null});
     showToast({
@@ -74,9 +79,13 @@ function ReportForm({name, subject, onBlock}: ReportFormProps) {
             />
           ))}
         </ChipGroup>
-        {reason.fieldState.invalid && (
-          <AppText role="alert" variant="secondary" color="error">
-            {t('moderation.form.reasonRequired')}
+        {!!reasonError && (
+          <AppText
+            role="alert"
+            aria-live="polite"
+            variant="secondary"
+            color="error">
+            {reasonError}
           </AppText>
         )}
       </Section>

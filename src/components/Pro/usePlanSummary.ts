@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useCurrentUser} from '../../hooks/useAuth';
 import {useActiveEntitlement} from '../../hooks/useEntitlements';
 import {useSaveLimit} from '../../hooks/useProAccess';
+import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {formatCalendarDate, toCalendarDate} from '../../utils/calendarDate';
 
 /** Two lines that describe the user's plan. */
@@ -10,7 +11,14 @@ export function usePlanSummary(): {title: string; detail: string} {
   const source = useCurrentUser().pro_source;
   const entitlement = useActiveEntitlement();
   const {savedCount, limit} = useSaveLimit();
+  const {isLoading, error} = useSavedPlaces();
 
+  if (limit !== null && (isLoading || error)) {
+    return {
+      title: t('pro.summary.freeUncounted', {limit}),
+      detail: t('pro.summary.freeDetail'),
+    };
+  }
   if (limit !== null) {
     return savedCount > limit
       ? {

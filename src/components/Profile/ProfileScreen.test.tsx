@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   createRatedPlace,
+  enterText,
   getVisibleOrder,
   pressControl,
 } from '../../../test/actions';
@@ -42,6 +43,28 @@ it('loads the top places on Retry after a failure', async () => {
   await pressControl('Retry');
 
   expect(await screen.findByText('Savoy')).toBeVisible();
+});
+
+it('shows no usage while the saved places are unknown', async () => {
+  const server = new InMemoryServer({savedPlaces: [createSavedPlace()]});
+  server.refuseNext('GET /saved-places', 503, 'unavailable', 'Try later.');
+  await renderApp({server});
+
+  await pressControl('Profile', 'tab');
+
+  expect(await screen.findByText('Up to 50 free places')).toBeVisible();
+});
+
+it('marks a name that was changed offline as waiting', async () => {
+  const {setOnline} = await renderApp();
+  await setOnline(false);
+  await pressControl('Profile', 'tab');
+  fireEvent.press(screen.getByHintText('Edit name'));
+  await enterText('Name', 'Alex M');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Waiting to sync')).toBeVisible();
 });
 
 it('opens Ranked from the top places', async () => {

@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {RefreshControl, StyleSheet, View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useAuth';
+import {useFriends} from '../../hooks/useFriends';
+import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {spacing} from '../../theme';
 import {ListsRow} from '../Lists/ListsLinks';
 import {PlanCard} from '../Pro/PlanCard';
 import {SettingsButton} from '../Settings/SettingsButton';
-import {Screen, ScrollContent, TabHeader} from '../shared';
+import {refreshQueries, Screen, ScrollContent, TabHeader} from '../shared';
+import {useRefreshProps} from '../shared/useRefreshProps';
 import {InviteFriendRow} from '../Social/InviteFriendRow';
 import {TagsRow} from '../Tags/TagsRow';
 import {ProfileIdentity} from './ProfileIdentity';
@@ -15,6 +18,11 @@ import {TopPlaces} from './TopPlaces';
 export function ProfileScreen() {
   const {t} = useTranslation();
   const {handle} = useCurrentUser();
+  const {refresh} = useSavedPlaces();
+  const friends = useFriends();
+  const refreshProps = useRefreshProps(() =>
+    Promise.all([refresh(), refreshQueries(friends)]),
+  );
 
   return (
     <Screen>
@@ -23,7 +31,9 @@ export function ProfileScreen() {
         subtitle={`@${handle}`}
         actions={<SettingsButton />}
       />
-      <ScrollContent isFullBleed>
+      <ScrollContent
+        isFullBleed
+        refreshControl={<RefreshControl {...refreshProps} />}>
         <View style={styles.cards}>
           <ProfileIdentity />
           <ProfileStats />

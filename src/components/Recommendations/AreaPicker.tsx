@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {categoryStyles, spacing} from '../../theme';
+import {categoryStyles} from '../../theme';
 import {zCategory} from '../../types/api/zod.gen';
 import type {Category} from '../../types/models';
 import {formatDistance, getDistanceUnitMeters} from '../../utils/distance';
@@ -61,28 +60,21 @@ export function AreaPicker({
 
   return (
     <Section label={t('recommendations.where')}>
-      <View style={styles.bar}>
-        <ChipBar>
-          <AreaChip {...areaChipProps} />
-          <Chip
-            label={formatDistance(convertToMeters(radius))}
-            aria-label={getRadiusLabel(radius)}
-            icon="chevron-down"
-            onPress={openRadiusMenu}
-          />
-          <Chip
-            label={getCategoryLabel(category)}
-            icon="chevron-down"
-            isSelected={category !== undefined}
-            onPress={openCategoryMenu}
-          />
-        </ChipBar>
-      </View>
+      <ChipBar isInsideGutter>
+        <AreaChip {...areaChipProps} />
+        <Chip
+          label={formatDistance(convertToMeters(radius))}
+          aria-label={getRadiusLabel(radius)}
+          icon="chevron-down"
+          onPress={openRadiusMenu}
+        />
+        <Chip
+          label={getCategoryLabel(category)}
+          icon="chevron-down"
+          isSelected={category !== undefined}
+          onPress={openCategoryMenu}
+        />
+      </ChipBar>
     </Section>
   );
 }
-
-// The bar brings its own padding, and scrolls from screen edge to screen edge.
-const styles = StyleSheet.create({
-  bar: {marginHorizontal: -spacing.gutter, marginVertical: -spacing.sm},
-});

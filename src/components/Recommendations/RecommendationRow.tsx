@@ -1,5 +1,5 @@
 import {useOpenPlace} from '../../hooks/useOpenPlace';
-import type {Tone} from '../../theme';
+import {useIsLargeText, type Tone} from '../../theme';
 import type {ReasonKind, Recommendation} from '../../types/api';
 import {
   formatDistance,
@@ -26,6 +26,7 @@ export function RecommendationRow({
   origin,
 }: RecommendationRowProps) {
   const openPlace = useOpenPlace();
+  const isLargeText = useIsLargeText();
   const distanceMeters = getPlaceDistance(place, origin);
   const supporterNames = group
     .filter(({id}) => supporter_ids.includes(id))
@@ -39,10 +40,10 @@ export function RecommendationRow({
         <ContextLine
           {...REASON_STYLES[reason_kind]}
           text={reason}
-          numberOfLines={3}
+          numberOfLines={4}
         />
       }
-      trailing={<AvatarStrip names={supporterNames} />}
+      trailing={!isLargeText && <AvatarStrip names={supporterNames} />}
       onPress={() => openPlace(place)}
     />
   );

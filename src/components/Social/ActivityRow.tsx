@@ -32,7 +32,6 @@ export function ActivityRow({entry, onSave}: ActivityRowProps) {
         <EmphasizedText
           i18nKey={`social.entry.${verb}`}
           values={{name: getFirstName(actor)}}
-          numberOfLines={2}
           style={styles.sentence}
         />
         <RelativeTime timestamp={entry.created_at} />

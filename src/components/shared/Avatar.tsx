@@ -47,10 +47,12 @@ interface AvatarStripProps {
   maxCount?: number;
 }
 
-/** Overlapping avatars, followed by the number of names beyond `maxCount`. */
+/** Up to `maxCount` overlapping avatars, or fewer and the number of the remaining names. */
 export function AvatarStrip({names, maxCount = 3}: AvatarStripProps) {
   const styles = useStyles();
-  const overflowCount = names.length - maxCount;
+  // The number takes the place of an avatar, so that the strip never grows wider.
+  const shownCount = names.length > maxCount ? maxCount - 1 : names.length;
+  const overflowCount = names.length - shownCount;
 
   return (
     <View
@@ -58,7 +60,7 @@ export function AvatarStrip({names, maxCount = 3}: AvatarStripProps) {
       role="img"
       aria-label={names.join(', ')}
       style={styles.strip}>
-      {names.slice(0, maxCount).map((name, index) => (
+      {names.slice(0, shownCount).map((name, index) => (
         <View
           key={index}
           style={[styles.ring, index > 0 && styles.overlapping]}>
@@ -66,7 +68,10 @@ export function AvatarStrip({names, maxCount = 3}: AvatarStripProps) {
         </View>
       ))}
       {overflowCount > 0 && (
-        <AppText variant="captionStrong" color="textSecondary">
+        <AppText
+          variant="captionStrong"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.3}>
           {` +${overflowCount}`}
         </AppText>
       )}

@@ -85,15 +85,20 @@ export function ChipGroup({children}: PropsWithChildren) {
   return <View style={styles.group}>{children}</View>;
 }
 
+interface ChipBarProps extends PropsWithChildren {
+  /** Offsets the bar's padding, for a parent that has a gutter and gaps. */
+  isInsideGutter?: boolean;
+}
+
 /** One scrolling line of chips, from screen edge to screen edge. */
-export function ChipBar({children}: PropsWithChildren) {
+export function ChipBar({isInsideGutter, children}: ChipBarProps) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.bar}
+      style={[styles.bar, isInsideGutter && styles.offsetBar]}
       contentContainerStyle={styles.barContent}>
       {children}
     </ScrollView>
@@ -117,6 +122,7 @@ const useStyles = createStyles(({colors}) => ({
   label: {flexShrink: 1},
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   bar: {flexGrow: 0, flexShrink: 0},
+  offsetBar: {marginHorizontal: -spacing.gutter, marginVertical: -spacing.sm},
   barContent: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

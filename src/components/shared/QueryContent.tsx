@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ApiError} from '../../services/apiError';
+import {spacing} from '../../theme';
 import {ErrorState} from './EmptyState';
 import {SkeletonList} from './Skeleton';
 
@@ -27,7 +28,11 @@ export function QueryContent<Data>({
     return typeof skeleton === 'string' ? (
       <SkeletonList
         variant={skeleton}
-        style={isInsideGutter && styles.noGutter}
+        style={
+          isInsideGutter
+            ? styles.noGutter
+            : skeleton === 'card' && styles.topGap
+        }
       />
     ) : (
       skeleton
@@ -42,4 +47,7 @@ export function QueryContent<Data>({
   );
 }
 
-const styles = StyleSheet.create({noGutter: {paddingHorizontal: 0}});
+const styles = StyleSheet.create({
+  noGutter: {paddingHorizontal: 0},
+  topGap: {paddingTop: spacing.md},
+});

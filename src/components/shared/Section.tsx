@@ -28,7 +28,10 @@ export function SectionLabel({
         {label}
       </AppText>
       {action && (
-        <Touchable hitSlop={spacing.gutter} onPress={action.onPress}>
+        <Touchable
+          style={styles.action}
+          hitSlop={spacing.gutter}
+          onPress={action.onPress}>
           <AppText variant="label" color="primary">
             {action.label}
           </AppText>
@@ -54,11 +57,17 @@ export function Section({style, children, ...labelProps}: SectionProps) {
 
 const styles = StyleSheet.create({
   section: {gap: spacing.sm},
-  labelRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   inset: {
     paddingHorizontal: spacing.gutter,
     paddingTop: 20,
     paddingBottom: spacing.xs,
   },
-  label: {flex: 1},
+  action: {flexShrink: 1},
+  label: {flexGrow: 1, flexShrink: 1},
 });

@@ -24,7 +24,11 @@ export function StatsCard({stats}: {stats: Stat[]}) {
             onPress={onPress}
             style={[styles.stat, index > 0 && styles.divider]}>
             <AppText variant="heading">{valueText}</AppText>
-            <AppText variant="secondary" color="textSecondary" align="center">
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.6}>
               {label}
             </AppText>
           </Touchable>

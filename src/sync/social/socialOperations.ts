@@ -33,12 +33,14 @@ export const markAllReadOperation: OperationDefinition<{until: string}, void> =
     }),
   };
 
+export const DISPLAY_NAME_ENTITY_ID = 'displayName';
+
 export const setDisplayNameOperation: OperationDefinition<
   {displayName: string},
   void
 > = {
   type: 'user.setDisplayName',
-  getEntityIds: () => ['displayName'],
+  getEntityIds: () => [DISPLAY_NAME_ENTITY_ID],
   apply: () => {},
   send: (api, {displayName}) => setDisplayName(api, displayName),
   describe: ({displayName}, t) => ({
