@@ -52,3 +52,25 @@ test('text is found in the names of a place’s own tags', () => {
 test('blank text keeps every place', () => {
   expect(countMatches('Amélie', '  ')).toBe(1);
 });
+
+test('an edited place is found by its new note, not its old one', () => {
+  const saved = createSavedPlace({note: 'Terrace'});
+  filterByText([saved], 'terrace');
+
+  const edited = {...saved, note: 'Upstairs'};
+
+  expect(filterByText([edited], 'upstairs')).toEqual([edited]);
+  expect(filterByText([edited], 'terrace')).toEqual([]);
+});
+
+test('a later search does not read an unchanged place’s note again', () => {
+  const getNote = jest.fn(() => 'Terrace');
+  const saved = Object.defineProperty(createSavedPlace(), 'note', {
+    get: getNote,
+  });
+
+  filterByText([saved], 't');
+  filterByText([saved], 'te');
+
+  expect(getNote).toHaveBeenCalledTimes(1);
+});

@@ -15,21 +15,35 @@ const REPLACEMENTS: Record<string, string> = {
 };
 
 // Only Latin combining marks are dropped: without its mark, ガスト would match カスト.
-const FOLDED_CHARACTERS = /[\u0300-\u036f'‘’ßæœøłđðþı]/g;
+const DROPPED_CHARACTERS = /[\u0300-\u036f'‘’]/g;
+const REPLACED_CHARACTERS = /[ßæœøłđðþı]/g;
 
 /** Removes differences of case, accents, character width and apostrophes. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(FOLDED_CHARACTERS, character => REPLACEMENTS[character] ?? '');
+    .replace(DROPPED_CHARACTERS, '')
+    .replace(REPLACED_CHARACTERS, character => REPLACEMENTS[character]);
 }
 
-function getSearchableText(savedPlace: SavedPlace): string {
+// A record is never mutated: an edit replaces it, and with it its entry here.
+const searchableTexts = new WeakMap<SavedPlace, string>();
+
+function joinTexts(savedPlace: SavedPlace): string {
   const {place, note, source_note: sourceNote, visits} = savedPlace;
   let text = `${place.name} ${place.city} ${place.category} ${note ?? ''} ${sourceNote ?? ''}`;
   for (const visit of visits) {
     text += ` ${visit.note ?? ''}`;
+  }
+  return text;
+}
+
+function getSearchableText(savedPlace: SavedPlace): string {
+  let text = searchableTexts.get(savedPlace);
+  if (text === undefined) {
+    text = foldText(joinTexts(savedPlace));
+    searchableTexts.set(savedPlace, text);
   }
   return text;
 }
@@ -51,7 +65,7 @@ export function filterByText(
     return {word, isMatchingTag: (tagId: string) => tagIds.has(tagId)};
   });
   return savedPlaces.filter(savedPlace => {
-    const searchableText = foldText(getSearchableText(savedPlace));
+    const searchableText = getSearchableText(savedPlace);
     return terms.every(
       ({word, isMatchingTag}) =>
         searchableText.includes(word) || savedPlace.tag_ids.some(isMatchingTag),

@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import {zListResponse} from '../../types/api/zod.gen';
 import type {PlaceList} from '../../types/lists';
 import type {SnapshotDefinition, SnapshotEditor} from '../definitions';
@@ -9,7 +11,7 @@ export type ListReference = Pick<PlaceList, 'id' | 'name'>;
 export const listsSnapshot: SnapshotDefinition<PlaceList> = {
   name: 'lists',
   path: '/lists',
-  itemSchema: zListResponse,
+  itemSchema: z.compile(zListResponse),
   getKey: list => list.id,
 };
 

@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import {zSavedPlaceResponse} from '../../types/api/zod.gen';
 import type {SavedPlace} from '../../types/models';
 import type {SnapshotDefinition, SnapshotEditor} from '../definitions';
@@ -6,7 +8,8 @@ import type {SnapshotDefinition, SnapshotEditor} from '../definitions';
 export const savedPlacesSnapshot: SnapshotDefinition<SavedPlace> = {
   name: 'savedPlaces',
   path: '/saved-places',
-  itemSchema: zSavedPlaceResponse,
+  // Validating every save is most of the work of a start, and of a download.
+  itemSchema: z.compile(zSavedPlaceResponse),
   getKey: savedPlace => savedPlace.place.id,
 };
 
