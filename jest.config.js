@@ -17,6 +17,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/server/'],
+  // Reading a global is slow inside Jest's sandbox, and these are read the most.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',

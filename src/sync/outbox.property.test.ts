@@ -2,13 +2,17 @@ import fc from 'fast-check';
 
 import {createPlace} from '../../test/factories';
 import {createErrorResponse} from '../../test/server';
+import {HeadlessApp} from '../../test/sync/HeadlessApp';
 import {
   advanceTime,
   flushPromises,
   setUpHeadlessApp,
 } from '../../test/sync/setUpHeadlessApp';
 import {createWrite} from './definitions';
+import * as registry from './registry';
+import {replacedTextsSnapshot} from './replacedTexts/replacedTexts';
 import {removeSavedPlaceOperation} from './savedPlaces/savedPlaceOperations';
+import {savedPlacesSnapshot} from './savedPlaces/savedPlacesSnapshot';
 import {deleteVisitOperation} from './savedPlaces/visitOperations';
 import {
   createEditWrites,
@@ -16,6 +20,13 @@ import {
   createVisitEditWrites,
   createVisitWrite,
 } from './savedPlaces/writes';
+
+// The actions below change only these snapshots. Downloading the others at each of the
+// thousands of restarts would take most of the test's time.
+jest.replaceProperty(registry, 'snapshotDefinitions', [
+  savedPlacesSnapshot,
+  replacedTextsSnapshot,
+]);
 
 const ANY_WRITE = '(POST|PATCH|DELETE) .+';
 const SNAPSHOT_READ = 'GET /saved-places';
@@ -74,8 +85,10 @@ function createCrashingStorage(storage) {
 }
 
 async function runSequence(steps) {
-  const {app, server, restartApp} = await setUpHeadlessApp({places});
+  const app = new HeadlessApp();
   const disk = app.storage;
+  app.storage = createCrashingStorage(disk);
+  const {server, restartApp} = await setUpHeadlessApp({places}, app);
   const expectedNotes = places.map(() => undefined);
   const acknowledgedIds = [];
   const delayedResponses = [];
@@ -132,7 +145,6 @@ async function runSequence(steps) {
     restart,
   };
 
-  await restart();
   for (const [stepIndex, step] of steps.entries()) {
     if (step.action) {
       write(step, stepIndex);

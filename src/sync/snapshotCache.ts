@@ -1,8 +1,10 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {
   QueryObserver,
+  hashKey,
   queryOptions,
   type QueryClient,
+  type QueryState,
 } from '@tanstack/react-query';
 
 import type {ApiClient} from '../services/apiClient';
@@ -40,9 +42,9 @@ export class SnapshotCache {
   private readonly queryClient: QueryClient;
   private readonly keyPrefix: string;
   private readonly storages: Map<SnapshotDefinition, SnapshotStorage>;
+  private readonly queryHashes: Map<SnapshotDefinition, string>;
   private readonly staleDefinitions = new Set<SnapshotDefinition>();
   private unsubscribeCallbacks: (() => void)[] = [];
-  private lastPersistence: Promise<unknown> = Promise.resolve();
   private isStopped = false;
 
   constructor(
@@ -64,19 +66,21 @@ export class SnapshotCache {
         ),
       ]),
     );
+    this.queryHashes = new Map(
+      snapshotDefinitions.map(definition => [
+        definition,
+        hashKey(this.getQueryKey(definition)),
+      ]),
+    );
   }
 
   getSnapshot<Item>(definition: SnapshotDefinition<Item>): Snapshot<Item> {
-    const queryKey = this.getQueryKey(definition);
-    return (
-      this.queryClient.getQueryData<Snapshot<Item>>(queryKey) ?? EMPTY_SNAPSHOT
-    );
+    return this.getQueryState(definition)?.data ?? EMPTY_SNAPSHOT;
   }
 
   /** Returns the failure of the latest read, or null. */
   getError(definition: SnapshotDefinition): ApiError | null {
-    const queryKey = this.getQueryKey(definition);
-    return this.queryClient.getQueryState(queryKey)?.error ?? null;
+    return this.getQueryState(definition)?.error ?? null;
   }
 
   /** Calls `listener` whenever a snapshot or its error may have changed. */
@@ -105,14 +109,15 @@ export class SnapshotCache {
 
   /** Observes every snapshot, so that each is kept current with no screen open. */
   start(): void {
-    this.unsubscribeCallbacks = snapshotDefinitions.map(definition =>
-      new QueryObserver(
-        this.queryClient,
-        this.getQueryOptions(definition),
-      ).subscribe(() => {
-        // A failed write leaves the earlier copy, which the next write replaces.
-        this.persistSnapshots().catch(() => {});
-      }),
+    this.unsubscribeCallbacks = [...this.storages].map(
+      ([definition, storage]) =>
+        new QueryObserver(
+          this.queryClient,
+          this.getQueryOptions(definition),
+        ).subscribe(() => {
+          // A failed write leaves the earlier copy, which the next write replaces.
+          storage.write(this.getSnapshot(definition)).catch(() => {});
+        }),
     );
   }
 
@@ -120,7 +125,9 @@ export class SnapshotCache {
   async stop(): Promise<void> {
     this.isStopped = true;
     this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
-    await this.lastPersistence;
+    await Promise.all(
+      [...this.storages.values()].map(storage => storage.waitForWrites()),
+    );
   }
 
   /** Stores a write's result in each snapshot that `edit` addresses. */
@@ -162,6 +169,15 @@ export class SnapshotCache {
     return [...getSnapshotQueryKey(definition), this.keyPrefix];
   }
 
+  /** Every mounted row calls this on every change, and `getQueryData` rebuilds the options. */
+  private getQueryState<Item>(
+    definition: SnapshotDefinition<Item>,
+  ): QueryState<Snapshot<Item>, ApiError> | undefined {
+    const queryHash = this.queryHashes.get(definition) ?? '';
+    return this.queryClient.getQueryCache().get<Snapshot<Item>>(queryHash)
+      ?.state;
+  }
+
   private getQueryOptions<Item>(definition: SnapshotDefinition<Item>) {
     return queryOptions<Snapshot<Item>>({
       queryKey: this.getQueryKey(definition),
@@ -190,7 +206,6 @@ export class SnapshotCache {
     const writes = [...this.storages].map(([definition, storage]) =>
       storage.write(this.getSnapshot(definition)),
     );
-    this.lastPersistence = Promise.allSettled(writes);
     await Promise.all(writes);
   }
 

@@ -103,6 +103,11 @@ export class SnapshotStorage {
     });
   }
 
+  /** Resolves once every earlier write has reached the storage or failed. */
+  waitForWrites(): Promise<void> {
+    return this.runExclusively(async () => {});
+  }
+
   private get manifestKey(): string {
     return `${this.keyPrefix}${MANIFEST_NAME}`;
   }

@@ -47,12 +47,17 @@ export function createSnapshotResponse(
     : new FakeResponse(200, body, {etag});
 }
 
+const expressionsByPattern = new Map<string, RegExp>();
+
 /** Returns the path parameters, or null if `route` does not match `pattern`. */
 export function matchRoute(
   pattern: string,
   route: string,
 ): Record<string, string> | null {
-  const source = pattern.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)');
-  const match = new RegExp(`^${source}$`).exec(route);
+  if (!expressionsByPattern.has(pattern)) {
+    const source = pattern.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)');
+    expressionsByPattern.set(pattern, new RegExp(`^${source}$`));
+  }
+  const match = expressionsByPattern.get(pattern).exec(route);
   return match && {...match.groups};
 }

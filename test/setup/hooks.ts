@@ -10,13 +10,24 @@ setUpTests();
 // On a loaded machine, one render of the whole app can exceed the default of one second.
 configure({asyncUtilTimeout: 10_000});
 
-// Unmounting a query or mutation starts a five-minute garbage collection timer, which
-// would keep Jest's worker process alive.
+// Unmounting a query or mutation starts a five-minute garbage collection timer. Until it
+// fires, it would keep Jest's worker alive, and the test file's whole heap with it.
+const queryTimers: NodeJS.Timeout[] = [];
+
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => {
+    const timer = setTimeout(callback, delayMs);
+    queryTimers.push(timer);
+    return timer;
+  },
   clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: timer => clearInterval(timer),
+});
+
+afterAll(() => {
+  jest.useRealTimers();
+  queryTimers.forEach(timer => clearTimeout(timer));
 });
 
 let errorMessages: string[] = [];

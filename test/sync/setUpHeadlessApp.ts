@@ -21,12 +21,14 @@ export function issueTokens(server: InMemoryServer) {
 }
 
 /** Starts a signed-in app against an in-memory server, with fake timers. */
-export async function setUpHeadlessApp(data?: ServerData) {
+export async function setUpHeadlessApp(
+  data?: ServerData,
+  app = new HeadlessApp(),
+) {
   jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
   jest.clearAllTimers();
   const server = new InMemoryServer(data);
   server.install();
-  const app = new HeadlessApp();
   await app.signIn(issueTokens(server));
   await flushPromises();
 
