@@ -5,13 +5,7 @@ import {
 } from '@tanstack/react-query';
 import {useEffect, useSyncExternalStore, type PropsWithChildren} from 'react';
 
-import {
-  FRIEND_ACTIVITY_QUERY_KEY,
-  FRIENDS_QUERY_KEY,
-  NOTIFICATIONS_QUERY_KEY,
-  SOCIAL_QUERY_KEY,
-} from '../hooks/socialQueryKeys';
-import {useApi, useAuth} from '../hooks/useAuth';
+import {useApi, useAuth, useSyncEngine} from '../hooks/useAuth';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {useRefreshList} from '../hooks/useLists';
 import {connectRealtime} from '../services/realtime';
@@ -20,6 +14,12 @@ import {customPlacesSnapshot} from '../sync/customPlaces/customPlaces';
 import {listsSnapshot} from '../sync/lists/listsSnapshot';
 import {savedPlacesSnapshot} from '../sync/savedPlaces/savedPlacesSnapshot';
 import {getSnapshotQueryKey} from '../sync/snapshotCache';
+import {
+  FRIEND_ACTIVITY_QUERY_KEY,
+  FRIENDS_QUERY_KEY,
+  NOTIFICATIONS_QUERY_KEY,
+  SOCIAL_QUERY_KEY,
+} from '../sync/social/queryKeys';
 import {tagsSnapshot} from '../sync/tags/tagsSnapshot';
 import type {RealtimeEvent} from '../types/api';
 import {usePlatform} from './PlatformProvider';
@@ -44,6 +44,7 @@ const STALE_QUERY_KEYS: Partial<Record<RealtimeEvent['type'], QueryKey[]>> = {
 function RealtimeConnection() {
   const api = useApi();
   const {config, socket} = usePlatform();
+  const {social} = useSyncEngine();
   const queryClient = useQueryClient();
   const refreshList = useRefreshList();
   const isOnline = useIsOnline();
@@ -62,10 +63,17 @@ function RealtimeConnection() {
       socket,
       onConnect: () =>
         Object.values(STALE_QUERY_KEYS).flat().forEach(refetchQueries),
-      onEvent: event =>
-        'list_id' in event
-          ? refreshList(event.list_id)
-          : STALE_QUERY_KEYS[event.type]?.forEach(refetchQueries),
+      onEvent: event => {
+        if (event.type === 'friendship.changed') {
+          // It may be a block, and a query that no screen shows is not refetched.
+          social.evictUsers(new Set([event.user_id]), 'inactive');
+        }
+        if ('list_id' in event) {
+          void refreshList(event.list_id);
+        } else {
+          STALE_QUERY_KEYS[event.type]?.forEach(refetchQueries);
+        }
+      },
     });
   }, [
     api,
@@ -74,6 +82,7 @@ function RealtimeConnection() {
     isOnline,
     queryClient,
     refreshList,
+    social,
     socket,
   ]);
 

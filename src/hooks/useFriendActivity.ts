@@ -8,8 +8,9 @@ import {
   type AreaBounds,
 } from '../services/friendActivity';
 import {loadFriendContext} from '../services/friendContextBatch';
+import {FRIEND_ACTIVITY_QUERY_KEY} from '../sync/social/queryKeys';
+import {feedQuery} from '../sync/social/storedQueries';
 import type {FriendContext} from '../types/api';
-import {FRIEND_ACTIVITY_QUERY_KEY} from './socialQueryKeys';
 import {useApi} from './useAuth';
 import {usePagedQuery} from './usePagedQuery';
 
@@ -18,7 +19,7 @@ const CONTEXT_STALE_TIME_MS = 5 * 60_000;
 
 export function useActivityFeed() {
   const api = useApi();
-  return usePagedQuery([...FRIEND_ACTIVITY_QUERY_KEY, 'feed'], cursor =>
+  return usePagedQuery(feedQuery.queryKey, cursor =>
     fetchActivityPage(api, cursor),
   );
 }

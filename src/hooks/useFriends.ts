@@ -18,14 +18,15 @@ import {
 } from '../services/friends';
 import {blockUser, unblockUser} from '../services/moderation';
 import {friendsSnapshot} from '../sync/social/friendsSnapshot';
-import type {UserSummary} from '../types/api';
-import {sortByKey} from '../utils/sorting';
-import {foldText} from '../utils/textFilter';
 import {
   FRIENDS_QUERY_KEY,
   NOTIFICATIONS_QUERY_KEY,
   SOCIAL_QUERY_KEY,
-} from './socialQueryKeys';
+} from '../sync/social/queryKeys';
+import {friendRequestsQuery} from '../sync/social/storedQueries';
+import type {UserSummary} from '../types/api';
+import {sortByKey} from '../utils/sorting';
+import {foldText} from '../utils/textFilter';
 import {useApi, useSyncEngine} from './useAuth';
 import {useDebouncedValue} from './useDebouncedValue';
 import {useSnapshot} from './useSnapshot';
@@ -66,7 +67,7 @@ export function useFriends() {
 export function useFriendRequests() {
   const api = useApi();
   return useQuery({
-    queryKey: [...SOCIAL_QUERY_KEY, 'requests'],
+    queryKey: friendRequestsQuery.queryKey,
     queryFn: () => fetchFriendRequests(api),
     select: requests => ({
       received: requests.filter(
@@ -100,6 +101,7 @@ export function useUserSearch(prefix: string) {
 /** Needs a connection. Stays pending until the screens show the result. */
 export function useRelationshipMutation() {
   const api = useApi();
+  const {social} = useSyncEngine();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({
@@ -109,6 +111,12 @@ export function useRelationshipMutation() {
       change: RelationshipChange;
       user: UserSummary;
     }) => RELATIONSHIP_CHANGES[change](api, user),
+    onSuccess: async (_, {change, user}) => {
+      if (change === 'remove' || change === 'block') {
+        // The change itself succeeded, and the refetch below stores the result again.
+        await social.removeUser(user.id).catch(() => {});
+      }
+    },
     // A refusal refetches too: it means that the other user acted first.
     onSettled: (_, error) =>
       error?.isConnectionError

@@ -1,7 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {checkHandleAvailability, setHandle} from '../services/users';
-import {FRIENDS_QUERY_KEY} from './socialQueryKeys';
+import {FRIENDS_QUERY_KEY} from '../sync/social/queryKeys';
 import {useApi, useAuth} from './useAuth';
 import {useDebouncedValue} from './useDebouncedValue';
 

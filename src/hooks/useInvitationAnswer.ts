@@ -5,8 +5,8 @@ import {
   answerInvitationOperation,
   type AnswerPayload,
 } from '../sync/lists/memberOperations';
+import {NOTIFICATIONS_QUERY_KEY} from '../sync/social/queryKeys';
 import type {InvitationAnswer} from '../types/lists';
-import {NOTIFICATIONS_QUERY_KEY} from './socialQueryKeys';
 import {useOperations} from './useSyncStatus';
 
 /** The answer to `listId`'s invitation, from when it is queued until the notifications show it. */

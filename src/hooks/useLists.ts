@@ -9,9 +9,12 @@ import {
   mergeList,
 } from '../sync/lists/listsSnapshot';
 import {getSnapshotQueryKey} from '../sync/snapshotCache';
+import {
+  FRIEND_ACTIVITY_QUERY_KEY,
+  SOCIAL_QUERY_KEY,
+} from '../sync/social/queryKeys';
 import type {PlaceList} from '../types/lists';
 import {canEditItems} from '../utils/lists';
-import {FRIEND_ACTIVITY_QUERY_KEY, SOCIAL_QUERY_KEY} from './socialQueryKeys';
 import {useApi, useSyncEngine} from './useAuth';
 import {useSnapshot, useSnapshotItem, type SnapshotState} from './useSnapshot';
 

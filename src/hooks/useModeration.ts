@@ -1,8 +1,8 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 
 import {fetchBlockedUsers, sendReport} from '../services/moderation';
+import {SOCIAL_QUERY_KEY} from '../sync/social/queryKeys';
 import type {ReportCreate} from '../types/api';
-import {SOCIAL_QUERY_KEY} from './socialQueryKeys';
 import {useApi} from './useAuth';
 
 export function useBlockedUsers() {

@@ -14,26 +14,26 @@ import {
   markAllReadOperation,
   markReadOperation,
 } from '../sync/social/socialOperations';
+import {
+  notificationHistoryQuery,
+  unreadCountQuery,
+} from '../sync/social/storedQueries';
 import type {NotificationPage, NotificationResponse} from '../types/api';
-import {NOTIFICATIONS_QUERY_KEY} from './socialQueryKeys';
 import {useApi, useSyncEngine} from './useAuth';
 import {usePagedQuery} from './usePagedQuery';
 
-const HISTORY_QUERY_KEY = [...NOTIFICATIONS_QUERY_KEY, 'history'];
-const UNREAD_COUNT_QUERY_KEY = [...NOTIFICATIONS_QUERY_KEY, 'unreadCount'];
-
 export function useNotificationHistory() {
   const api = useApi();
-  return usePagedQuery(HISTORY_QUERY_KEY, cursor =>
+  return usePagedQuery(notificationHistoryQuery.queryKey, cursor =>
     fetchNotificationPage(api, cursor),
   );
 }
 
-/** Undefined until the server's count arrives. */
+/** Undefined until the device has received a count. */
 export function useUnreadCount(): number | undefined {
   const api = useApi();
   return useQuery({
-    queryKey: UNREAD_COUNT_QUERY_KEY,
+    queryKey: unreadCountQuery.queryKey,
     queryFn: () => fetchUnreadCount(api),
   }).data;
 }
@@ -48,7 +48,7 @@ function markCachedNotificationsRead(
     items: page.items.map(item => (isMatch(item) ? {...item, read_at} : item)),
   });
   queryClient.setQueryData<InfiniteData<NotificationPage>>(
-    HISTORY_QUERY_KEY,
+    notificationHistoryQuery.queryKey,
     history => history && {...history, pages: history.pages.map(markPageRead)},
   );
 }
@@ -66,7 +66,7 @@ export function useNotificationWrites() {
       await engine.enqueue(createWrite(markReadOperation, {notificationId}));
       markCachedNotificationsRead(queryClient, ({id}) => id === notificationId);
       queryClient.setQueryData<number>(
-        UNREAD_COUNT_QUERY_KEY,
+        unreadCountQuery.queryKey,
         count => count && count - 1,
       );
     },
@@ -76,7 +76,7 @@ export function useNotificationWrites() {
         createWrite(markAllReadOperation, {until: newest.created_at}),
       );
       markCachedNotificationsRead(queryClient, ({read_at}) => read_at === null);
-      queryClient.setQueryData<number>(UNREAD_COUNT_QUERY_KEY, 0);
+      queryClient.setQueryData<number>(unreadCountQuery.queryKey, 0);
     },
   };
 }

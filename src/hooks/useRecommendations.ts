@@ -4,7 +4,7 @@ import {
   fetchRecommendations,
   type RecommendationQuery,
 } from '../services/recommendations';
-import {FRIEND_ACTIVITY_QUERY_KEY} from './socialQueryKeys';
+import {FRIEND_ACTIVITY_QUERY_KEY} from '../sync/social/queryKeys';
 import {useApi} from './useAuth';
 
 export function useRecommendations(query: RecommendationQuery) {

@@ -12,13 +12,13 @@ import {z} from 'zod';
 
 import {openNotificationTarget} from '../components/Notifications/openNotificationTarget';
 import {usePlatform} from '../context/PlatformProvider';
-import {NOTIFICATIONS_QUERY_KEY} from '../hooks/socialQueryKeys';
 import {useApi} from '../hooks/useAuth';
 import {useUnreadCount} from '../hooks/useNotifications';
 import {usePushPermission} from '../hooks/usePermissions';
 import {navigationRef} from '../navigation/navigationRef';
 import {markNotificationRead} from '../services/notifications';
 import {markRemindersRead, registerPushDevice} from '../services/reminders';
+import {NOTIFICATIONS_QUERY_KEY} from '../sync/social/queryKeys';
 import {zNotificationType} from '../types/api/zod.gen';
 import {runAccountTask, runDeviceTask} from './deviceTasks';
 import {takeNewNotifications} from './socialCheck';

@@ -9,6 +9,7 @@ import {
   operationDefinitions,
   snapshotDefinitions,
 } from './registry';
+import {storedQueries} from './social/storedQueries';
 
 /** Oldest first. A release that stores a new shape adds a fixture. */
 const RELEASES = [release1];
@@ -48,6 +49,16 @@ describe.each(RELEASES)('offline, with the storage of $version', release => {
 
     expect(app.getItems(findSnapshot(name))).toHaveLength(1);
   });
+
+  test.each(Object.keys(release.socialQueries))(
+    '%s is readable',
+    async name => {
+      await startOffline(release.createValues([]));
+
+      const {queryKey} = storedQueries.find(query => query.name === name);
+      expect(app.queryClient.getQueryData(queryKey)).toBeDefined();
+    },
+  );
 
   test('a draft is readable', async () => {
     await startOffline(release.createValues([]));

@@ -4,8 +4,8 @@ type StoredValue = Record<string, unknown>;
 
 /**
  * Converts what an earlier release stored to the current shape. The key is a snapshot's
- * `name` (for each item), an operation's `type` (for its payload) or `currentUser`.
- * A migration runs on every read, so it must leave a current value unchanged:
+ * `name` (for each item), a stored query's `name`, an operation's `type` (for its payload) or
+ * `currentUser`. A migration runs on every read, so it must leave a current value unchanged:
  *
  *     savedPlaces: item => ({is_pinned: false, ...item}),
  */

@@ -6,6 +6,7 @@ import type {SnapshotDefinition} from './definitions';
 import {createStoredSchema} from './migrations';
 import {EMPTY_SNAPSHOT, type Snapshot} from './snapshot';
 import {
+  MAX_VALUE_LENGTH,
   listKeys,
   parseStoredValue,
   readCachedValue,
@@ -13,10 +14,7 @@ import {
   removeKeys,
 } from './storage';
 
-// Android cannot read back a value of about 2 MB. A part has at most 100,000
-// code points, which is 400 KB of UTF-8.
-const MAX_PART_LENGTH = 100_000;
-const PART_PATTERN = new RegExp(`[^]{1,${MAX_PART_LENGTH}}`, 'gu');
+const PART_PATTERN = new RegExp(`[^]{1,${MAX_VALUE_LENGTH}}`, 'gu');
 
 const MANIFEST_NAME = 'manifest';
 const APP_VERSION_KEY = 'appVersion';
@@ -126,7 +124,9 @@ export class SnapshotStorage {
   private serializeItem(key: string, item: unknown): Record<string, string> {
     const json = JSON.stringify(item);
     const parts =
-      json.length > MAX_PART_LENGTH ? (json.match(PART_PATTERN) ?? []) : [json];
+      json.length > MAX_VALUE_LENGTH
+        ? (json.match(PART_PATTERN) ?? [])
+        : [json];
     return Object.fromEntries(
       parts.map((part, index) => [`${this.keyPrefix}${key}/${index}`, part]),
     );

@@ -1,6 +1,9 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import type {ZodType} from 'zod';
 
+/** In code points, so at most 400 KB of UTF-8. Android cannot read back a value of about 2 MB. */
+export const MAX_VALUE_LENGTH = 100_000;
+
 /** Below SQLite's limit of 999 variables in a statement on older Android versions. */
 const KEY_BATCH_SIZE = 500;
 

@@ -13,6 +13,7 @@ import {DraftStore} from './drafts';
 import {Outbox} from './outbox';
 import {OutboxSender} from './outboxSender';
 import {SnapshotCache} from './snapshotCache';
+import {SocialCache} from './social/socialCache';
 import {getUserKeyPrefix} from './storedAccount';
 
 /** How long a screen offers Undo. */
@@ -37,12 +38,13 @@ export interface SyncEngineOptions {
   getServerTime(): number;
 }
 
-/** The outbox, snapshots and drafts of one signed-in user. See docs/sync.md. */
+/** The outbox, caches and drafts of one signed-in user. See docs/sync.md. */
 export class SyncEngine {
   readonly outbox: Outbox;
   readonly snapshots: SnapshotCache;
   readonly derived: DerivedState;
   readonly drafts: DraftStore;
+  readonly social: SocialCache;
   private readonly sender: OutboxSender;
   private unsubscribeCallbacks: (() => void)[] = [];
 
@@ -58,6 +60,12 @@ export class SyncEngine {
     );
     this.derived = new DerivedState(this.snapshots, this.outbox);
     this.drafts = new DraftStore(storage, `${keyPrefix}drafts/`);
+    this.social = new SocialCache(
+      queryClient,
+      this.snapshots,
+      storage,
+      `${keyPrefix}social/`,
+    );
     this.sender = new OutboxSender(api, this.outbox, this.snapshots);
   }
 
@@ -67,6 +75,7 @@ export class SyncEngine {
       this.outbox.load(),
       this.snapshots.load(),
       this.drafts.load(),
+      this.social.load(),
     ]);
   }
 
@@ -81,6 +90,7 @@ export class SyncEngine {
       onlineManager.subscribe(retryIfActive),
       focusManager.subscribe(retryIfActive),
     ];
+    this.social.start();
     this.snapshots.start();
     void this.sender.drain();
   }
@@ -89,7 +99,11 @@ export class SyncEngine {
   async stop(): Promise<void> {
     this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
     this.sender.stop();
-    await Promise.all([this.snapshots.stop(), this.drafts.waitForWrites()]);
+    await Promise.all([
+      this.snapshots.stop(),
+      this.social.stop(),
+      this.drafts.waitForWrites(),
+    ]);
   }
 
   /** Resolves once all of `writes` are on the device. Sending follows in the background. */

@@ -135,6 +135,39 @@ const payloads = {
 
 const draft = {note: 'Half a sentence'};
 
+const createFirstPage = item => ({
+  pages: [{items: [item], next_cursor: null}],
+  pageParams: [null],
+});
+const entry = {id: formatId(8), created_at: TIME, actor: friend, list: null};
+
+/** The value of each stored social query, by name. */
+const socialQueries = {
+  feed: createFirstPage({
+    ...entry,
+    type: 'saved',
+    place,
+    status: 'wishlist',
+    rating: null,
+    rating_scale: null,
+  }),
+  notificationHistory: createFirstPage({
+    ...entry,
+    type: 'friend_accepted',
+    ref_id: friend.id,
+    place: null,
+    resolution: null,
+    read_at: null,
+  }),
+  unreadCount: 1,
+  friendRequests: [
+    {
+      user: {...friend, id: formatId(8), relationship: 'request_received'},
+      created_at: TIME,
+    },
+  ],
+};
+
 /** Returns the storage's values by key, with one queued operation of each of `operationTypes`. */
 function createValues(operationTypes: string[]) {
   const prefix = `users/${user.id}`;
@@ -147,6 +180,9 @@ function createValues(operationTypes: string[]) {
       isComplete: true,
       itemCount: 1,
     };
+  }
+  for (const [name, value] of Object.entries(socialQueries)) {
+    values[`${prefix}/social/${name}`] = value;
   }
   operationTypes.forEach((type, sequence) => {
     values[`${prefix}/outbox/${type}`] = {
@@ -169,5 +205,6 @@ export const release1 = {
   items,
   payloads,
   draft,
+  socialQueries,
   createValues,
 };

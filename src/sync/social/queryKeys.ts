@@ -1,5 +1,5 @@
-import {getSnapshotQueryKey} from '../sync/snapshotCache';
-import {friendsSnapshot} from '../sync/social/friendsSnapshot';
+import {getSnapshotQueryKey} from '../snapshotCache';
+import {friendsSnapshot} from './friendsSnapshot';
 
 export const FRIENDS_QUERY_KEY = getSnapshotQueryKey(friendsSnapshot);
 
