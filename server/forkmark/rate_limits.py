@@ -47,14 +47,16 @@ async def _count_request(limiter: FixedWindowRateLimiter, rates: str, key: tuple
         if not await limiter.hit(rate, *key):
             window = await limiter.get_window_stats(rate, *key)
             delay_seconds = max(1, math.ceil(window.reset_time - time.time()))
+            limit = f"{rate.amount:,} in {_describe_duration(rate.get_expiry())}"
             raise RateLimitedError(
                 "rate_limited",
-                f"Too many tries. Please try again in {_describe_delay(delay_seconds)}.",
+                f"Too many tries. The limit is {limit}. "
+                f"Please try again in {_describe_duration(delay_seconds)}.",
                 {"Retry-After": str(delay_seconds)},
             )
 
 
-def _describe_delay(seconds: int) -> str:
+def _describe_duration(seconds: int) -> str:
     minutes = math.ceil(seconds / 60)
     if minutes == 1:
         return "a minute"

@@ -118,3 +118,15 @@ def test_import_can_have_10000_rows():
     content = "Name\n" + "".join(f"Place {number}\n" for number in range(10_000))
 
     assert len(parse_file("places.csv", content.encode()).rows) == 10_000
+
+
+async def test_streamed_body_of_exactly_1_mb_is_accepted(user):
+    body = json.dumps({"id": str(uuid4()), "name": "Padded", "visibility": "private"})
+    headers = {"Content-Type": "application/json"}
+
+    async def generate_chunks():
+        yield body.ljust(1024 * 1024).encode()
+
+    response = await user.post("/lists", content=generate_chunks(), headers=headers)
+
+    assert response.is_success

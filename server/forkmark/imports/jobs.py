@@ -4,6 +4,7 @@ A step reads from PostgreSQL what remains, so a job that is lost, repeated or in
 """
 
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -16,7 +17,7 @@ from forkmark.imports.matching.service import RowMatcher
 from forkmark.imports.models import Import, ImportFile, ImportRow, ImportStatus
 from forkmark.imports.parsing.errors import UnreadableFileError
 from forkmark.imports.parsing.files import parse_file
-from forkmark.imports.records import ParsedFile, SourceCollections
+from forkmark.imports.records import SourceCollections, SourceRow
 from forkmark.jobs.context import JobContext
 
 BATCH_SIZE = 200
@@ -26,6 +27,9 @@ MAX_RESTART_COUNT = 5
 # Both run from the last progress or confirmation.
 FINISHED_IMPORT_LIFETIME = timedelta(days=1)
 UNFINISHED_IMPORT_LIFETIME = timedelta(days=30)
+
+# Bounds the worker's memory: parsing the largest archive takes about 220 MB.
+_PARSER_POOL = ThreadPoolExecutor(max_workers=2)
 
 IS_UNFINISHED = (col(Import.status) == ImportStatus.PROCESSING) | (
     col(Import.confirmed_row_count) < Import.row_count
@@ -55,17 +59,20 @@ async def process_import(ctx: JobContext, import_id: str) -> None:
 
 async def _parse_upload(session: Session, job: Import, upload: ImportFile) -> None:
     try:
-        parsed = await asyncio.to_thread(parse_file, job.file_name, upload.content)
+        parsed = await asyncio.get_running_loop().run_in_executor(
+            _PARSER_POOL, parse_file, job.file_name, upload.content
+        )
     except UnreadableFileError as error:
         await _fail_import(session, job, str(error))
         return
-    rows = await asyncio.to_thread(_encode_rows, job.id, parsed)
-    await session.exec(insert(ImportRow), params=rows)
+    for start in range(0, len(parsed.rows), BATCH_SIZE):
+        rows = _encode_rows(job.id, parsed.rows[start : start + BATCH_SIZE], start)
+        await session.exec(insert(ImportRow), params=rows)
     await session.delete(upload)
     collections = SourceCollections(lists=parsed.lists, tags=parsed.tags)
     job.collections = collections.model_dump(mode="json")
     job.notices = _limit_notices(list(dict.fromkeys(parsed.notices)))
-    job.row_count = len(rows)
+    job.row_count = len(parsed.rows)
 
 
 def _limit_notices(notices: list[str]) -> list[str]:
@@ -74,7 +81,7 @@ def _limit_notices(notices: list[str]) -> list[str]:
     return [*notices[:MAX_NOTICE_COUNT], f"And {len(notices) - MAX_NOTICE_COUNT:,} more."]
 
 
-def _encode_rows(import_id: UUID, parsed: ParsedFile) -> list[dict[str, Any]]:
+def _encode_rows(import_id: UUID, rows: list[SourceRow], first_index: int) -> list[dict[str, Any]]:
     return [
         {
             "import_id": import_id,
@@ -83,7 +90,7 @@ def _encode_rows(import_id: UUID, parsed: ParsedFile) -> list[dict[str, Any]]:
             "source_key": row.create_source_key(),
             "candidate_ids": [],
         }
-        for index, row in enumerate(parsed.rows)
+        for index, row in enumerate(rows, first_index)
     ]
 
 

@@ -19,6 +19,8 @@ from forkmark.places.schemas import PlaceResponse
 from forkmark.places.visibility import is_place_visible_to
 from forkmark.saved_places.models import SavedPlace
 
+NOTE_PREVIEW_LENGTH = 200
+
 PlainRow = Row[*tuple[Any, ...]]
 
 _ROW_COLUMNS = [getattr(ImportRow, name) for name in ImportRow.model_fields]
@@ -42,6 +44,10 @@ class _Review:
 
     def _create_item(self, row: PlainRow, list_names: dict[str, str]) -> ImportItem:
         source = SourceRow.model_validate_json(row.document)
+        # The review shows only the start of a text. The confirmation saves all of it.
+        source.note = _create_preview(source.note)
+        for visit in source.visits:
+            visit.note = _create_preview(visit.note)
         link = self.links.get(row.source_key)
         place = self.places.get(link.place_id if link and link.is_saved else row.place_id)
         candidates = [self.places[key] for key in row.candidate_ids if key in self.places]
@@ -61,6 +67,10 @@ class _Review:
                 "list_names": [list_names[item.list_key] for item in source.list_items],
             }
         )
+
+
+def _create_preview(note: str | None) -> str | None:
+    return note and note[:NOTE_PREVIEW_LENGTH]
 
 
 async def render_import(session: Session, job: Import) -> str:

@@ -119,7 +119,9 @@ async def test_sixth_request_for_one_address_is_limited(factory, email, request_
     response = await factory.create_client().post("/auth/code/request", json={"email": email})
 
     assert response.status_code == 429
-    assert response.json()["message"] == "Too many tries. Please try again in 10 minutes."
+    assert response.json()["message"] == (
+        "Too many tries. The limit is 5 in 10 minutes. Please try again in 10 minutes."
+    )
 
 
 async def test_requests_from_one_client_are_limited(factory):

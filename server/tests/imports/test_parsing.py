@@ -132,6 +132,8 @@ REFUSALS = {
     "Forkmark export is damaged": b'{"format": "forkmark", "format_version": 1}',
     "no places": b"Name,Note\n,\n",
     "more than 10,000 rows": create_numbered_csv(10_001).encode(),
+    "more than 2,000,000 lines": b"Name\nSavoy" + b"\n" * 2_000_001,
+    "The limit is 10,000 places": b'{"features": [' + b"{}," * 1_000_000,
     "zip file is damaged": create_archive({"a.csv": "Name\nSavoy"})[:-10],
     "this kind of zip": create_archive({"a.csv": "Name\nSavoy"}, zipfile.ZIP_BZIP2),
     "In “a.csv”: Line 2": create_archive({"a.csv": "Name,Rating\nSavoy,great"}),
@@ -147,6 +149,23 @@ def test_refusal_names_the_cause(expected_message):
 def test_archive_over_the_unpacked_limit_is_refused():
     with pytest.raises(UnreadableFileError, match="more than 100 MB"):
         parse_file("takeout.zip", create_archive({"a.csv": bytes(101 * 1024 * 1024)}))
+
+
+def test_archive_at_the_unpacked_limit_is_read():
+    places = "Name\nSavoy"
+    members = {"a.csv": places, "photo.jpg": bytes(100 * 1024 * 1024 - len(places))}
+    assert len(parse_file("takeout.zip", create_archive(members)).rows) == 1
+
+
+def test_unrelated_json_in_an_archive_is_skipped_without_parsing():
+    members = {"Records.json": '{"locations": [', "a.csv": "Name\nSavoy"}
+    notices = parse_file("takeout.zip", create_archive(members)).notices
+    assert notices == ["We skipped “Records.json”, which lists no places."]
+
+
+def test_invalid_utf_8_late_in_a_file_is_refused():
+    with pytest.raises(UnreadableFileError, match="UTF-8 encoding"):
+        parse_file("places.csv", f"{create_numbered_csv(5_000)}\nCafé".encode("cp1252"))
 
 
 def test_row_limit_applies_to_an_archive_as_a_whole():

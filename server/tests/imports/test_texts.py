@@ -65,6 +65,12 @@ async def test_text_over_the_limit_is_refused_before_anything_is_saved(importer)
     assert await importer.get_saves_by_name() == {}
 
 
+async def test_review_carries_only_the_start_of_a_note(importer):
+    review = await importer.review_file(create_note_csv("x" * 5_000))
+
+    assert review["items"][0]["note"] == "x" * 200
+
+
 async def test_note_that_is_part_of_a_stored_word_is_added(importer):
     await importer.import_file("Name,Note\nZyx,steak\nZyx,tea")
 

@@ -33,8 +33,8 @@ DEFAULT_LIST_NAME = "Google Maps"
 _TAG_SEPARATOR = re.compile(r"[,;|\n]|#(?=\D)")
 
 
-def parse_csv(path: PurePosixPath, text: str) -> ParsedFile:
-    table = read_table(text)
+def parse_csv(path: PurePosixPath, content: bytes) -> ParsedFile:
+    table = read_table(content)
     parsed = ParsedFile()
     records = []
     for record in table.records:

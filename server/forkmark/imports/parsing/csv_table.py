@@ -10,7 +10,7 @@ from itertools import islice
 from typing import NamedTuple
 
 from forkmark.exports.formulas import unescape_formulas
-from forkmark.imports.limits import MAX_ROW_COUNT
+from forkmark.imports.limits import MAX_CSV_LINE_COUNT, MAX_ROW_COUNT
 from forkmark.imports.parsing.columns import Column, find_columns
 from forkmark.imports.parsing.errors import (
     UnknownFormatError,
@@ -52,9 +52,10 @@ class CsvTable:
     records: list[Record]
 
 
-def read_table(text: str) -> CsvTable:
+def read_table(content: bytes) -> CsvTable:
+    """Raises `UnicodeDecodeError` unless `content` is UTF-8."""
     # Universal newlines give a note the same line breaks in a CRLF file.
-    lines = io.StringIO(text, newline=None)
+    lines = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8", newline=None)
     header = _find_header(list(islice(lines, MAX_PREAMBLE_LINE_COUNT)))
     lines.seek(0)
     *preamble_lines, _header_line = islice(lines, header.line_index + 1)
@@ -89,7 +90,11 @@ def _read_rows(lines: Iterator[str], header: _Header) -> Iterator[tuple[int, lis
     line_number = first_line_number = header.line_index + 2
     try:
         for raw_cells in reader:
-            cells = [unescape_formulas(cell).strip() for cell in raw_cells]
+            if line_number > MAX_CSV_LINE_COUNT:
+                raise UnreadableFileError(
+                    f"This file has more than {MAX_CSV_LINE_COUNT:,} lines, which is the limit."
+                )
+            cells = [cell and unescape_formulas(cell).strip() for cell in raw_cells]
             if len(header.cells) == 1:
                 cells = [f"{header.delimiter} ".join(filter(None, cells))]
             if any(cells[len(header.cells) :]):

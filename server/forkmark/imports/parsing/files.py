@@ -1,15 +1,17 @@
 """Recognizes a file's format by its content, and unpacks archives."""
 
+import codecs
 import io
 import json
 import re
 import zipfile
 import zlib
 from collections.abc import Iterator
+from contextlib import suppress
 from pathlib import PurePosixPath
 
 from forkmark.body_limit import MEGABYTE
-from forkmark.imports.limits import MAX_UNPACKED_BYTES
+from forkmark.imports.limits import MAX_JSON_CONTAINER_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_BYTES
 from forkmark.imports.parsing.csv_format import parse_csv
 from forkmark.imports.parsing.errors import (
     UnknownFormatError,
@@ -29,7 +31,8 @@ WORKBOOK_SUFFIXES = (".xls", ".xlsx", ".ods", ".numbers")
 MAX_MEMBER_COUNT = 2 * MAX_LIST_COUNT
 SAVE_AS_CSV_HINT = "In your spreadsheet app, save it as “CSV UTF-8”, and import that."
 # Around text copied from a chat or a Markdown file. The group keeps the lines' numbers.
-_CODE_FENCE = re.compile(r"```\w*([\r\n].*)```", re.DOTALL)
+_CODE_FENCE = re.compile(rb"\s*```\w*([\r\n].*)```\s*", re.DOTALL)
+_JSON_START = re.compile(rb"\s*\{")
 
 
 def parse_file(file_name: str, content: bytes) -> ParsedFile:
@@ -48,23 +51,30 @@ def parse_file(file_name: str, content: bytes) -> ParsedFile:
 
 
 def _parse_document(path: PurePosixPath, content: bytes) -> ParsedFile:
-    try:
-        text = content.decode("utf-8-sig")
-    except UnicodeDecodeError:
-        text = None
-    if text is None or "\0" in text:
-        raise UnreadableFileError(
-            f"This file isn’t text in the UTF-8 encoding, so we can’t read it. {SAVE_AS_CSV_HINT}"
-        )
-    if fenced := _CODE_FENCE.fullmatch(text.strip()):
-        text = fenced[1]
-    if not text.strip():
+    """Works on bytes as long as it can: decoded text takes up to four times the memory."""
+    content = content.removeprefix(codecs.BOM_UTF8)
+    if fenced := _CODE_FENCE.fullmatch(content):
+        content = fenced[1]
+    if not content or content.isspace():
         return ParsedFile()
-    is_json = text.lstrip().startswith("{") or path.suffix.lower() in (".json", ".geojson")
-    return _parse_json(text) if is_json else parse_csv(path, text)
+    is_json = _JSON_START.match(content) or path.suffix.lower() in (".json", ".geojson")
+    with suppress(UnicodeDecodeError):
+        if b"\0" not in content:
+            return _parse_json(content) if is_json else parse_csv(path, content)
+    raise UnreadableFileError(
+        f"This file isn’t text in the UTF-8 encoding, so we can’t read it. {SAVE_AS_CSV_HINT}"
+    )
 
 
-def _parse_json(text: str) -> ParsedFile:
+def _parse_json(content: bytes) -> ParsedFile:
+    # Parsed JSON takes many times its size, and an archive may hold a large unrelated file.
+    if b'"features"' not in content and b'"forkmark"' not in content:
+        raise UnknownFormatError
+    if content.count(b"{") + content.count(b"[") > MAX_JSON_CONTAINER_COUNT:
+        raise UnreadableFileError(
+            f"This file holds too much data. The limit is {MAX_ROW_COUNT:,} places."
+        )
+    text = content.decode()
     try:
         document = json.loads(text)
     except json.JSONDecodeError as error:
