@@ -11,8 +11,7 @@ import {useStore} from 'zustand';
 import {fetchCurrentUser} from '../services/users';
 import {AccountManager, type Account} from '../sync/accountManager';
 import {deviceStorage} from '../sync/deviceStorage';
-import {isRejected} from '../sync/operation';
-import {setDisplayNameOperation} from '../sync/social/socialOperations';
+import {findUnsentDisplayName} from '../sync/social/socialOperations';
 import {clearDeviceData} from './deviceData';
 import {usePlatform} from './PlatformProvider';
 
@@ -24,12 +23,9 @@ const AccountManagerContext = createContext<AccountManager | null>(null);
 /** Refetches the cached user at start, on foregrounding and on reconnection. */
 function CurrentUserRefresher({account}: {account: Account}) {
   const manager = useAccountManager();
-  const hasUnsentName = useStore(account.engine.outbox.store, operations =>
-    operations.some(
-      operation =>
-        operation.type === setDisplayNameOperation.type &&
-        !isRejected(operation),
-    ),
+  const hasUnsentName = useStore(
+    account.engine.outbox.store,
+    operations => findUnsentDisplayName(operations) !== undefined,
   );
   useQuery({
     queryKey: [...CURRENT_USER_QUERY_KEY, account.user.id],

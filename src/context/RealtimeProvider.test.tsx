@@ -1,10 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {setAppState} from '../../test/device';
-import {createSavedPlace} from '../../test/factories';
+import {createId, createSavedPlace} from '../../test/factories';
 import {renderApp} from '../../test/renderApp';
 import {renderSocialApp} from '../../test/renderSocialApp';
+import {registerReplacedTextRoutes} from '../../test/server/replacedTextRoutes';
 import {createNotification} from '../../test/socialFactories';
+import {navigationRef} from '../navigation/navigationRef';
 
 const findBadge = () => screen.findByLabelText('Notifications, 1 unread');
 
@@ -40,6 +42,25 @@ test('a save on another device appears', async () => {
   await platform.socket.emitEvent({type: 'saved_places.changed'});
 
   expect(await screen.findByText(savedPlace.place.name)).toBeVisible();
+});
+
+test('a note that another device replaces is offered at once', async () => {
+  const savedPlace = createSavedPlace();
+  const {server, platform} = await renderApp({savedPlaces: [savedPlace]});
+  registerReplacedTextRoutes(server, [
+    {
+      id: createId(),
+      place_id: savedPlace.place.id,
+      visit_id: null,
+      field: 'note',
+      text: 'Terrace',
+    },
+  ]);
+
+  await platform.socket.emitEvent({type: 'saved_places.changed'});
+
+  await act(async () => navigationRef.navigate('UnsentChanges'));
+  expect(await screen.findByText('Terrace')).toBeVisible();
 });
 
 test('the socket is open only while the app is in the foreground', async () => {

@@ -12,6 +12,7 @@ import {connectRealtime} from '../services/realtime';
 import {createRefetchQueue} from '../services/refetchQueue';
 import {customPlacesSnapshot} from '../sync/customPlaces/customPlaces';
 import {listsSnapshot} from '../sync/lists/listsSnapshot';
+import {replacedTextsSnapshot} from '../sync/replacedTexts/replacedTexts';
 import {savedPlacesSnapshot} from '../sync/savedPlaces/savedPlacesSnapshot';
 import {getSnapshotQueryKey} from '../sync/snapshotCache';
 import {
@@ -38,6 +39,7 @@ const STALE_QUERY_KEYS: Partial<Record<RealtimeEvent['type'], QueryKey[]>> = {
     getSnapshotQueryKey(savedPlacesSnapshot),
     getSnapshotQueryKey(tagsSnapshot),
     getSnapshotQueryKey(customPlacesSnapshot),
+    getSnapshotQueryKey(replacedTextsSnapshot),
   ],
 };
 

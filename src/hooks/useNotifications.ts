@@ -4,13 +4,16 @@ import {
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
+import {useStore} from 'zustand';
 
 import {
   fetchNotificationPage,
   fetchUnreadCount,
 } from '../services/notifications';
-import {createWrite} from '../sync/definitions';
+import {createWrite, type Write} from '../sync/definitions';
+import {NOTIFICATIONS_QUERY_KEY} from '../sync/social/queryKeys';
 import {
+  hasUnsentReadMark,
   markAllReadOperation,
   markReadOperation,
 } from '../sync/social/socialOperations';
@@ -22,19 +25,30 @@ import type {NotificationPage, NotificationResponse} from '../types/api';
 import {useApi, useSyncEngine} from './useAuth';
 import {usePagedQuery} from './usePagedQuery';
 
+/** Returns the `enabled` option. A refetch would undo a read mark that the server lacks. */
+function useEnabledOption(): (query: {state: {data: unknown}}) => boolean {
+  const isPaused = useStore(useSyncEngine().outbox.store, hasUnsentReadMark);
+  return ({state}) => !isPaused || state.data === undefined;
+}
+
 export function useNotificationHistory() {
   const api = useApi();
-  return usePagedQuery(notificationHistoryQuery.queryKey, cursor =>
-    fetchNotificationPage(api, cursor),
+  const enabled = useEnabledOption();
+  return usePagedQuery(
+    notificationHistoryQuery.queryKey,
+    cursor => fetchNotificationPage(api, cursor),
+    enabled,
   );
 }
 
 /** Undefined until the device has received a count. */
 export function useUnreadCount(): number | undefined {
   const api = useApi();
+  const enabled = useEnabledOption();
   return useQuery({
     queryKey: unreadCountQuery.queryKey,
     queryFn: () => fetchUnreadCount(api),
+    enabled,
   }).data;
 }
 
@@ -54,16 +68,22 @@ function markCachedNotificationsRead(
 }
 
 /**
- * Each function queues its write and changes the cached history and count. The
- * `notification.read` event that follows the write replaces both with the server's.
+ * Each function queues its write and changes the cached history and count.
+ * Both are refetched once the write is sent.
  */
 export function useNotificationWrites() {
   const engine = useSyncEngine();
   const queryClient = useQueryClient();
 
+  async function enqueueReadMark(write: Write): Promise<void> {
+    // A read that is under way would undo the mark.
+    await queryClient.cancelQueries({queryKey: NOTIFICATIONS_QUERY_KEY});
+    await engine.enqueue(write);
+  }
+
   return {
     async markRead(notificationId: string) {
-      await engine.enqueue(createWrite(markReadOperation, {notificationId}));
+      await enqueueReadMark(createWrite(markReadOperation, {notificationId}));
       markCachedNotificationsRead(queryClient, ({id}) => id === notificationId);
       queryClient.setQueryData<number>(
         unreadCountQuery.queryKey,
@@ -72,7 +92,7 @@ export function useNotificationWrites() {
     },
 
     async markAllRead(newest: NotificationResponse) {
-      await engine.enqueue(
+      await enqueueReadMark(
         createWrite(markAllReadOperation, {until: newest.created_at}),
       );
       markCachedNotificationsRead(queryClient, ({read_at}) => read_at === null);

@@ -18,12 +18,14 @@ function flattenPages<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | null) => Promise<Page<Item>>,
+  enabled?: (query: {state: {data: unknown}}) => boolean,
 ): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({pageParam}) => fetchPage(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.next_cursor,
+    enabled,
     select: flattenPages<Item>,
   });
 }

@@ -7,6 +7,8 @@ import {
   setUpHeadlessApp,
 } from '../../test/sync/setUpHeadlessApp';
 import {fetchCurrentUser} from '../services/users';
+import {createWrite} from './definitions';
+import {setDisplayNameOperation} from './social/socialOperations';
 import {USER_STORAGE_KEY} from './storedAccount';
 
 const REFRESH = 'POST /auth/refresh';
@@ -147,6 +149,30 @@ test('sign-out leaves nothing on the device, even after a late response', async 
 
   expect(await app.storage.getAllKeys()).toEqual([]);
   expect(await app.tokenStorage.loadTokens()).toBeNull();
+});
+
+test('writes are still sent after a sign-out that the keystore refused', async () => {
+  const {app, server, saveNewPlace} = await setUpHeadlessApp();
+  const error = new Error('The keystore is locked.');
+  jest.spyOn(app.tokenStorage, 'clearTokens').mockRejectedValueOnce(error);
+  await expect(app.manager.signOut()).rejects.toBe(error);
+
+  await saveNewPlace();
+
+  expect(server.savedPlaces.size).toBe(1);
+});
+
+test('a record from the server does not replace an unsent display name', async () => {
+  const {app, server, enqueue} = await setUpHeadlessApp();
+  server.isReachable = false;
+  await enqueue(createWrite(setDisplayNameOperation, {displayName: 'Annie'}));
+
+  app.manager.updateUser({...server.user, tier: 'pro'});
+
+  expect(app.manager.store.getState().account.user).toMatchObject({
+    display_name: 'Annie',
+    tier: 'pro',
+  });
 });
 
 test('sign-out revokes the refresh token', async () => {

@@ -13,6 +13,7 @@ import {
   getServerTime,
   type ServerConfig,
 } from './serverConfig';
+import {findUnsentDisplayName} from './social/socialOperations';
 import {
   USER_STORAGE_KEY,
   eraseStoredAccount,
@@ -102,8 +103,14 @@ export class AccountManager {
   async signOut(): Promise<void> {
     const {session} = this;
     await this.stop();
-    await this.options.tokenStorage.clearTokens();
-    await this.eraseUserData();
+    try {
+      await this.options.tokenStorage.clearTokens();
+      await this.eraseUserData();
+    } catch (error) {
+      // The screens must not stay open on the stopped engine, which sends nothing.
+      await this.restore();
+      throw error;
+    }
     this.deactivate('signedOut');
     if (session) {
       // Without a connection the token stays unused until it expires.
@@ -113,14 +120,18 @@ export class AccountManager {
     await this.options.clearDeviceData();
   }
 
-  /** Replaces the signed-in user's record. A late record of another user is ignored. */
-  updateUser(user: CurrentUser): void {
+  /** Replaces the signed-in user's record, except for an unsent name. Ignores another user's. */
+  updateUser(record: CurrentUser): void {
     const {phase, account} = this.store.getState();
     if (
       phase === 'active' &&
-      account?.user.id === user.id &&
+      account?.user.id === record.id &&
       !this.session?.isEnded
     ) {
+      const unsentName = findUnsentDisplayName(
+        account.engine.outbox.operations,
+      );
+      const user = {...record, display_name: unsentName ?? record.display_name};
       this.store.setState({account: {...account, user}});
       // The next start refetches a user that could not be cached.
       this.options.storage

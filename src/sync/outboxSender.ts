@@ -143,6 +143,7 @@ export class OutboxSender {
   }: Operation): Promise<void> {
     const definition = getOperationDefinition(type);
     const context = {idempotencyKey: id, updatedAt};
+    const snapshotsAtRequest = this.snapshots.getAllSnapshots();
     const result = await definition.send(this.api, payload, context);
     if (result === ALREADY_APPLIED) {
       // The write succeeded, so a refused read must not mark it as rejected.
@@ -157,7 +158,7 @@ export class OutboxSender {
       } else {
         definition.apply(editor, payload, updatedAt);
       }
-    });
+    }, snapshotsAtRequest);
     this.snapshots.markStale(definition.invalidates ?? []);
   }
 

@@ -78,6 +78,15 @@ export class SnapshotCache {
     return this.getQueryState(definition)?.data ?? EMPTY_SNAPSHOT;
   }
 
+  getAllSnapshots(): ReadonlyMap<SnapshotDefinition, Snapshot> {
+    return new Map(
+      snapshotDefinitions.map(definition => [
+        definition,
+        this.getSnapshot(definition),
+      ]),
+    );
+  }
+
   /** Returns the failure of the latest read, or null. */
   getError(definition: SnapshotDefinition): ApiError | null {
     return this.getQueryState(definition)?.error ?? null;
@@ -130,13 +139,22 @@ export class SnapshotCache {
     );
   }
 
-  /** Stores a write's result in each snapshot that `edit` addresses. */
-  async confirm(edit: (editor: SnapshotEditor) => void): Promise<void> {
+  /**
+   * Stores a write's result in each snapshot that `edit` addresses. One that has changed since
+   * `snapshotsAtRequest` may be newer than the result, so it is marked stale.
+   */
+  async confirm(
+    edit: (editor: SnapshotEditor) => void,
+    snapshotsAtRequest = this.getAllSnapshots(),
+  ): Promise<void> {
     for (const definition of snapshotDefinitions) {
       const snapshot = this.getSnapshot(definition);
       const items = editItems(definition, snapshot.items, edit);
       if (items !== snapshot.items) {
         this.replaceSnapshot(definition, {...snapshot, items, etag: null});
+        if (snapshot.items !== snapshotsAtRequest.get(definition)?.items) {
+          this.markStale([definition]);
+        }
       }
     }
     await this.persistSnapshots();

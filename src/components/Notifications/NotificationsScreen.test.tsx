@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {pressControl} from '../../../test/actions';
+import {reopenApp} from '../../../test/device';
 import {createPlace} from '../../../test/factories';
 import {renderSocialApp} from '../../../test/renderSocialApp';
 import {
@@ -124,6 +125,22 @@ test('Mark all read clears the marks at once while offline', async () => {
   await pressControl('Mark all read');
 
   await waitUntilAllRead();
+});
+
+test('a refetch does not undo a Mark all read that is still unsent', async () => {
+  const {server} = await renderNotifications([createNotification()]);
+  await screen.findByLabelText('Unread');
+  server.delayNextResponse('POST /notifications/read');
+  server.on('POST /notifications/read', () => undefined);
+  await pressControl('Mark all read');
+  await waitUntilAllRead();
+
+  await reopenApp();
+  await pressControl('Back');
+
+  expect(
+    await screen.findByRole('button', {name: 'Notifications'}),
+  ).toBeVisible();
 });
 
 test('a queued Mark all read names the newest notification that the user saw', async () => {

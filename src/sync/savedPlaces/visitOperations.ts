@@ -103,6 +103,7 @@ export const deleteVisitOperation: OperationDefinition<
     ),
   send: (api, {visit}, context) => deleteVisit(api, visit.id, context),
   merge: mergeSavedPlace,
+  invalidates: [replacedTextsSnapshot],
   describe: ({place, visit}, t) => ({
     title: place.name,
     action: t('sync.actions.deleteVisit', {

@@ -6,6 +6,7 @@ import {
 } from '../../services/notifications';
 import {setDisplayName} from '../../services/users';
 import type {OperationDefinition} from '../definitions';
+import {isRejected, type Operation} from '../operation';
 
 export const markReadOperation: OperationDefinition<
   {notificationId: string},
@@ -49,6 +50,32 @@ export const setDisplayNameOperation: OperationDefinition<
     texts: [displayName],
   }),
 };
+
+function filterUnsent(
+  operations: readonly Operation[],
+  definitions: OperationDefinition[],
+): Operation[] {
+  return operations.filter(
+    operation =>
+      definitions.some(({type}) => type === operation.type) &&
+      !isRejected(operation),
+  );
+}
+
+/** Returns the latest display name that is still to be sent. */
+export function findUnsentDisplayName(
+  operations: readonly Operation[],
+): string | undefined {
+  const operation = filterUnsent(operations, [setDisplayNameOperation]).at(-1);
+  return (operation?.payload as {displayName: string} | undefined)?.displayName;
+}
+
+export function hasUnsentReadMark(operations: readonly Operation[]): boolean {
+  return (
+    filterUnsent(operations, [markReadOperation, markAllReadOperation]).length >
+    0
+  );
+}
 
 export const socialOperations = [
   markReadOperation,
