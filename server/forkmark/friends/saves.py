@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Subquery
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlmodel import Text, and_, cast, col, func, or_, select
+from sqlmodel import ARRAY, Text, Uuid, any_, cast, col, func, literal, select
 
 from forkmark.database import Session
 from forkmark.friends.schemas import (
@@ -15,7 +15,9 @@ from forkmark.friends.schemas import (
     FriendSavedPlace,
     MapBounds,
 )
-from forkmark.friends.visibility import select_friend_ids
+from forkmark.friends.visibility import list_friend_ids, select_friend_ids
+from forkmark.places.areas import disable_plan_reuse, is_within_bounds
+from forkmark.places.geo import Bounds
 from forkmark.places.models import Place
 from forkmark.places.schemas import PlaceResponse
 from forkmark.saved_places.models import SavedPlace, SavedPlaceStatus, Visit
@@ -74,19 +76,23 @@ async def read_friend_ratings(session: Session, viewer_id: UUID, place_id: UUID)
 async def read_place_contexts(
     session: Session, viewer_id: UUID, place_ids: Sequence[UUID]
 ) -> Sequence[str]:
-    summaries = _select_summaries(viewer_id, col(SavedPlace.place_id).in_(place_ids))
+    summaries = _select_summaries(
+        _is_saved_by_friend_of(viewer_id), col(SavedPlace.place_id).in_(place_ids)
+    )
     return await _read_contexts(session, FriendContext, summaries.subquery())
 
 
 async def read_map_places(session: Session, viewer_id: UUID, bounds: MapBounds) -> Sequence[str]:
     """The places within `bounds` that the most friends have saved."""
-    combine_edges = and_ if bounds.west <= bounds.east else or_
-    places_within_bounds = select(Place.id).where(
-        col(Place.lat).between(bounds.south, bounds.north),
-        combine_edges(col(Place.lng) >= bounds.west, col(Place.lng) <= bounds.east),
-    )
+    # As values, from which the planner can tell how many saves these friends have.
+    friend_ids = literal(await list_friend_ids(session, viewer_id), ARRAY(Uuid))
+    await disable_plan_reuse(session)
+    places_within_bounds = select(Place.id).where(is_within_bounds(Bounds(**dict(bounds))))
     summaries = (
-        _select_summaries(viewer_id, col(SavedPlace.place_id).in_(places_within_bounds))
+        _select_summaries(
+            col(SavedPlace.user_id) == any_(friend_ids),
+            col(SavedPlace.place_id).in_(places_within_bounds),
+        )
         .order_by(func.count().desc(), col(SavedPlace.place_id))
         .limit(MAX_MAP_PLACE_COUNT)
     )
@@ -97,8 +103,8 @@ def _is_saved_by_friend_of(viewer_id: UUID) -> ColumnElement[bool]:
     return col(SavedPlace.user_id).in_(select_friend_ids(viewer_id))
 
 
-def _select_summaries(viewer_id: UUID, condition: ColumnElement[bool]) -> Select[UUID, int, int]:
-    """One row per place that matches `condition`: its counts and the id of its best save."""
+def _select_summaries(*conditions: ColumnElement[bool]) -> Select[UUID, int, int]:
+    """Per place, among the saves that match `conditions`: the counts and the best save's id."""
     ordered_ids = func.array_agg(aggregate_order_by(col(SavedPlace.id), *_BEST_SAVE_FIRST))
     return (
         select(
@@ -106,7 +112,7 @@ def _select_summaries(viewer_id: UUID, condition: ColumnElement[bool]) -> Select
             func.count().filter(_IS_VISITED).label("visited_count"),
             func.count().filter(~_IS_VISITED).label("wishlist_count"),
         )
-        .where(condition, _is_saved_by_friend_of(viewer_id))
+        .where(*conditions)
         .group_by(col(SavedPlace.place_id))
     )
 

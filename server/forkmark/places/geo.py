@@ -21,6 +21,15 @@ class Position(NamedTuple):
     lng: float
 
 
+class Bounds(NamedTuple):
+    """`east` is less than `west` if the area crosses the 180th meridian."""
+
+    south: float
+    north: float
+    west: float
+    east: float
+
+
 def create_position(lat: float | None, lng: float | None) -> Position | None:
     return None if lat is None or lng is None else Position(lat, lng)
 
@@ -33,3 +42,23 @@ def get_distance_m(start: Position, end: Position) -> float:
         * math.sin(math.radians(end.lng - start.lng) / 2) ** 2
     )
     return 2 * EARTH_RADIUS_M * math.asin(math.sqrt(min(1, haversine)))
+
+
+def get_degree_spans(center: Position, radius_m: float) -> tuple[float, float]:
+    """How many degrees of latitude and of longitude a circle extends from `center`."""
+    lat_span = min(180, radius_m / METERS_PER_DEGREE)
+    contains_pole = abs(center.lat) + lat_span >= 90
+    if contains_pole:
+        return lat_span, 180
+    sine = math.sin(radius_m / EARTH_RADIUS_M) / math.cos(math.radians(center.lat))
+    return lat_span, math.degrees(math.asin(min(1, sine)))
+
+
+def get_circle_bounds(center: Position, radius_m: float) -> Bounds:
+    lat_span, lng_span = get_degree_spans(center, radius_m)
+    south, north = center.lat - lat_span, center.lat + lat_span
+    if lng_span == 180:
+        return Bounds(south, north, -180, 180)
+    west = math.remainder(center.lng - lng_span, 360)
+    east = math.remainder(center.lng + lng_span, 360)
+    return Bounds(south, north, west, east)

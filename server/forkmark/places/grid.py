@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from itertools import product
 
-from forkmark.places.geo import EARTH_RADIUS_M, METERS_PER_DEGREE, Position
+from forkmark.places.geo import Position, get_degree_spans
 
 Cell = tuple[int, int]
 
@@ -41,10 +41,8 @@ class Grid:
         return range(self._get_index(center - half_width), self._get_index(center + half_width) + 1)
 
     def _get_extent(self, center: Position, radius_m: float) -> tuple[range, range]:
-        lat_span = min(180, radius_m / METERS_PER_DEGREE)
+        lat_span, lng_span = get_degree_spans(center, radius_m)
         rows = self._get_range(center.lat, lat_span)
-        contains_pole = abs(center.lat) + lat_span >= 90
-        if contains_pole:
+        if lng_span == 180:
             return rows, range(self.column_count)
-        sine = math.sin(radius_m / EARTH_RADIUS_M) / math.cos(math.radians(center.lat))
-        return rows, self._get_range(center.lng, math.degrees(math.asin(min(1, sine))))
+        return rows, self._get_range(center.lng, lng_span)

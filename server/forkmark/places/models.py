@@ -80,6 +80,8 @@ class Place(Table, table=True):
         _create_listed_index("search_terms", "gin", "search_terms"),
         _create_listed_index("search_name_lat", "btree", "search_name", "lat"),
         _create_listed_index("map_point", "gist", create_map_point_sql()),
+        # Unlisted places too, since they can be saved. Area queries read nothing but this index.
+        Index("ix_places_area", "lat", "lng", postgresql_include=["id", "category", "is_closed"]),
     )
     __mapper_args__ = MappingProxyType(
         {"properties": {"search_terms": deferred(_SEARCH_TERMS_COLUMN)}}

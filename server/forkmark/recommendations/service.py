@@ -4,13 +4,14 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import Float, text
 from sqlmodel import case, col, func, not_, select
 
 from forkmark.database import Session
 from forkmark.errors import NotFoundError
 from forkmark.friends.visibility import select_friend_ids
-from forkmark.places.geo import DISTANCE_SQL, METERS_PER_DEGREE
+from forkmark.places.areas import disable_plan_reuse, is_within_bounds
+from forkmark.places.geo import DISTANCE_SQL, Position, get_circle_bounds
 from forkmark.places.models import Place
 from forkmark.places.schemas import PlaceResponse
 from forkmark.recommendations.reasons import Opinion, describe_opinions
@@ -28,6 +29,8 @@ MAX_RECOMMENDATION_COUNT = 10
 MIN_OVERLAP_COUNT = 2
 
 _SCORE = score_save()
+# An aggregate, so that it is computed for the saved places only and not for all in the area.
+_DISTANCE_M = func.min(text(DISTANCE_SQL), type_=Float)
 
 
 async def recommend_places(
@@ -35,12 +38,13 @@ async def recommend_places(
 ) -> RecommendationCollection:
     names = await _get_friend_names(session, viewer, set(query.friend_ids))
     names[viewer.id] = viewer.display_name
-    places = await _rank_places(session, list(names), query, is_by_rating=False)
-    items = await _explain_places(session, viewer, names, places)
+    await disable_plan_reuse(session)
+    place_ids = await _rank_places(session, list(names), query, is_by_rating=False)
+    items = await _explain_places(session, viewer, names, place_ids)
     has_overlap = any(len(item.supporter_ids) >= MIN_OVERLAP_COUNT for item in items)
     if items and not has_overlap:
-        places = await _rank_places(session, list(names), query, is_by_rating=True)
-        items = await _explain_places(session, viewer, names, places)
+        place_ids = await _rank_places(session, list(names), query, is_by_rating=True)
+        items = await _explain_places(session, viewer, names, place_ids)
     return RecommendationCollection(items=items, has_overlap=has_overlap)
 
 
@@ -59,43 +63,42 @@ async def _get_friend_names(session: Session, viewer: User, ids: set[UUID]) -> d
 
 async def _rank_places(
     session: Session, member_ids: list[UUID], query: RecommendationQuery, *, is_by_rating: bool
-) -> Sequence[Place]:
+) -> Sequence[UUID]:
     """The best open places in the area that someone supports, the nearer first among equals."""
     score = func.sum(_SCORE)
     rank = case((score > 0, func.avg(TEN_POINT_RATING)), else_=-1) if is_by_rating else score
-    latitude_span = query.radius_m / METERS_PER_DEGREE
+    bounds = get_circle_bounds(Position(query.lat, query.lng), query.radius_m)
     statement = (
-        select(Place)
+        select(Place.id)
         .join(SavedPlace)
         .where(
             col(SavedPlace.user_id).in_(member_ids),
             _SCORE != 0,
             not_(col(Place.is_closed)),
-            col(Place.lat).between(query.lat - latitude_span, query.lat + latitude_span),
-            text(f"{DISTANCE_SQL} <= :radius_m"),
+            is_within_bounds(bounds),
         )
         .group_by(col(Place.id))
-        .having(func.max(_SCORE) > 0)
-        .order_by(func.coalesce(rank, 0).desc(), text(DISTANCE_SQL))
+        .having(func.max(_SCORE) > 0, query.radius_m >= _DISTANCE_M)
+        .order_by(func.coalesce(rank, 0).desc(), _DISTANCE_M)
         .limit(MAX_RECOMMENDATION_COUNT)
     )
     if query.category:
         statement = statement.where(Place.category == query.category)
-    area = query.model_dump(include={"lat", "lng", "radius_m"})
-    return (await session.exec(statement, params=area)).all()
+    return (await session.exec(statement, params={"lat": query.lat, "lng": query.lng})).all()
 
 
 async def _explain_places(
-    session: Session, viewer: User, names: dict[UUID, str], places: Sequence[Place]
+    session: Session, viewer: User, names: dict[UUID, str], place_ids: Sequence[UUID]
 ) -> list[Recommendation]:
     saves = await session.exec(
-        select(SavedPlace, _SCORE).where(
-            col(SavedPlace.user_id).in_(names),
-            col(SavedPlace.place_id).in_([place.id for place in places]),
-        )
+        select(SavedPlace, Place, _SCORE)
+        .join(Place)
+        .where(col(SavedPlace.user_id).in_(names), col(SavedPlace.place_id).in_(place_ids))
     )
+    places_by_id: dict[UUID, Place] = {}
     opinions_by_place_id: dict[UUID, list[Opinion]] = defaultdict(list)
-    for save, score in saves:
+    for save, place, score in saves:
+        places_by_id[place.id] = place
         opinions_by_place_id[save.place_id].append(
             Opinion(
                 user_id=save.user_id,
@@ -108,8 +111,10 @@ async def _explain_places(
             )
         )
     return [
-        _create_recommendation(place, opinions_by_place_id[place.id], len(names))
-        for place in places
+        _create_recommendation(places_by_id[place_id], opinions_by_place_id[place_id], len(names))
+        for place_id in place_ids
+        # Its saves may have been removed since it was ranked.
+        if place_id in places_by_id
     ]
 
 

@@ -28,7 +28,12 @@ def _create_rating_constraint(column_name: str) -> CheckConstraint:
 class SavedPlace(Table, table=True):
     __tablename__ = "saved_places"
     __table_args__ = (
-        UniqueConstraint("user_id", "place_id"),
+        # Queries over all of a group's saves read nothing but this index.
+        UniqueConstraint(
+            "user_id",
+            "place_id",
+            postgresql_include=["id", "status", "current_rating", "rating_scale", "created_at"],
+        ),
         _create_rating_constraint("current_rating"),
     )
 
