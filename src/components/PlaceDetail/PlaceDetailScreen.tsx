@@ -1,20 +1,26 @@
 import type {StaticScreenProps} from '@react-navigation/native';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFriendRatings} from '../../hooks/useFriendActivity';
 import {usePlace} from '../../hooks/usePlace';
-import {useSavedPlace} from '../../hooks/useSavedPlaces';
+import {useSavedPlace, useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {spacing} from '../../theme';
 import {FriendRatings} from '../Friends/FriendRatings';
-import {ErrorState, Screen, SkeletonList, StackHeader} from '../shared';
+import {refreshQueries, Screen} from '../shared';
+import {useRefreshProps} from '../shared/useRefreshProps';
 import {SyncMarker} from '../Sync/SyncMarker';
 import {VisitLog} from '../Visits/VisitLog';
 import {ImportedTexts} from './ImportedTexts';
 import {PlaceActions} from './PlaceActions';
 import {PlaceChips} from './PlaceChips';
-import {PlaceHero} from './PlaceHero';
+import {PlaceDetailFailure} from './PlaceDetailFailure';
+import {PlaceDetailSkeleton} from './PlaceDetailSkeleton';
+import {HERO_HEIGHT, PlaceHero} from './PlaceHero';
 import {PlaceLinks} from './PlaceLinks';
 import {PlaceNotes} from './PlaceNotes';
 import {PlaceSummary} from './PlaceSummary';
-import {PlaceToolbar} from './PlaceToolbar';
+import {PlaceToolbar, TOOLBAR_HEIGHT} from './PlaceToolbar';
 
 export function PlaceDetailScreen({
   route,
@@ -22,22 +28,42 @@ export function PlaceDetailScreen({
   const {placeId} = route.params;
   const savedPlace = useSavedPlace(placeId);
   const {place, error, refetch} = usePlace(placeId);
+  const insets = useSafeAreaInsets();
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
+  const {refresh} = useSavedPlaces();
+  const friendRatings = useFriendRatings(placeId);
+  const refreshProps = useRefreshProps(() =>
+    Promise.all([refresh(), refreshQueries(friendRatings)]),
+  );
 
+  if (error) {
+    return <PlaceDetailFailure error={error} onRetry={refetch} />;
+  }
   if (!place) {
     return (
-      <Screen>
-        <StackHeader hasDivider={false} />
-        {error ? (
-          <ErrorState message={error.message} onRetry={refetch} />
-        ) : (
-          <SkeletonList rowCount={3} />
-        )}
+      <Screen edges={['left', 'right']}>
+        <PlaceToolbar />
+        <PlaceDetailSkeleton />
       </Screen>
     );
   }
   return (
     <Screen edges={['left', 'right']}>
-      <ScrollView>
+      {/* First, so that screen readers reach Back before the content. */}
+      <PlaceToolbar
+        savedPlace={savedPlace}
+        title={isHeroHidden ? place.name : undefined}
+      />
+      <ScrollView
+        refreshControl={
+          <RefreshControl progressViewOffset={insets.top} {...refreshProps} />
+        }
+        scrollEventThrottle={32}
+        onScroll={({nativeEvent}) =>
+          setIsHeroHidden(
+            nativeEvent.contentOffset.y > HERO_HEIGHT - TOOLBAR_HEIGHT,
+          )
+        }>
         <PlaceHero place={place} />
         <View style={styles.sections}>
           <View style={styles.overview}>
@@ -53,7 +79,6 @@ export function PlaceDetailScreen({
           {savedPlace && <VisitLog savedPlace={savedPlace} />}
         </View>
       </ScrollView>
-      <PlaceToolbar savedPlace={savedPlace} />
     </Screen>
   );
 }
