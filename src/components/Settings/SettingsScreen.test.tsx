@@ -59,6 +59,15 @@ it('marks only the row of the setting that has not been sent', async () => {
   expect(screen.getAllByText('Waiting to sync')).toHaveLength(1);
 });
 
+it('tells screen readers that a locked row comes with Pro', async () => {
+  await renderSettings({user: createUser()});
+
+  expect(screen.getByRole('button', {name: /Nearby/})).toHaveProp(
+    'accessibilityHint',
+    'Comes with Pro',
+  );
+});
+
 it('opens the Paywall from a free user’s reminder row', async () => {
   await renderSettings({user: createUser()});
 

@@ -1,8 +1,13 @@
+import type {Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {spacing, useTheme} from '../../theme';
 
+export interface BaseInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
 /** The themed text input inside TextField and SearchField. */
-export function BaseInput({style, ...inputProps}: TextInputProps) {
+export function BaseInput({style, ...inputProps}: BaseInputProps) {
   const {colors, scheme} = useTheme();
 
   return (

@@ -1,4 +1,5 @@
 import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {
   createStyles,
@@ -34,6 +35,7 @@ export function Chip({
   style,
   ...touchableProps
 }: ChipProps) {
+  const {t} = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'text';
   const iconName = isLocked ? 'lock-outline' : icon;
@@ -71,6 +73,7 @@ export function Chip({
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
+      accessibilityHint={isLocked ? t('common.locked') : undefined}
       hitSlop={getHitSlop(HEIGHT)}
       style={chipStyle}
       {...touchableProps}>

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Switch, View, type StyleProp, type ViewStyle} from 'react-native';
 import {createStyles, spacing, useIsLargeText, useTheme} from '../../theme';
 import {AppText} from './AppText';
@@ -46,6 +47,7 @@ export function ListRow({
   onPress,
   style,
 }: ListRowProps) {
+  const {t} = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const valueText = !!value && (
@@ -95,6 +97,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           aria-selected={isSelected}
+          accessibilityHint={isLocked ? t('common.locked') : undefined}
           onPress={onPress}
           style={styles.main}>
           {content}

@@ -6,14 +6,14 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View, type TextInputProps} from 'react-native';
+import {View} from 'react-native';
 import {createStyles, radii, spacing} from '../../theme';
 import {AppText} from './AppText';
-import {BaseInput} from './BaseInput';
+import {BaseInput, type BaseInputProps} from './BaseInput';
 import {Icon, type IconName} from './Icon';
 import {useAnnouncement} from './useAnnouncement';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends BaseInputProps {
   label: string;
   icon?: IconName;
   error?: string;
@@ -113,6 +113,8 @@ export function FormTextField<Values extends FieldValues>({
   const {field, fieldState} = useController({control, name});
   return (
     <TextField
+      // A refused submission focuses the field, which may have scrolled out of view.
+      ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, TextInput} from 'react-native';
 import {
   enterText,
   pressControl,
@@ -34,4 +34,14 @@ it('has VoiceOver read a field’s error', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Keep it to 1,000 characters or fewer.',
   );
+});
+
+it('focuses a field that the form refuses', async () => {
+  const {focus} = TextInput.prototype;
+  await enterText('Note', 'a'.repeat(1001));
+  focus.mockClear();
+
+  await pressControl('Save visit');
+
+  expect(focus.mock.contexts[0].props['aria-label']).toBe('Note');
 });
