@@ -1,15 +1,11 @@
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
-import {captureScreen} from './support/captureScreen';
+import {captureScreen, captureWhenVisible} from './support/captureScreen';
+import {captureLoadingAndError} from './support/requestStates';
 
 async function openSearch(page) {
   await pressControl(page, 'Search places');
   return page.getByRole('searchbox', {name: 'Search places'});
-}
-
-async function captureWhenVisible(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 test('map', async ({openApp, demoAccount}) => {
@@ -27,8 +23,10 @@ test('map', async ({openApp, demoAccount}) => {
 
   await pressControl(page, 'Close');
   await page.evaluate(() => window.previewPlatform.location.setDenied(true));
+  await captureWhenVisible(page, 'Location is off', 'map-denied');
+
   await page.context().setOffline(true);
-  await captureWhenVisible(page, 'Retry', 'map-denied-offline');
+  await captureWhenVisible(page, 'Retry', 'map-offline');
 });
 
 test('uncovered area', async ({openApp, account}) => {
@@ -54,8 +52,10 @@ test('search', async ({openApp, demoAccount}) => {
   await captureWhenVisible(page, 'Add “fazer” yourself', 'search-results');
 
   await pressControl(page, 'Near Helsinki');
-  await page.getByRole('searchbox', {name: 'Search cities'}).fill('mont');
-  await captureWhenVisible(page, 'Montevideo', 'search-cities');
+  await page
+    .getByRole('searchbox', {name: 'Search cities'})
+    .fill('springfield');
+  await captureWhenVisible(page, 'Illinois', 'search-cities');
 
   await pressControl(page, 'Close');
   await pressControl(page, /OpenStreetMap contributors/, 'link');
@@ -76,6 +76,11 @@ test('adding a place offline', async ({openApp, account}) => {
   await pressControl(page, 'Add a place');
   await captureWhenVisible(page, /Without a position/, 'add-place');
 
+  await page.getByRole('textbox', {name: 'Name'}).fill('');
+  await pressControl(page, 'Add place');
+  await captureScreen(page, 'add-place-invalid');
+
+  await page.getByRole('textbox', {name: 'Name'}).fill('Blue Door');
   await pressControl(page, 'Add place');
   await pressControl(page, 'Save');
   await captureWhenVisible(page, /your own places/, 'search-offline-matches');
@@ -90,4 +95,34 @@ test('adding a place offline', async ({openApp, account}) => {
 
   await pressControl(page, 'Use this spot');
   await captureWhenVisible(page, 'Remove', 'edit-place');
+});
+
+test('failed and empty searches', async ({openApp, account}) => {
+  const page = await openApp(account, {path: '/map'});
+  await page.route('**/places/nearby*', route =>
+    route.fulfill({status: 502, headers: {'Access-Control-Allow-Origin': '*'}}),
+  );
+  await pressControl(page, 'Search this area');
+  await captureWhenVisible(page, 'Retry', 'map-error');
+
+  const searchField = await openSearch(page);
+  await searchField.fill('qqzzx');
+  await captureWhenVisible(page, 'Can’t find it?', 'search-no-results');
+
+  await captureLoadingAndError(
+    page,
+    'search',
+    /^\/places\/search/,
+    async () => {
+      await searchField.clear();
+      await searchField.fill('ramen');
+    },
+  );
+
+  await pressControl(page, 'Near Helsinki');
+  await captureLoadingAndError(page, 'cities', /^\/places\/cities/, () =>
+    page.getByRole('searchbox', {name: 'Search cities'}).fill('lis'),
+  );
+  await page.getByRole('searchbox', {name: 'Search cities'}).fill('qqzzx');
+  await captureWhenVisible(page, /“qqzzx”/, 'cities-no-results');
 });

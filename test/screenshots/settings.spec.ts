@@ -1,7 +1,10 @@
-import {getDevApi} from '../e2e/support/account';
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
 import {captureScreen} from './support/captureScreen';
+import {
+  captureLoadingAndError,
+  restartWithoutCache,
+} from './support/requestStates';
 
 async function openSettings(page) {
   await pressControl(page, 'Profile', 'tab');
@@ -53,17 +56,14 @@ test('reminders and deletion', async ({openApp, account}) => {
   await captureScreen(page, 'delete-offline');
 });
 
-test('settings that failed to load', async ({openApp, account}) => {
-  const page = await openApp();
-  const tokens = await getDevApi().signIn(account.email);
-  await page.route('**/notification-settings', route => route.abort());
-  await page.evaluate(
-    value => window.previewPlatform.tokenStorage.saveTokens(value),
-    tokens,
+test('settings that are not loaded', async ({openApp, account}) => {
+  const page = await openApp(account);
+  await captureLoadingAndError(
+    page,
+    'settings',
+    /^\/notification-settings$/,
+    () => restartWithoutCache(page, '/settings'),
   );
-  await page.goto('/settings');
-  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
-  await captureScreen(page, 'load-failed');
 });
 
 test('sign-in with Apple', async ({openApp}) => {

@@ -51,7 +51,8 @@ test('update required', async ({openApp}) => {
   await requireUpdate();
   const page = await openApp(undefined, {appVersion: OUTDATED_VERSION});
   await expect(page.getByText('Time for an update')).toBeVisible();
+  await captureScreen(page, 'update-required');
 
   await page.context().setOffline(true);
-  await captureScreen(page, 'update-required');
+  await captureScreen(page, 'update-required-offline');
 });

@@ -4,7 +4,11 @@ import {signInAs} from '../e2e/support/account';
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
 import {createRules} from '../tagFactories';
-import {captureScreen} from './support/captureScreen';
+import {captureScreen, captureWhenVisible} from './support/captureScreen';
+import {
+  captureLoadingAndError,
+  restartWithoutCache,
+} from './support/requestStates';
 
 async function openDemoAccount(openApp, name) {
   const page = await openApp(await signInAs({email: `${name}@example.com`}));
@@ -105,6 +109,36 @@ test('empty states', async ({openApp, createAccount}) => {
 
   await page.evaluate(() => window.previewPlatform.location.setDenied(false));
   await captureScreen(page, 'smart-list-empty');
+});
+
+test('tags that are not loaded', async ({openApp, createAccount}) => {
+  const page = await openApp(await createAccount({tier: 'pro'}));
+  await captureLoadingAndError(page, 'tags', /^\/tags$/, async () => {
+    await restartWithoutCache(page, '/');
+    await openTags(page);
+  });
+});
+
+test('offline changes', async ({openApp, createAccount}) => {
+  const page = await openApp(await createAccount({tier: 'pro'}));
+  await openTags(page);
+  await pressControl(page, 'New tag');
+  await page.context().setOffline(true);
+  await page
+    .getByRole('textbox', {name: 'Name'})
+    .fill('深夜まで営業 and good for big groups');
+  await pressControl(page, 'Create tag');
+  await captureWhenVisible(page, 'Waiting to sync', 'tags-pending');
+
+  await pressControl(page, 'Wishlist', 'tab');
+  await pressControl(page, 'Lists');
+  await pressControl(page, /New Smart List/);
+  await pressControl(page, 'Create Smart List');
+  await captureScreen(page, 'smart-list-invalid');
+
+  await page.getByRole('textbox', {name: 'Name'}).fill('Late dinners');
+  await pressControl(page, 'Create Smart List');
+  await captureWhenVisible(page, 'Nothing matches yet', 'smart-list-pending');
 });
 
 test('Lists of a new free user', async ({openApp, account}) => {

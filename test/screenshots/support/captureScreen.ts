@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import {type Page, test} from '@playwright/test';
+import {expect, type Page, test} from '@playwright/test';
 
 import {PROJECT_DIRECTORY} from '../../../dev/script';
 
@@ -92,4 +92,13 @@ export async function captureScreen(page: Page, name: string) {
     images,
     path.join(outputDirectory, `${name}.png`),
   );
+}
+
+export async function captureWhenVisible(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
 }
