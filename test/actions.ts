@@ -1,6 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
-import {createPlace, createSavedPlace, createVisit} from './factories';
 import {renderApp} from './renderApp';
 
 /** Waits for the control with this accessible name, presses it and flushes the result. */
@@ -38,18 +37,6 @@ export async function renderPlaceDetail(savedPlace, options = {}) {
   }
   await pressControl(savedPlace.place.name);
   return app;
-}
-
-/** Returns a visited place with one visit. `rating` is in stars unless `visit` says otherwise. */
-export function createRatedPlace(
-  name: string,
-  rating: number | null,
-  visit = {},
-) {
-  return createSavedPlace({
-    place: createPlace({name}),
-    visits: [createVisit({rating, ...visit})],
-  });
 }
 
 /** Returns those of `names` that are visible, in their order on the screen. */

@@ -79,3 +79,15 @@ export function createSavedPlace({
     ...overrides,
   };
 }
+
+/** Returns a visited place with one visit. `rating` is in stars unless `visit` says otherwise. */
+export function createRatedPlace(
+  name: string,
+  rating: number | null,
+  visit = {},
+) {
+  return createSavedPlace({
+    place: createPlace({name}),
+    visits: [createVisit({rating, ...visit})],
+  });
+}

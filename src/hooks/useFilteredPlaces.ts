@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
+import type {Position} from '../platform';
 
 import type {SavedPlace} from '../types/models';
 import {getToday} from '../utils/calendarDate';
-import type {Coordinates} from '../utils/distance';
 import {filterPlaces, type PlaceFilter} from '../utils/placeFilter';
 
 export function useFilteredPlaces(
   savedPlaces: readonly SavedPlace[],
   filter: PlaceFilter,
-  position: Coordinates | null = null,
+  position: Position | null = null,
 ): SavedPlace[] {
   const today = getToday();
   return useMemo(

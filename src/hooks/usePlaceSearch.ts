@@ -3,11 +3,11 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import type {Position} from '../platform';
 
 import type {ApiError} from '../services/apiError';
 import {searchPlaces} from '../services/places';
 import type {Place} from '../types/models';
-import type {Coordinates} from '../utils/distance';
 import {useApi} from './useAuth';
 import {useDebouncedValue} from './useDebouncedValue';
 import {cachePlaces} from './usePlace';
@@ -27,7 +27,7 @@ export interface PlaceSearchState {
 /** Each text has its own query, so a slow response never replaces a newer one. */
 export function usePlaceSearch(
   text: string,
-  position: Coordinates | null,
+  position: Position | null,
 ): PlaceSearchState {
   const api = useApi();
   const queryClient = useQueryClient();

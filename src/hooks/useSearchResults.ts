@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
+import type {Position} from '../platform';
 
 import type {Place} from '../types/models';
-import type {Coordinates} from '../utils/distance';
 import {findPlaces} from '../utils/placeSearch';
 import {useCustomPlaces} from './useCustomPlaces';
 import {usePlaceSearch, type PlaceSearchState} from './usePlaceSearch';
@@ -18,7 +18,7 @@ function removeDuplicates(places: Place[]): Place[] {
  */
 export function useSearchResults(
   text: string,
-  origin: Coordinates | null,
+  origin: Position | null,
 ): PlaceSearchState {
   const search = usePlaceSearch(text, origin);
   const customPlaces = useCustomPlaces();

@@ -1,12 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import {enterText, pressControl, renderPlaceDetail} from '../../test/actions';
 import {
   createRatedPlace,
-  enterText,
-  pressControl,
-  renderPlaceDetail,
-} from '../../test/actions';
-import {createSavedPlace, createUser} from '../../test/factories';
+  createSavedPlace,
+  createUser,
+} from '../../test/factories';
 import {renderApp} from '../../test/renderApp';
 import {SIGN_IN_CODE} from '../../test/server';
 

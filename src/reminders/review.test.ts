@@ -1,9 +1,13 @@
 import {waitFor} from '@testing-library/react-native';
 
 import {createPushStandIn} from '../../dev/standIns/push';
-import {createRatedPlace, pressControl} from '../../test/actions';
+import {pressControl} from '../../test/actions';
 import {reopenApp} from '../../test/device';
-import {createSavedPlace, createUser} from '../../test/factories';
+import {
+  createRatedPlace,
+  createSavedPlace,
+  createUser,
+} from '../../test/factories';
 import {
   flushDeviceTasks,
   renderReminderApp,

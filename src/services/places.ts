@@ -1,3 +1,4 @@
+import type {Position} from '../platform';
 import type {
   AreaResponse,
   CityMatch,
@@ -11,11 +12,10 @@ import {
   zPlaceResponse,
 } from '../types/api/zod.gen';
 import type {Place} from '../types/models';
-import type {Coordinates} from '../utils/distance';
 import type {ApiClient, WriteContext, WriteResult} from './apiClient';
 
 export interface NearbyQuery {
-  center: Coordinates;
+  center: Position;
   radiusMeters: number;
   limit: number;
 }
@@ -29,7 +29,7 @@ export function fetchPlace(api: ApiClient, placeId: string): Promise<Place> {
 export async function searchPlaces(
   api: ApiClient,
   text: string,
-  position: Coordinates | null,
+  position: Position | null,
   signal: AbortSignal,
 ): Promise<Place[]> {
   const body = await api.fetchJson(zPlaceCollection, {
@@ -54,7 +54,7 @@ export async function fetchNearbyPlaces(
 
 export function fetchArea(
   api: ApiClient,
-  position: Coordinates,
+  position: Position,
 ): Promise<AreaResponse> {
   return api.fetchJson(zAreaResponse, {url: '/places/area', params: position});
 }

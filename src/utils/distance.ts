@@ -1,9 +1,5 @@
+import type {Position} from '../platform';
 import type {Place} from '../types/models';
-
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -12,7 +8,7 @@ const METERS_PER_FOOT = 0.3048;
 const IMPERIAL_LOCALE = /-(US|GB|LR|MM)\b/;
 
 /** Returns the great-circle distance, by the haversine formula. */
-export function getDistanceMeters(a: Coordinates, b: Coordinates): number {
+export function getDistanceMeters(a: Position, b: Position): number {
   const haversine =
     Math.sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
     Math.cos(a.lat * RADIANS_PER_DEGREE) *
@@ -24,7 +20,7 @@ export function getDistanceMeters(a: Coordinates, b: Coordinates): number {
 /** Returns meters, or null if either position is unknown. */
 export function getPlaceDistance(
   {lat, lng}: Pick<Place, 'lat' | 'lng'>,
-  position: Coordinates | null,
+  position: Position | null,
 ): number | null {
   return position === null || lat === null || lng === null
     ? null

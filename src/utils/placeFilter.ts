@@ -1,10 +1,11 @@
 // The one implementation behind Filters, Ranked's chips and Smart Lists.
 import {subDays} from 'date-fns/subDays';
+import type {Position} from '../platform';
 
 import type {SmartRules} from '../types/filters';
 import type {SavedPlace} from '../types/models';
 import {parseCalendarDate, toCalendarDate} from './calendarDate';
-import {getPlaceDistance, type Coordinates} from './distance';
+import {getPlaceDistance} from './distance';
 import {getCityKey, getPlaceCity} from './placeGroups';
 import {getTenPointRating} from './ratings';
 
@@ -23,7 +24,7 @@ export interface FilterContext {
   /** A calendar date. */
   today: string;
   /** Without one, no place passes `radius_m`. */
-  position?: Coordinates | null;
+  position?: Position | null;
 }
 
 export const EMPTY_RULES: SmartRules = {

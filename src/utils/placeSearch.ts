@@ -1,5 +1,6 @@
+import type {Position} from '../platform';
 import type {Place} from '../types/models';
-import {getPlaceDistance, type Coordinates} from './distance';
+import {getPlaceDistance} from './distance';
 import {sortByKey} from './sorting';
 import {foldText} from './textFilter';
 
@@ -8,7 +9,7 @@ const MAX_RESULT_COUNT = 20;
 /** Returns `places` nearest first, and those without a position last. */
 export function sortByDistance(
   places: readonly Place[],
-  origin: Coordinates | null,
+  origin: Position | null,
 ): Place[] {
   return sortByKey(
     places,
@@ -20,7 +21,7 @@ export function sortByDistance(
 export function findPlaces(
   places: readonly Place[],
   text: string,
-  origin: Coordinates | null,
+  origin: Position | null,
 ): Place[] {
   const words = foldText(text).split(/\s+/);
   const matches = places.filter(({name, city}) => {

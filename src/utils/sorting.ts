@@ -1,5 +1,6 @@
+import type {Position} from '../platform';
 import type {SavedPlace} from '../types/models';
-import {getPlaceDistance, type Coordinates} from './distance';
+import {getPlaceDistance} from './distance';
 import {getTenPointRating} from './ratings';
 import {foldText} from './textFilter';
 
@@ -43,7 +44,7 @@ function sortByRating(savedPlaces: readonly SavedPlace[]): SavedPlace[] {
 export function sortSavedPlaces(
   savedPlaces: readonly SavedPlace[],
   order: SortOrder,
-  position: Coordinates | null = null,
+  position: Position | null = null,
 ): SavedPlace[] {
   switch (order) {
     case 'rating':

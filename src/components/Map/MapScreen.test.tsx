@@ -3,8 +3,12 @@ import {
   createLocationStandIn,
   DEMO_POSITION,
 } from '../../../dev/standIns/location';
-import {createRatedPlace, pressControl} from '../../../test/actions';
-import {createPlace, createSavedPlace} from '../../../test/factories';
+import {pressControl} from '../../../test/actions';
+import {
+  createPlace,
+  createRatedPlace,
+  createSavedPlace,
+} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
 import {LISBON} from '../../../test/server/placeRoutes';
 import {createFriendRating} from '../../../test/socialFactories';

@@ -4,8 +4,7 @@ import {
   useImportedTexts,
 } from '../../hooks/useImportedTexts';
 import type {Place} from '../../types/models';
-import {AppText, askConfirmation, Section} from '../shared';
-import {showStorageError} from '../Sync/showStorageError';
+import {AppText, askConfirmation, Section, showSaveFailure} from '../shared';
 
 export function ImportedTexts({place}: {place: Place}) {
   const {t} = useTranslation();
@@ -20,7 +19,7 @@ export function ImportedTexts({place}: {place: Place}) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteText(place, textId).catch(showStorageError);
+      await deleteText(place, textId).catch(showSaveFailure);
     }
   }
 

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
   chooseMenuAction,
-  createRatedPlace,
   enterText,
   getVisibleOrder,
   pressControl,
@@ -9,6 +8,7 @@ import {
 } from '../../../test/actions';
 import {
   createPlace,
+  createRatedPlace,
   createSavedPlace,
   createVisit,
 } from '../../../test/factories';

@@ -1,11 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {
-  createRatedPlace,
-  enterText,
-  getVisibleOrder,
-  pressControl,
-} from '../../../test/actions';
-import {createSavedPlace} from '../../../test/factories';
+import {enterText, getVisibleOrder, pressControl} from '../../../test/actions';
+import {createRatedPlace, createSavedPlace} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server';
 

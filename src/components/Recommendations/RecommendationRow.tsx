@@ -1,11 +1,8 @@
 import {useOpenPlace} from '../../hooks/useOpenPlace';
+import type {Position} from '../../platform';
 import {useIsLargeText, type Tone} from '../../theme';
 import type {ReasonKind, Recommendation} from '../../types/api';
-import {
-  formatDistance,
-  getPlaceDistance,
-  type Coordinates,
-} from '../../utils/distance';
+import {formatDistance, getPlaceDistance} from '../../utils/distance';
 import {AvatarStrip, ContextLine, PlaceCard, type IconName} from '../shared';
 
 const REASON_STYLES: Record<ReasonKind, {icon: IconName; tone: Tone}> = {
@@ -17,7 +14,7 @@ const REASON_STYLES: Record<ReasonKind, {icon: IconName; tone: Tone}> = {
 interface RecommendationRowProps {
   recommendation: Recommendation;
   group: {id: string; display_name: string}[];
-  origin: Coordinates;
+  origin: Position;
 }
 
 export function RecommendationRow({

@@ -2,10 +2,10 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
+import type {Position} from '../../platform';
 import {spacing} from '../../theme';
 import type {CityReference} from '../../types/filters';
 import type {SavedPlace} from '../../types/models';
-import type {Coordinates} from '../../utils/distance';
 import {
   getCityKey,
   getCityLabel,
@@ -23,7 +23,7 @@ interface SavedPlaceListProps {
   savedPlaces: SavedPlace[];
   /** The order that `savedPlaces` is in. */
   order: SortOrder;
-  position: Coordinates | null;
+  position: Position | null;
   isGroupedByCity: boolean;
   hasFloatingButton?: boolean;
 }

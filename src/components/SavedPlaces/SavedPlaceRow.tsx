@@ -1,12 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Position} from '../../platform';
 import type {SavedPlace} from '../../types/models';
-import {
-  formatDistance,
-  getPlaceDistance,
-  type Coordinates,
-} from '../../utils/distance';
+import {formatDistance, getPlaceDistance} from '../../utils/distance';
 import {FriendContextLine} from '../Friends/FriendContextLine';
 import {AppText, joinDetails, PlaceCard} from '../shared';
 import {SyncMarker} from '../Sync/SyncMarker';
@@ -16,7 +13,7 @@ import {SavedPlaceContext} from './SavedPlaceContext';
 interface SavedPlaceRowProps {
   savedPlace: SavedPlace;
   /** The user's position. The row shows the distance from it. */
-  position?: Coordinates | null;
+  position?: Position | null;
   rank?: number | null;
 }
 

@@ -1,10 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import type {Position} from '../../platform';
 import type {Place} from '../../types/models';
-import {
-  formatDistance,
-  getPlaceDistance,
-  type Coordinates,
-} from '../../utils/distance';
+import {formatDistance, getPlaceDistance} from '../../utils/distance';
 import {FriendContextLine} from '../Friends/FriendContextLine';
 import {SaveButton} from '../SavePlace/SaveButton';
 import {joinDetails, PlaceCard} from '../shared';
@@ -14,7 +11,7 @@ const SAME_CITY_RADIUS_METERS = 15_000;
 
 interface SearchResultRowProps {
   place: Place;
-  position: Coordinates | null;
+  position: Position | null;
 }
 
 export function SearchResultRow({place, position}: SearchResultRowProps) {

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {createRatedPlace, enterText, pressControl} from '../../../test/actions';
+import {enterText, pressControl} from '../../../test/actions';
 import {reopenApp} from '../../../test/device';
-import {createSavedPlace} from '../../../test/factories';
+import {createRatedPlace, createSavedPlace} from '../../../test/factories';
 import {
   flushDeviceTasks,
   renderReminderApp,

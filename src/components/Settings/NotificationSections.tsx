@@ -7,8 +7,13 @@ import {
   type NotificationSettings,
 } from '../../sync/reminders/reminders';
 import {spacing} from '../../theme';
-import {Banner, SectionLabel, SkeletonList, SwitchRow} from '../shared';
-import {showStorageError} from '../Sync/showStorageError';
+import {
+  Banner,
+  SectionLabel,
+  showSaveFailure,
+  SkeletonList,
+  SwitchRow,
+} from '../shared';
 import {PushPermissionBanner} from './PushPermissionBanner';
 import {ReminderRows} from './ReminderRows';
 import {SettingSyncMarker} from './SettingSyncMarker';
@@ -23,7 +28,7 @@ export function NotificationSections() {
   const updateSettings = useUpdateNotificationSettings();
 
   function changeSettings(changes: Partial<NotificationSettings>) {
-    updateSettings(changes).catch(showStorageError);
+    updateSettings(changes).catch(showSaveFailure);
   }
 
   if (!settings) {

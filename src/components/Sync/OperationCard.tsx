@@ -4,9 +4,8 @@ import {useSyncEngine} from '../../hooks/useAuth';
 import {getOperationStatus, type Operation} from '../../sync/operation';
 import {getOperationDefinition} from '../../sync/registry';
 import {UpgradeButton} from '../Pro/UpgradeButton';
-import {Button, ContextLine, askConfirmation} from '../shared';
+import {askConfirmation, Button, ContextLine, showSaveFailure} from '../shared';
 import {ChangeCard, TypedText} from './ChangeCard';
-import {showStorageError} from './showStorageError';
 
 interface OperationCardProps {
   operation: Operation;
@@ -27,7 +26,7 @@ export function OperationCard({operation, isBlocked}: OperationCardProps) {
   function retryOperation(): void {
     const retry =
       status === 'rejected' ? engine.reapply(id) : engine.retryNow();
-    retry.catch(showStorageError);
+    retry.catch(showSaveFailure);
   }
 
   async function discardOperation(): Promise<void> {
@@ -38,7 +37,7 @@ export function OperationCard({operation, isBlocked}: OperationCardProps) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await engine.discard(id).catch(showStorageError);
+      await engine.discard(id).catch(showSaveFailure);
     }
   }
 

@@ -6,9 +6,8 @@ import {
   type TextConflict,
 } from '../../hooks/useTextConflicts';
 import {formatCalendarDate} from '../../utils/calendarDate';
-import {Button, askConfirmation} from '../shared';
+import {askConfirmation, Button, showSaveFailure} from '../shared';
 import {ChangeCard, TypedText} from './ChangeCard';
-import {showStorageError} from './showStorageError';
 
 export function TextConflictCard({conflict}: {conflict: TextConflict}) {
   const {t} = useTranslation();
@@ -25,7 +24,7 @@ export function TextConflictCard({conflict}: {conflict: TextConflict}) {
     });
     if (isConfirmed) {
       const applyChoice = choice === 'restore' ? restoreText : dismissText;
-      await applyChoice(conflict).catch(showStorageError);
+      await applyChoice(conflict).catch(showSaveFailure);
     }
   }
 

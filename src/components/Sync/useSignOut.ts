@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAuth, useSyncEngine} from '../../hooks/useAuth';
-import {askConfirmation} from '../shared';
-import {showStorageError} from './showStorageError';
+import {askConfirmation, showSaveFailure} from '../shared';
 
 export interface SignOutState {
   /** Tries to send the unsent changes, and asks before discarding any that remain. */
@@ -32,7 +31,7 @@ export function useSignOut(): SignOutState {
         isDestructive: true,
       }));
     if (isConfirmed) {
-      await signOut().catch(showStorageError);
+      await signOut().catch(showSaveFailure);
     }
   }
 

@@ -1,10 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  createRatedPlace,
-  getVisibleOrder,
-  pressControl,
-} from '../../../test/actions';
-import {createUser} from '../../../test/factories';
+import {getVisibleOrder, pressControl} from '../../../test/actions';
+import {createRatedPlace, createUser} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
 
 async function renderVisited(options = {}) {

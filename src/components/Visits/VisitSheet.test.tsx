@@ -1,11 +1,14 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
-  createRatedPlace,
   enterText,
   pressControl,
   renderPlaceDetail,
 } from '../../../test/actions';
-import {createSavedPlace, createUser} from '../../../test/factories';
+import {
+  createRatedPlace,
+  createSavedPlace,
+  createUser,
+} from '../../../test/factories';
 import {getToday} from '../../utils/calendarDate';
 
 async function renderLogVisit(options = {}) {

@@ -1,11 +1,10 @@
 import {screen} from '@testing-library/react-native';
+import {enterText, getVisibleOrder, pressControl} from '../../../test/actions';
 import {
+  createPlace,
   createRatedPlace,
-  enterText,
-  getVisibleOrder,
-  pressControl,
-} from '../../../test/actions';
-import {createPlace, createSavedPlace} from '../../../test/factories';
+  createSavedPlace,
+} from '../../../test/factories';
 import {createFakePlatform} from '../../../test/fakes';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server';
