@@ -87,3 +87,30 @@ test('failure, progress and the free limit', async ({openApp, account}) => {
   await expect(page.getByText(/^Pick 50 places/)).toBeVisible();
   await captureScreen(page, 'free-limit');
 });
+
+test('long text and an expired import', async ({openApp, account}) => {
+  const page = await openApp(account);
+  const note = 'The goulash comes with dumplings and dark beer. '.repeat(26);
+  const file = createCsvFile(['Name,City,Note', `Vltava,Helsinki,${note}`]);
+  await pressControl(page, 'Import from Google Maps');
+  await page.route('**/imports/*', route =>
+    route.fulfill({
+      status: 404,
+      json: {code: 'import_not_found', message: 'Not found.'},
+    }),
+  );
+  await chooseImportFile(page, file);
+  await expect(page.getByText(/no longer here/)).toBeVisible();
+  await captureScreen(page, 'expired');
+
+  await page.unrouteAll({behavior: 'wait'});
+  await pressControl(page, 'Import again');
+  await chooseImportFile(page, file);
+  await pressControl(page, 'Save 1 place');
+  await pressControl(page, 'Done');
+  await pressControl(page, /^Vltava/);
+  await page
+    .getByText('More from your import')
+    .evaluate(label => label.scrollIntoView({block: 'center'}));
+  await captureScreen(page, 'imported-text');
+});

@@ -11,7 +11,7 @@ from forkmark.tables import Table, create_enum_type
 class TextField(StrEnum):
     NOTE = "note"
     SOURCE_NOTE = "source_note"
-    # Not a conflict: the part of an imported text that fitted in neither of the above.
+    # Not a conflict: the part of an imported text that did not fit in a note.
     IMPORTED_TEXT = "imported_text"
 
 

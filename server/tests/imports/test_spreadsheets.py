@@ -19,6 +19,11 @@ def test_row_without_a_place_is_skipped(line):
     assert [row.name for row in parse_lines(HEADER, "1,Savoy,,4,", line).rows] == ["Savoy"]
 
 
+@pytest.mark.parametrize("result", ["€0.00", "#DIV/0!"])
+def test_row_with_only_a_formula_result_is_skipped(result):
+    assert len(parse_lines("Name,Cost", "Savoy,€90", f",{result}").rows) == 1
+
+
 def test_skipped_totals_are_reported():
     notices = parse_lines(HEADER, "1,Savoy,,4,", ",Total,,4,").notices
     assert notices == ["We skipped the totals in line 3."]

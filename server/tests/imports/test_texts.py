@@ -7,7 +7,7 @@ from forkmark.schemas import MAX_NOTE_LENGTH
 from tests.imports.helpers import create_long_text, create_review_json
 from tests.lists.factories import create_list
 
-MAX_TEXT_LENGTH = 2 * MAX_NOTE_LENGTH + MAX_IMPORTED_TEXT_LENGTH
+MAX_TEXT_LENGTH = MAX_NOTE_LENGTH + MAX_IMPORTED_TEXT_LENGTH
 
 
 def create_note_csv(note):
@@ -46,6 +46,21 @@ async def test_long_text_stays_in_order_after_an_existing_note(importer):
     await importer.import_file(create_note_csv(text))
 
     assert await importer.read_texts("Zyx") == f"Terrace {text}"
+
+
+async def test_long_note_does_not_continue_in_the_source_note(importer):
+    await importer.import_file(create_note_csv(create_long_text(1_500)))
+
+    assert (await importer.get_saves_by_name())["Zyx"]["source_note"] is None
+
+
+async def test_note_that_continues_in_the_source_note_gains_only_its_end(importer):
+    text = create_long_text(2_500)
+    await importer.import_file(f"Name,Note,Source\nZyx,{text[:1_000]},{text[1_000:2_000]}")
+
+    await importer.import_file(create_note_csv(text))
+
+    assert await importer.read_texts("Zyx") == text
 
 
 async def test_review_that_was_saved_without_its_end_gains_it(importer):

@@ -24,9 +24,13 @@ def get_name(record: Record) -> str:
 
 def is_blank_record(record: Record) -> bool:
     """Whether the row has no name and only placeholders, units or unticked checkboxes."""
+    # In an unknown column, a number or an error such as "#DIV/0!" is from a filled-down formula.
+    extra_texts = [
+        value for _, value in record.extra_cells if _LETTER.search(value) and value[0] != "#"
+    ]
     return not get_name(record) and all(
         not value or value.lower() in MISSING_VALUES | NEGATIVE_VALUES or _UNIT.fullmatch(value)
-        for value in record.list_values()
+        for value in [*record.cells.values(), *extra_texts]
     )
 
 

@@ -17,9 +17,6 @@ from forkmark.replaced_texts.models import IS_IMPORTED_TEXT, ReplacedText, TextF
 from forkmark.saved_places.models import SavedPlace
 from forkmark.schemas import MAX_NOTE_LENGTH
 
-NOTE_FIRST = ("note", "source_note")
-SOURCE_NOTE_FIRST = ("source_note", "note")
-
 
 def split_text(text: str | None) -> list[str]:
     """Parts that each fit in a note, and that give `text` when joined."""
@@ -75,17 +72,20 @@ class NoteWriter:
         saved_place: SavedPlace,
         place_name: str,
         text: str | None,
-        fields: tuple[str, ...] = NOTE_FIRST,
+        field: TextField = TextField.NOTE,
     ) -> None:
-        """Continue in the next of `fields` when one is full, and then in the imported text."""
+        """Fill `field`, and continue in the imported text."""
         parts = split_text(text)
-        for field in fields:
-            stored_text = getattr(saved_place, field)
-            while parts and (
-                contains_text(stored_text, parts[0])
-                or append_to_field(saved_place, field, parts[0])
-            ):
-                del parts[0]
+        stored_text = getattr(saved_place, field)
+        while parts and (
+            contains_text(stored_text, parts[0])
+            or append_to_field(saved_place, field.value, parts[0])
+        ):
+            del parts[0]
+        # The source note counts because earlier versions continued a full note there.
+        overflow_texts = [saved_place.source_note, *self._imported_texts[saved_place.id]]
+        while parts and any(contains_text(overflow, parts[0]) for overflow in overflow_texts):
+            del parts[0]
         if parts:
             self.add_imported_text(saved_place, place_name, "".join(parts))
 

@@ -15,9 +15,10 @@ from forkmark.database import Session
 from forkmark.imports.parsing.rows import join_paragraphs
 from forkmark.imports.queries import is_any_of
 from forkmark.imports.records import SourceRow, SourceVisit
-from forkmark.imports.saving.notes import SOURCE_NOTE_FIRST, NoteWriter, contains_text, split_text
+from forkmark.imports.saving.notes import NoteWriter, contains_text, split_text
 from forkmark.imports.saving.places import ResolvedRow
 from forkmark.imports.saving.tags import TagWriter
+from forkmark.replaced_texts.models import TextField
 from forkmark.saved_places.models import RatingScale, SavedPlace, SavedPlaceStatus, Visit
 from forkmark.saved_places.ratings import update_current_ratings
 from forkmark.tags.models import SavedPlaceTag
@@ -110,7 +111,7 @@ class SaveWriter:
 
     def _write_texts(self, saved_place: SavedPlace, source: SourceRow) -> None:
         self._notes.append_text(saved_place, source.name, source.note)
-        self._notes.append_text(saved_place, source.name, source.source_note, SOURCE_NOTE_FIRST)
+        self._notes.append_text(saved_place, source.name, source.source_note, TextField.SOURCE_NOTE)
         self._notes.append_text(saved_place, source.name, source.extra_text)
         for text in source.imported_texts:
             self._notes.add_imported_text(saved_place, source.name, text)
