@@ -26,11 +26,11 @@ test('unrated places and no location', async ({openApp, account}) => {
   const page = await openApp(account);
   await captureWhenVisible(page, 'Search', 'wishlist-all-visited');
 
+  await page.evaluate(() => window.previewPlatform.location.setDenied(true));
   await pressControl(page, 'Visited', 'tab');
   await pressControl(page, 'Ranked', 'radio');
   await captureScreen(page, 'ranked-unrated');
 
-  await page.evaluate(() => window.previewPlatform.location.setDenied(true));
   await pressControl(page, 'All', 'radio');
   await pressControl(page, /^Sort by/);
   await pressControl(page, /^Distance/);

@@ -93,7 +93,7 @@ export function ListsScreen() {
       return <SkeletonList rowCount={4} style={styles.section} />;
     }
     if (error) {
-      return <ErrorState message={error.message} onRetry={refresh} />;
+      return <ErrorState error={error} onRetry={refresh} />;
     }
     if (!hasLists) {
       return (

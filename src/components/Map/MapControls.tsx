@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {shadows, spacing, useIsLargeText} from '../../theme';
 import type {Place} from '../../types/models';
-import {Button, IconButton, openSheet} from '../shared';
-import {useToastClearance} from '../shared/useToastClearance';
+import {Button, IconButton, openSheet, useToastClearance} from '../shared';
 import {AreaResultsSheet} from './AreaResultsSheet';
 
 export const MAX_AREA_RESULT_COUNT = 30;

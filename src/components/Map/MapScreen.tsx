@@ -11,8 +11,7 @@ import {
   getVisibleRadiusMeters,
 } from '../../utils/mapProjection';
 import {openAddPlaceSheet} from '../CustomPlace/CustomPlaceSheet';
-import {showToast} from '../shared';
-import {StatusBarScrim} from '../shared/StatusBarScrim';
+import {showToast, StatusBarScrim} from '../shared';
 import {MapBanner} from './MapBanner';
 import {MapControls, MAX_AREA_RESULT_COUNT} from './MapControls';
 import {MapHeader} from './MapHeader';

@@ -29,11 +29,7 @@ export function PlaceDetailFailure({error, onRetry}: PlaceDetailFailureProps) {
           }}
         />
       ) : (
-        <ErrorState
-          icon={error.isConnectionError ? 'cloud-off-outline' : undefined}
-          message={error.message}
-          onRetry={onRetry}
-        />
+        <ErrorState error={error} onRetry={onRetry} />
       )}
     </Screen>
   );

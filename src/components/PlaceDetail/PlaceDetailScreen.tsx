@@ -16,7 +16,7 @@ import {PlaceActions} from './PlaceActions';
 import {PlaceChips} from './PlaceChips';
 import {PlaceDetailFailure} from './PlaceDetailFailure';
 import {PlaceDetailSkeleton} from './PlaceDetailSkeleton';
-import {HERO_HEIGHT, PlaceHero} from './PlaceHero';
+import {PlaceHero, useHeroHeight} from './PlaceHero';
 import {PlaceLinks} from './PlaceLinks';
 import {PlaceNotes} from './PlaceNotes';
 import {PlaceSummary} from './PlaceSummary';
@@ -29,6 +29,7 @@ export function PlaceDetailScreen({
   const savedPlace = useSavedPlace(placeId);
   const {place, error, refetch} = usePlace(placeId);
   const insets = useSafeAreaInsets();
+  const heroHeight = useHeroHeight();
   const [isHeroHidden, setIsHeroHidden] = useState(false);
   const {refresh} = useSavedPlaces();
   const friendRatings = useFriendRatings(placeId);
@@ -61,7 +62,7 @@ export function PlaceDetailScreen({
         scrollEventThrottle={32}
         onScroll={({nativeEvent}) =>
           setIsHeroHidden(
-            nativeEvent.contentOffset.y > HERO_HEIGHT - TOOLBAR_HEIGHT,
+            nativeEvent.contentOffset.y > heroHeight - TOOLBAR_HEIGHT,
           )
         }>
         <PlaceHero place={place} />

@@ -3,15 +3,16 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../theme';
 import {SkeletonBlock} from '../shared';
-import {HERO_HEIGHT} from './PlaceHero';
+import {useHeroHeight} from './PlaceHero';
 
 export function PlaceDetailSkeleton() {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const heroHeight = useHeroHeight();
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <SkeletonBlock height={HERO_HEIGHT + insets.top} radius={0} />
+      <SkeletonBlock height={heroHeight + insets.top} radius={0} />
       <View style={styles.lines}>
         <SkeletonBlock width="64%" height={22} />
         <SkeletonBlock width="44%" height={12} />

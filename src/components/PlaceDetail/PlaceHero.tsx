@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSavedPlace} from '../../hooks/useSavedPlaces';
 import {categoryStyles, getHueColors, spacing, useTheme} from '../../theme';
@@ -9,8 +9,12 @@ import {MiniMap} from '../Map/MiniMap';
 import {Chip, Icon} from '../shared';
 import {DirectionsButton} from './DirectionsButton';
 
-/** Without the status bar. */
-export const HERO_HEIGHT = 180;
+const MIN_TALL_WINDOW_HEIGHT = 640;
+
+/** Without the status bar. Lower on a short phone, so that the actions stay above a toast. */
+export function useHeroHeight(): number {
+  return useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 180 : 124;
+}
 
 /** The mini-map, or the category's icon without a position. It extends under the status bar. */
 export function PlaceHero({place}: {place: Place}) {
@@ -19,7 +23,8 @@ export function PlaceHero({place}: {place: Place}) {
   const insets = useSafeAreaInsets();
   const status = useSavedPlace(place.id)?.status;
   const pin = createPins([place], () => status ?? 'unsaved').at(0);
-  const height = HERO_HEIGHT + insets.top;
+  const heroHeight = useHeroHeight();
+  const height = heroHeight + insets.top;
 
   if (pin) {
     return (
@@ -42,7 +47,11 @@ export function PlaceHero({place}: {place: Place}) {
         styles.illustration,
         {height, paddingTop: insets.top, backgroundColor: background},
       ]}>
-      <Icon name={icon} size={64} colorValue={foreground} />
+      <Icon
+        name={icon}
+        size={Math.round(heroHeight / 3)}
+        colorValue={foreground}
+      />
       <Chip
         label={t('map.noPosition')}
         icon="map-marker-off-outline"
@@ -53,6 +62,10 @@ export function PlaceHero({place}: {place: Place}) {
 }
 
 const styles = StyleSheet.create({
-  illustration: {alignItems: 'center', justifyContent: 'center'},
+  illustration: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: spacing.lg,
+  },
   corner: {position: 'absolute', right: spacing.gutter, bottom: spacing.md},
 });

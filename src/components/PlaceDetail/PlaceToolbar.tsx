@@ -5,8 +5,7 @@ import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../../theme';
 import type {SavedPlace} from '../../types/models';
-import {AppText, IconButton} from '../shared';
-import {StatusBarScrim} from '../shared/StatusBarScrim';
+import {AppText, IconButton, StatusBarScrim} from '../shared';
 import {usePlaceMenu} from './usePlaceMenu';
 
 const BUTTON_SIZE = 40;

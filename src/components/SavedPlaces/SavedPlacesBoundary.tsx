@@ -9,13 +9,5 @@ export function SavedPlacesBoundary({children}: {children: ReactNode}) {
   if (isLoading) {
     return <SkeletonList />;
   }
-  return error ? (
-    <ErrorState
-      icon={error.isConnectionError ? 'cloud-off-outline' : undefined}
-      message={error.message}
-      onRetry={refresh}
-    />
-  ) : (
-    children
-  );
+  return error ? <ErrorState error={error} onRetry={refresh} /> : children;
 }

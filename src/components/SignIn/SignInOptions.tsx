@@ -4,8 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../context/PlatformProvider';
 import {spacing} from '../../theme';
 import {LegalConsent} from '../Legal/LegalLinks';
-import {Button} from '../shared';
-import {useToastClearance} from '../shared/useToastClearance';
+import {Button, useToastClearance} from '../shared';
 import {AppleSignInButton} from './AppleSignInButton';
 
 export function SignInOptions() {
@@ -30,8 +29,6 @@ export function SignInOptions() {
 const styles = StyleSheet.create({
   options: {
     gap: 10,
-    paddingTop: spacing.md,
     paddingBottom: spacing.lg,
-    paddingHorizontal: spacing.lg,
   },
 });

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAuth} from '../../hooks/useAuth';
-import {spacing, useIsLargeText} from '../../theme';
+import {spacing} from '../../theme';
 import {
   ALL_EDGES,
   AppText,
@@ -16,7 +16,6 @@ import {WelcomeIllustration} from './WelcomeIllustration';
 export function WelcomeScreen() {
   const {t} = useTranslation();
   const {isSessionExpired, isAccountDeleted} = useAuth();
-  const isLargeText = useIsLargeText();
 
   return (
     <Screen edges={ALL_EDGES}>
@@ -37,15 +36,9 @@ export function WelcomeScreen() {
         <AppText variant="lead" color="textSecondary">
           {t('signIn.welcome.subhead')}
         </AppText>
-        {isLargeText ? (
-          <View style={styles.scrollingOptions}>
-            <SignInOptions />
-          </View>
-        ) : (
-          <WelcomeIllustration />
-        )}
+        <WelcomeIllustration />
+        <SignInOptions />
       </ScrollContent>
-      {!isLargeText && <SignInOptions />}
     </Screen>
   );
 }
@@ -57,8 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: 0,
   },
-  // SignInOptions has its own gutter.
-  scrollingOptions: {marginTop: 'auto', marginHorizontal: -spacing.lg},
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

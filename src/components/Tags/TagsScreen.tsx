@@ -39,7 +39,7 @@ export function TagsScreen() {
       return <SkeletonList rowCount={4} style={styles.list} />;
     }
     if (error) {
-      return <ErrorState message={error.message} onRetry={refresh} />;
+      return <ErrorState error={error} onRetry={refresh} />;
     }
     if (tags.length === 0) {
       return (

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import type {ApiError} from '../../services/apiError';
 import {radii, spacing, type Tone} from '../../theme';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
@@ -48,26 +49,20 @@ export function EmptyState({
 }
 
 interface ErrorStateProps {
-  /** The cause, in the user's words. */
-  message: string;
-  title?: string;
-  icon?: IconName;
+  error: ApiError;
   onRetry: () => void;
 }
 
-export function ErrorState({
-  message,
-  title,
-  icon = 'alert-circle-outline',
-  onRetry,
-}: ErrorStateProps) {
+export function ErrorState({error, onRetry}: ErrorStateProps) {
   const {t} = useTranslation();
   return (
     <EmptyState
-      icon={icon}
+      icon={
+        error.isConnectionError ? 'cloud-off-outline' : 'alert-circle-outline'
+      }
       tone="warning"
-      title={title ?? t('common.errorTitle')}
-      message={message}
+      title={t('common.errorTitle')}
+      message={error.message}
       action={{
         label: t('common.retry'),
         icon: 'refresh',

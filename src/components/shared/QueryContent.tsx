@@ -38,13 +38,7 @@ export function QueryContent<Data>({
       skeleton
     );
   }
-  return (
-    <ErrorState
-      icon={error.isConnectionError ? 'cloud-off-outline' : undefined}
-      message={error.message}
-      onRetry={refetch}
-    />
-  );
+  return <ErrorState error={error} onRetry={refetch} />;
 }
 
 const styles = StyleSheet.create({

@@ -71,7 +71,7 @@ function Stars({rating, size = 14}: {rating: number; size?: number}) {
       {isCompact ? (
         <>
           <AppText variant="rowTitle">{rating}</AppText>
-          <Icon isInline name="star" size={size + 2} color="star" />
+          <Icon isInline name="star" size={16} color="star" />
         </>
       ) : (
         STAR_VALUES.map(value => (
