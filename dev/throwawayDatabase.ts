@@ -6,7 +6,7 @@ import {runCommand, SERVER_DIRECTORY} from './script';
 // The same default as in server/dev/settings.py.
 const DEFAULT_DATABASE_URL = 'postgresql://localhost/forkmark_dev';
 
-export interface ThrowawayDatabase {
+interface ThrowawayDatabase {
   /** `process.env`, with the database's URL and a Redis key prefix of its own. */
   environment: NodeJS.ProcessEnv;
   drop(): Promise<void>;

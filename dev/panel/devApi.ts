@@ -4,7 +4,7 @@ import type {AuthTokens} from '../../src/platform';
 import type {SocialNotification} from '../../src/reminders/banners';
 import type {SavedPlace} from '../../src/types/models';
 
-export interface DemoAccount {
+interface DemoAccount {
   email: string;
   handle: string;
 }
@@ -14,7 +14,7 @@ interface SentEmail {
   subject: string;
 }
 
-export interface SignInCode {
+interface SignInCode {
   recipient: string;
   code: string;
 }

@@ -25,8 +25,6 @@ function replaceRemotePush(nativePush: PushService) {
   };
 }
 
-export type PhoneDevPlatform = ReturnType<typeof createPhoneDevPlatform>;
-
 /** The native adapters, with stand-ins for the capabilities that need an account. */
 export function createPhoneDevPlatform({apiUrl}: {apiUrl: string}) {
   const nativePlatform = createNativePlatform({

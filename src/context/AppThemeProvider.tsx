@@ -5,7 +5,7 @@ import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import {ActiveThemeContext, themes, type ColorScheme} from '../theme';
 
-export type Appearance = ColorScheme | 'system';
+type Appearance = ColorScheme | 'system';
 
 interface AppearanceState {
   appearance: Appearance;

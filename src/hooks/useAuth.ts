@@ -12,10 +12,10 @@ import type {Account, AccountState} from '../sync/accountManager';
 import type {SyncEngine} from '../sync/syncEngine';
 import type {CurrentUser} from '../types/models';
 
-export type AuthStatus =
+type AuthStatus =
   'loading' | 'restoreFailed' | 'signedOut' | 'needsHandle' | 'signedIn';
 
-export interface Auth {
+interface Auth {
   status: AuthStatus;
   /** True if the server ended the last sign-in. Unsent changes wait for that user. */
   isSessionExpired: boolean;
@@ -23,7 +23,7 @@ export interface Auth {
   isAccountDeleted: boolean;
   /** After `restoreFailed`, reads the stored sign-in again. */
   retryRestore(): void;
-  /** After `restoreFailed`, leads to Sign-in. Unsent changes wait for their user. */
+  /** After `restoreFailed`, opens Sign-in. Unsent changes wait for their user. */
   skipRestore(): void;
   signIn(tokens: AuthTokens): Promise<void>;
   /** Deletes the user's data from the device without asking. */

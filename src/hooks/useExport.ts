@@ -10,7 +10,7 @@ import {useApi, useSyncEngine} from './useAuth';
 
 export const EXPORT_FILE_NAMES = zExportFileName.options;
 
-export interface ExportState {
+interface ExportState {
   isRunning: boolean;
   /** How many of `EXPORT_FILE_NAMES` the current run has written. */
   writtenCount: number;

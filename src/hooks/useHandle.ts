@@ -10,7 +10,7 @@ export const HANDLE_PATTERN = /^[a-z0-9_]{3,20}$/;
 const DEBOUNCE_MS = 300;
 
 /** `unknown` covers an invalid handle and a failed check. */
-export type HandleAvailability = 'unknown' | 'checking' | 'available' | 'taken';
+type HandleAvailability = 'unknown' | 'checking' | 'available' | 'taken';
 
 export function useHandleAvailability(handle: string): HandleAvailability {
   const api = useApi();

@@ -33,7 +33,7 @@ import type {Place} from '../types/models';
 import {MAX_LIST_COUNT} from '../utils/lists';
 import {useCurrentUser, useSyncEngine} from './useAuth';
 
-export interface NewListInput extends ListFields {
+interface NewListInput extends ListFields {
   places?: Place[];
   invitees?: UserSummary[];
 }

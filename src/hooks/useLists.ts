@@ -22,7 +22,7 @@ function getViewedListQueryKey(listId: string | null) {
   return [...SOCIAL_QUERY_KEY, 'viewedList', listId];
 }
 
-export interface ListsState extends Omit<SnapshotState<PlaceList>, 'items'> {
+interface ListsState extends Omit<SnapshotState<PlaceList>, 'items'> {
   /** Newest first, without Smart Lists. */
   lists: PlaceList[];
 }
@@ -45,7 +45,7 @@ export function useEditableList(listId: string): PlaceList | undefined {
   return useSnapshotItem(listsSnapshot, listId);
 }
 
-export interface ListQuery {
+interface ListQuery {
   data: PlaceList | undefined;
   error: ApiError | null;
   refetch(): Promise<unknown>;
@@ -112,7 +112,7 @@ export function useRefreshList(): (listId: string) => Promise<void> {
       }
       try {
         const list = await fetchList(api, listId).catch(ignoreNotFound);
-        await snapshots.confirm(editor =>
+        await snapshots.confirmWrite(editor =>
           list && canEditItems(list)
             ? mergeList(editor, list)
             : removeList(editor, listId),

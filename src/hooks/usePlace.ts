@@ -7,7 +7,7 @@ import {useApi} from './useAuth';
 import {useCustomPlace} from './useCustomPlaces';
 import {useSavedPlace} from './useSavedPlaces';
 
-export interface PlaceState {
+interface PlaceState {
   place: Place | undefined;
   /** Set only while there is no place to show. */
   error: ApiError | null;

@@ -53,7 +53,7 @@ export function useTierRefusals(): void {
     if (isPro) {
       for (const {id} of engine.outbox.operations.filter(isRefusedByTier)) {
         // After a storage failure the operation stays rejected, with its Retry button.
-        engine.reapply(id).catch(() => {});
+        engine.reapplyOperation(id).catch(() => {});
       }
     }
   }, [engine, isPro]);

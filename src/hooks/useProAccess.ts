@@ -4,7 +4,7 @@ import {openPaywall, type ProFeature} from '../navigation/paywall';
 import {useCurrentUser} from './useAuth';
 import {useSavedPlaces} from './useSavedPlaces';
 
-export interface ProAccess {
+interface ProAccess {
   isPro: boolean;
   /** Runs `action` now for a Pro user. Otherwise opens the Paywall, and runs it after an upgrade. */
   requirePro(feature: ProFeature, action?: () => void): void;
@@ -19,7 +19,7 @@ export function useProAccess(): ProAccess {
   return {isPro, requirePro};
 }
 
-export interface SaveLimit {
+interface SaveLimit {
   /** Includes the saves that wait in the outbox. */
   savedCount: number;
   /** Null for a Pro user. */

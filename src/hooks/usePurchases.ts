@@ -21,9 +21,9 @@ export type PurchaseOutcome =
   /** The store has charged the user, but the server has not answered. */
   | {type: 'unconfirmed'; transactions: StoreTransaction[]};
 
-export type PurchaseStep = 'purchase' | 'restore' | 'confirm';
+type PurchaseStep = 'purchase' | 'restore' | 'confirm';
 
-export interface Purchases {
+interface Purchases {
   outcome: PurchaseOutcome | undefined;
   runningStep: PurchaseStep | undefined;
   purchaseProduct(productId: ProductId): void;

@@ -2,10 +2,7 @@ import {savedPlacesSnapshot} from '../sync/savedPlaces/savedPlacesSnapshot';
 import type {SavedPlace} from '../types/models';
 import {useSnapshot, useSnapshotItem, type SnapshotState} from './useSnapshot';
 
-export interface SavedPlacesState extends Omit<
-  SnapshotState<SavedPlace>,
-  'items'
-> {
+interface SavedPlacesState extends Omit<SnapshotState<SavedPlace>, 'items'> {
   savedPlaces: SavedPlace[];
 }
 

@@ -10,7 +10,7 @@ import {useIsOnline} from './useIsOnline';
 import {useSnapshot} from './useSnapshot';
 
 /** `synced` includes a write that is on its first attempt, so that rows do not flicker. */
-export type EntitySyncStatus =
+type EntitySyncStatus =
   'synced' | 'waiting' | 'stalled' | 'rejected' | 'conflict';
 
 export function useOperations(): readonly Operation[] {

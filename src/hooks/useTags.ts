@@ -13,7 +13,7 @@ import {foldText} from '../utils/textFilter';
 import {useEnqueue} from './useEnqueue';
 import {useSnapshot, type SnapshotState} from './useSnapshot';
 
-export interface TagsState extends Omit<SnapshotState<Tag>, 'items'> {
+interface TagsState extends Omit<SnapshotState<Tag>, 'items'> {
   /** Ordered by name. */
   tags: Tag[];
 }

@@ -26,14 +26,14 @@ export type TabParamList = Record<
   NavigatorScreenParams<TabStackParamList> | undefined
 >;
 
-export type SignInParamList = {
+type SignInParamList = {
   Welcome: undefined;
   EnterEmail: undefined;
   EnterCode: {email: string};
   ChooseHandle: undefined;
 };
 
-export type RootStackParamList = ParamListOf<
+type RootStackParamList = ParamListOf<
   typeof fullScreens & typeof publicScreens
 > & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

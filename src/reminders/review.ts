@@ -12,7 +12,7 @@ const DAY_MS = 24 * 3_600_000;
 
 type SavedPlacesById = ReadonlyMap<string, SavedPlace>;
 
-export interface ReviewState {
+interface ReviewState {
   /** With the outbox applied. */
   savedPlaces: SavedPlacesById;
   confirmedSavedPlaces: SavedPlacesById;

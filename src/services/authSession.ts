@@ -16,7 +16,7 @@ interface AuthSessionOptions {
 export class AuthSession {
   tokens: AuthTokens;
   isEnded = false;
-  /** True only if the server said so. Any other refusal is an expired sign-in. */
+  /** True only after the error code `account_deleted`. Any other refusal is an expired sign-in. */
   isAccountDeleted = false;
   private readonly options: AuthSessionOptions;
   private activeRefresh: Promise<void> | null = null;

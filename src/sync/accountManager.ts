@@ -39,7 +39,7 @@ export interface AccountState {
   account: Account | null;
 }
 
-export interface AccountManagerOptions {
+interface AccountManagerOptions {
   apiUrl: string;
   queryClient: QueryClient;
   storage: AsyncStorage;
@@ -111,7 +111,7 @@ export class AccountManager {
       await this.restore();
       throw error;
     }
-    this.deactivate('signedOut');
+    this.deactivateAccount('signedOut');
     if (session) {
       // Without a connection the token stays unused until it expires.
       const {refreshToken} = session.tokens;
@@ -202,7 +202,7 @@ export class AccountManager {
     }
   }
 
-  private deactivate(phase: 'signedOut' | 'expired' | 'deleted'): void {
+  private deactivateAccount(phase: 'signedOut' | 'expired' | 'deleted'): void {
     this.store.setState({phase});
     this.removeUserQueries();
   }
@@ -212,7 +212,7 @@ export class AccountManager {
     isAccountDeleted,
   }: AuthSession): Promise<void> {
     await this.stop();
-    this.deactivate(isAccountDeleted ? 'deleted' : 'expired');
+    this.deactivateAccount(isAccountDeleted ? 'deleted' : 'expired');
     if (isAccountDeleted) {
       await this.eraseUserData();
       await this.options.clearDeviceData();

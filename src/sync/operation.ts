@@ -28,7 +28,7 @@ export type Operation = z.infer<typeof zOperation>;
  * - `stalled`: failed five times or more, and still retried.
  * - `rejected`: refused by the server, and kept until the user decides.
  */
-export type OperationStatus = 'pending' | 'stalled' | 'rejected';
+type OperationStatus = 'pending' | 'stalled' | 'rejected';
 
 export function isRejected(operation: Operation): boolean {
   return operation.lastError?.isRefusal === true;

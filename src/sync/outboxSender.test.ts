@@ -189,7 +189,7 @@ describe('rejections', () => {
     await enqueue(createEditWrites(saved, {note: 'Second'}));
     await advanceTime(60_000);
 
-    await app.engine.reapply(app.operations[0].id);
+    await app.engine.reapplyOperation(app.operations[0].id);
     await flushPromises();
 
     expect(server.getRequests(EDIT).slice(1)).toMatchObject([

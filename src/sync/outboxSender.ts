@@ -152,7 +152,7 @@ export class OutboxSender {
       });
       return;
     }
-    await this.snapshots.confirm(editor => {
+    await this.snapshots.confirmWrite(editor => {
       if (definition.merge && result !== undefined && result !== null) {
         definition.merge(editor, result, payload);
       } else {

@@ -143,7 +143,7 @@ export class SnapshotCache {
    * Stores a write's result in each snapshot that `edit` addresses. One that has changed since
    * `snapshotsAtRequest` may be newer than the result, so it is marked stale.
    */
-  async confirm(
+  async confirmWrite(
     edit: (editor: SnapshotEditor) => void,
     snapshotsAtRequest = this.getAllSnapshots(),
   ): Promise<void> {

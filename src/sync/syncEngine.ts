@@ -29,7 +29,7 @@ export interface Undoable {
   undo(): Promise<boolean>;
 }
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   userId: string;
   api: ApiClient;
   queryClient: QueryClient;
@@ -129,7 +129,7 @@ export class SyncEngine {
           return false;
         }
         delayOperation();
-        await this.discard(operationId);
+        await this.discardOperation(operationId);
         return true;
       },
     };
@@ -156,12 +156,12 @@ export class SyncEngine {
   }
 
   /** Applies a rejected operation again, as a change made now. */
-  async reapply(operationId: string): Promise<void> {
+  async reapplyOperation(operationId: string): Promise<void> {
     await this.outbox.requeue(operationId);
     void this.retryNow();
   }
 
-  async discard(operationId: string): Promise<void> {
+  async discardOperation(operationId: string): Promise<void> {
     await this.outbox.remove(operationId);
     void this.sender.drain();
   }

@@ -39,9 +39,9 @@ export function isImperialLocale(locale = getDeviceLocale()): boolean {
   return IMPERIAL_LOCALE.test(locale);
 }
 
-/** Returns the length of a mile or a kilometer, whichever the device's locale uses. */
-export function getDistanceUnitMeters(): number {
-  return isImperialLocale() ? METERS_PER_MILE : 1000;
+/** `distance` is in miles or kilometers, whichever the device's locale uses. */
+export function convertToMeters(distance: number): number {
+  return Math.round(distance * (isImperialLocale() ? METERS_PER_MILE : 1000));
 }
 
 /** Formats in the units of `locale`, which defaults to the device's. */

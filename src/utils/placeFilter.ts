@@ -20,7 +20,7 @@ export interface PlaceFilter extends Partial<SmartRules> {
   visited_within_days?: number | null;
 }
 
-export interface FilterContext {
+interface FilterContext {
   /** A calendar date. */
   today: string;
   /** Without one, no place passes `radius_m`. */

@@ -2,7 +2,7 @@ import type {Position} from '../platform';
 
 export type MapsApp = 'apple' | 'google' | 'waze' | 'citymapper' | 'other';
 
-export interface DirectionsLink {
+interface DirectionsLink {
   app: MapsApp;
   url: string;
 }

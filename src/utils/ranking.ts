@@ -1,7 +1,7 @@
 import type {SavedPlace} from '../types/models';
 import {sortSavedPlaces} from './sorting';
 
-export interface RankedPlace {
+interface RankedPlace {
   savedPlace: SavedPlace;
   /** Starts at 1; null for an unrated place. */
   rank: number | null;

@@ -2,7 +2,7 @@ const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
-export interface ElapsedTime {
+interface ElapsedTime {
   unit: 'now' | 'minutes' | 'hours' | 'days';
   count: number;
 }

@@ -122,7 +122,7 @@ test.describe('after the other device removes the place', () => {
         createVisitEditWrites(place, visits[0], {note: 'Late'}),
     );
 
-    await app.engine.reapply(app.operations[0].id);
+    await app.engine.reapplyOperation(app.operations[0].id);
     await waitUntilSynced(app);
 
     expect(await fetchSavedPlaces(account)).toMatchObject([

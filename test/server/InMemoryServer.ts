@@ -17,7 +17,7 @@ import {
 import {routeRegistrars} from './routes';
 
 /** Handles one request. `respond` runs the route and returns its response. */
-export type Interceptor = (
+type Interceptor = (
   request: FakeRequest,
   respond: () => Promise<FakeResponse>,
 ) => Promise<FakeResponse | 'disconnect'> | FakeResponse | 'disconnect';

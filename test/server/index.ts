@@ -1,4 +1,3 @@
 export {SIGN_IN_CODE, TAKEN_HANDLE} from './accountRoutes';
 export {FakeResponse, createErrorResponse} from './http';
-export type {FakeRequest} from './http';
 export {InMemoryServer, type ServerData} from './InMemoryServer';

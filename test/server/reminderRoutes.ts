@@ -6,7 +6,7 @@ import type {
 import {createSnapshotResponse} from './http';
 import type {InMemoryServer} from './InMemoryServer';
 
-export interface ReminderData {
+interface ReminderData {
   settings: NotificationSettingsResponse;
   reviewReminders: ReviewReminderResponse[];
 }

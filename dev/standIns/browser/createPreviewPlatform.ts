@@ -13,8 +13,6 @@ import {browserLinks} from './links';
 import {browserSocket} from './socket';
 import {browserTokenStorage} from './tokenStorage';
 
-export type PreviewPlatform = ReturnType<typeof createPreviewPlatform>;
-
 /** The browser preview's platform. The dev panel drives its stand-ins. */
 export function createPreviewPlatform({apiUrl}: {apiUrl: string}) {
   const location = createLocationStandIn();

@@ -52,7 +52,7 @@ export function ListSummary({list}: {list: PlaceList}) {
     ({status}) => status === 'invited',
   ).length;
 
-  function leaveOnDecline(answer: InvitationAnswer) {
+  function goBackOnDecline(answer: InvitationAnswer) {
     if (answer === 'decline') {
       navigation.goBack();
     }
@@ -100,7 +100,7 @@ export function ListSummary({list}: {list: PlaceList}) {
           <AppText>
             {t('lists.detail.invitation', {name: getFirstName(list.owner)})}
           </AppText>
-          <InvitationButtons list={list} onAnswer={leaveOnDecline} />
+          <InvitationButtons list={list} onAnswer={goBackOnDecline} />
         </Card>
       ) : (
         <SyncMarker entityId={list.id} />

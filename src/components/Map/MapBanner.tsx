@@ -38,14 +38,14 @@ function useBannerProps({
   if (error) {
     return {message: error.message, action: retryAction};
   }
-  const nothingHereProps: BannerProps = {
+  const noPlacesProps: BannerProps = {
     tone: 'neutral',
     icon: 'map-marker-off-outline',
     message: t('map.nothingHere'),
     action: {label: t('customPlace.addTitle'), onPress: onAddPlace},
   };
   if (results?.length === 0) {
-    return nothingHereProps;
+    return noPlacesProps;
   }
   if (area.locationStatus === 'denied') {
     const city = area.cityName;
@@ -57,7 +57,7 @@ function useBannerProps({
   }
   const isEmpty = !isLoading && pins.length === 0;
   if (isEmpty && area.isUncovered) {
-    return nothingHereProps;
+    return noPlacesProps;
   }
   if (isEmpty) {
     return {

@@ -30,14 +30,14 @@ export function NotificationRow({notification}: NotificationProps) {
   const {type, actor, place, list, resolution} = notification;
   const isUnread = notification.read_at === null;
 
-  function readNotification() {
+  function markNotificationRead() {
     if (isUnread) {
       markRead(notification.id).catch(showSaveFailure);
     }
   }
 
   function openNotification() {
-    readNotification();
+    markNotificationRead();
     openNotificationTarget(notification);
   }
 
@@ -80,7 +80,7 @@ export function NotificationRow({notification}: NotificationProps) {
       {resolution === null && (
         <AnswerButtons
           notification={notification}
-          onInvitationAnswer={readNotification}
+          onInvitationAnswer={markNotificationRead}
         />
       )}
     </View>

@@ -38,7 +38,7 @@ export function PurchaseOptions({heading}: {heading: ReactNode}) {
 
   const products = sortProducts(store.products);
   const selected = products.find(({id}) => id === selectedId) ?? products.at(0);
-  const isShort = height / fontScale < MIN_HEIGHT_FOR_BENEFITS_FIRST;
+  const isShortWindow = height / fontScale < MIN_HEIGHT_FOR_BENEFITS_FIRST;
   const isBusy = runningStep !== undefined;
   const isDisabled = isBusy || !isOnline;
 
@@ -46,7 +46,7 @@ export function PurchaseOptions({heading}: {heading: ReactNode}) {
     <>
       <ScrollContent contentContainerStyle={styles.content}>
         {heading}
-        {!isShort && <BenefitList />}
+        {!isShortWindow && <BenefitList />}
         {store.isLoading && <ProductPickerSkeleton />}
         {!store.isLoading && !selected && (
           <StoreUnavailable onRetry={() => store.refetch()} />
@@ -59,7 +59,7 @@ export function PurchaseOptions({heading}: {heading: ReactNode}) {
             onSelect={setSelectedId}
           />
         )}
-        {isShort && <BenefitList />}
+        {isShortWindow && <BenefitList />}
         <View style={styles.links}>
           <Button
             label={t('pro.restore')}

@@ -2,16 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {categoryStyles} from '../../theme';
 import {zCategory} from '../../types/api/zod.gen';
 import type {Category} from '../../types/models';
-import {formatDistance, getDistanceUnitMeters} from '../../utils/distance';
+import {convertToMeters, formatDistance} from '../../utils/distance';
 import {AreaChip, type AreaChipProps} from '../Search/AreaChip';
 import {Chip, ChipBar, openActionMenu, Section} from '../shared';
 
 /** In miles or kilometers, so that the labels are round in every locale. */
 export const RADIUS_OPTIONS = [1, 3, 10, 30];
-
-export function convertToMeters(radius: number): number {
-  return Math.round(radius * getDistanceUnitMeters());
-}
 
 interface AreaPickerProps extends AreaChipProps {
   radius: number;

@@ -5,7 +5,7 @@ import {createPlace} from '../../../test/factories';
 import {renderSocialApp} from '../../../test/renderSocialApp';
 import {createErrorResponse} from '../../../test/server';
 import {createProfile} from '../../../test/socialFactories';
-import {convertToMeters} from './AreaPicker';
+import {convertToMeters} from '../../utils/distance';
 
 const maya = createProfile();
 const place = createPlace({name: 'Cellar Nine'});

@@ -4,6 +4,7 @@ import {useFriends} from '../../hooks/useFriends';
 import {useSearchArea} from '../../hooks/useSearchArea';
 import type {CityResponse, UserSummary} from '../../types/api';
 import type {Category} from '../../types/models';
+import {convertToMeters} from '../../utils/distance';
 import {useAddFriendAction} from '../Friends/useAddFriendAction';
 import {openCityPicker} from '../Search/AreaChip';
 import {
@@ -13,7 +14,7 @@ import {
   ScrollContent,
   StackHeader,
 } from '../shared';
-import {AreaPicker, convertToMeters, RADIUS_OPTIONS} from './AreaPicker';
+import {AreaPicker, RADIUS_OPTIONS} from './AreaPicker';
 import {GroupPicker} from './GroupPicker';
 import {RecommendationResults} from './RecommendationResults';
 

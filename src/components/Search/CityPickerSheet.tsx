@@ -75,7 +75,7 @@ interface CityResultsProps {
   onSelect(city: CityResponse): void;
 }
 
-function hasNamesakeInRegion(city: CityMatch, cities: CityMatch[]): boolean {
+function hasDuplicateInRegion(city: CityMatch, cities: CityMatch[]): boolean {
   return cities.some(
     other =>
       other !== city &&
@@ -113,7 +113,7 @@ function CityResults({text, onSelect}: CityResultsProps) {
       title={city.name}
       subtitle={joinDetails(
         city.region,
-        hasNamesakeInRegion(city, cities)
+        hasDuplicateInRegion(city, cities)
           ? t('search.population', {count: city.population})
           : null,
       )}

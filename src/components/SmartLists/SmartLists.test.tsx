@@ -16,7 +16,7 @@ import {createList} from '../../../test/listFactories';
 import {renderAppWithTags} from '../../../test/renderTags';
 import {createRules, createTag} from '../../../test/tagFactories';
 import {clearUserPosition} from '../../hooks/userPositionStore';
-import {getDistanceUnitMeters} from '../../utils/distance';
+import {convertToMeters} from '../../utils/distance';
 
 const FAR_POSITION = {lat: 60.45, lng: 22.27};
 const terrace = createTag('Terrace');
@@ -67,7 +67,7 @@ function createDeniedLocation() {
 
 describe('the editor', () => {
   it('orders a radius that is no preset among the presets', async () => {
-    const radius = Math.round(3 * getDistanceUnitMeters());
+    const radius = convertToMeters(3);
     await renderSmartList({radius_m: radius});
 
     await pressControl('Edit rules');
@@ -96,7 +96,7 @@ describe('the editor', () => {
         smart_rules: {
           status: 'visited',
           min_rating: 8,
-          radius_m: Math.round(2 * getDistanceUnitMeters()),
+          radius_m: convertToMeters(2),
           categories: ['ramen'],
           tag_ids: [terrace.id],
           cities: [{name: 'Helsinki', country_code: 'FI'}],

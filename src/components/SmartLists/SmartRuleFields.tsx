@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useSavedPlaces} from '../../hooks/useSavedPlaces';
 import {zCategory} from '../../types/api/zod.gen';
 import type {SmartRules} from '../../types/filters';
-import {formatDistance, getDistanceUnitMeters} from '../../utils/distance';
+import {convertToMeters, formatDistance} from '../../utils/distance';
 import {ChoiceChips} from '../Filters/ChoiceChips';
 import {PlaceRuleFields} from '../Filters/PlaceRuleFields';
 import {RatingLimitSlider} from '../Filters/RatingLimitSlider';
@@ -20,12 +20,9 @@ interface SmartRuleFieldsProps {
 export function SmartRuleFields({rules, onChange}: SmartRuleFieldsProps) {
   const {t} = useTranslation();
   const {savedPlaces} = useSavedPlaces();
-  const unitMeters = getDistanceUnitMeters();
   const selectedRadii = rules.radius_m === null ? [] : [rules.radius_m];
   // A radius that was chosen in other units is none of the presets.
-  const radiusOptions = RADIUS_OPTIONS.map(radius =>
-    Math.round(radius * unitMeters),
-  )
+  const radiusOptions = RADIUS_OPTIONS.map(convertToMeters)
     .concat(selectedRadii)
     .sort((a, b) => a - b);
 

@@ -5,7 +5,7 @@ import type {SmartRules} from '../../types/filters';
 import {formatDistance} from '../../utils/distance';
 import type {IconName} from '../shared';
 
-export interface RuleDescription {
+interface RuleDescription {
   icon: IconName;
   text: string;
 }

@@ -25,7 +25,7 @@ export function OperationCard({operation, isBlocked}: OperationCardProps) {
 
   function retryOperation(): void {
     const retry =
-      status === 'rejected' ? engine.reapply(id) : engine.retryNow();
+      status === 'rejected' ? engine.reapplyOperation(id) : engine.retryNow();
     retry.catch(showSaveFailure);
   }
 
@@ -37,7 +37,7 @@ export function OperationCard({operation, isBlocked}: OperationCardProps) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await engine.discard(id).catch(showSaveFailure);
+      await engine.discardOperation(id).catch(showSaveFailure);
     }
   }
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useAuth, useSyncEngine} from '../../hooks/useAuth';
 import {askConfirmation, showSaveFailure} from '../shared';
 
-export interface SignOutState {
+interface SignOutState {
   /** Tries to send the unsent changes, and asks before discarding any that remain. */
   requestSignOut(): Promise<void>;
   /** True while the unsent changes are being sent. */

@@ -19,10 +19,10 @@ export function useMergedTagReplacement(
     tags.forEach(({id, name}) => knownNames.set(id, foldTagName(name)));
 
     function resolveTagId(tagId: string): string {
-      const namesakeIds = tags
+      const sameNameIds = tags
         .map(({id}) => id)
         .filter(id => knownNames.get(id) === knownNames.get(tagId));
-      return namesakeIds.includes(tagId) ? tagId : (namesakeIds[0] ?? tagId);
+      return sameNameIds.includes(tagId) ? tagId : (sameNameIds[0] ?? tagId);
     }
 
     const resolvedIds = tagIds.map(resolveTagId);

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   },
   rounded: {paddingHorizontal: spacing.md, borderRadius: radii.input},
   message: {flex: 1},
-  // The action moves below a message that it would otherwise squeeze.
+  // The action moves below a message that needs the full width.
   wrapping: {flexWrap: 'wrap', rowGap: 0},
   wrappingMessage: {flexGrow: 1, flexShrink: 1},
   action: {fontWeight: '700', textDecorationLine: 'underline'},

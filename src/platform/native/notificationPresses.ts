@@ -10,7 +10,7 @@ import {createBufferedEmitter} from '../emitter';
 import type {PushData} from '../push';
 import {toPushData} from './pushData';
 
-export interface NotificationPresses {
+interface NotificationPresses {
   subscribe(listener: (data: PushData) => void): Unsubscribe;
   /** Allows another press of `id`, after a notification with that id has been created again. */
   resetPress(id: string): void;

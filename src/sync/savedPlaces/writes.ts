@@ -20,7 +20,7 @@ import {
   type VisitInput,
 } from './visitOperations';
 
-export interface SavePlaceInput {
+interface SavePlaceInput {
   place: Place;
   status: SavedPlaceStatus;
   note?: string | null;

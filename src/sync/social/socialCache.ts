@@ -63,7 +63,7 @@ export class SocialCache {
           event.type === 'updated' &&
           event.action.type === 'success'
         ) {
-          this.persist(query, event.query.state.data);
+          this.persistQuery(query, event.query.state.data);
         }
       }),
       this.snapshots.subscribe(() => this.evictFormerFriends()),
@@ -80,7 +80,7 @@ export class SocialCache {
   /** Applies a block or a removal that the server has confirmed, with no request. */
   async removeUser(userId: string): Promise<void> {
     this.evictUsers(new Set([userId]));
-    await this.snapshots.confirm(editor =>
+    await this.snapshots.confirmWrite(editor =>
       editor.setItem(friendsSnapshot, userId, () => undefined),
     );
   }
@@ -131,7 +131,10 @@ export class SocialCache {
   }
 
   /** If `data` cannot be stored, the outdated value is removed. */
-  private persist({name, selectStoredData}: StoredQuery, data: unknown): void {
+  private persistQuery(
+    {name, selectStoredData}: StoredQuery,
+    data: unknown,
+  ): void {
     const key = this.keyPrefix + name;
     const json = JSON.stringify(selectStoredData?.(data) ?? data);
     const removeValue = () => this.storage.removeItem(key);

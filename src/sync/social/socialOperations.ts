@@ -51,7 +51,7 @@ export const setDisplayNameOperation: OperationDefinition<
   }),
 };
 
-function filterUnsent(
+function filterUnsentOperations(
   operations: readonly Operation[],
   definitions: OperationDefinition[],
 ): Operation[] {
@@ -66,14 +66,18 @@ function filterUnsent(
 export function findUnsentDisplayName(
   operations: readonly Operation[],
 ): string | undefined {
-  const operation = filterUnsent(operations, [setDisplayNameOperation]).at(-1);
+  const operation = filterUnsentOperations(operations, [
+    setDisplayNameOperation,
+  ]).at(-1);
   return (operation?.payload as {displayName: string} | undefined)?.displayName;
 }
 
 export function hasUnsentReadMark(operations: readonly Operation[]): boolean {
   return (
-    filterUnsent(operations, [markReadOperation, markAllReadOperation]).length >
-    0
+    filterUnsentOperations(operations, [
+      markReadOperation,
+      markAllReadOperation,
+    ]).length > 0
   );
 }
 
