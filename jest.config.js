@@ -34,4 +34,7 @@ module.exports = {
   ],
   // With an empty cache, the first render in a file also compiles React Native.
   testTimeout: 30_000,
+  // Without a limit a worker's heap passes 1 GB. Freeing that at exit takes longer than the
+  // 500 ms after which Jest warns that the worker "failed to exit gracefully".
+  workerIdleMemoryLimit: '400MB',
 };
