@@ -45,7 +45,7 @@ it('explains a link to an unknown place', async () => {
   openWithLink(savedPlace.place.id);
   await renderApp();
 
-  expect(await screen.findByText('No such place.')).toBeVisible();
+  expect(await screen.findByText('This place isn’t available')).toBeVisible();
 });
 
 it('opens a link after a new user has signed in', async () => {
