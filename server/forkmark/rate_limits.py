@@ -27,7 +27,7 @@ class RateLimiter:
         self._shared_limiter = FixedWindowRateLimiter(storage)
         self._process_limiter = FixedWindowRateLimiter(MemoryStorage())
 
-    async def enforce(self, rates: str, action: str, subject: object) -> None:
+    async def enforce_limit(self, rates: str, action: str, subject: object) -> None:
         """Count one `action` by `subject`, and raise if it exceeds any of `rates`.
 
         `rates` uses the notation of `limits`, such as "5/minute;20/day". While Redis is down, each

@@ -40,7 +40,9 @@ class ExpiredCodeError(ApiError):
 async def send_code(resources: Resources, email: str) -> None:
     """Replace any earlier code for `email`. Nothing here depends on whether it has an account."""
     async with _sign_in_semaphore:
-        await resources.rate_limiter.enforce(ADDRESS_RATE_LIMIT, "code-request-address", email)
+        await resources.rate_limiter.enforce_limit(
+            ADDRESS_RATE_LIMIT, "code-request-address", email
+        )
         code = f"{secrets.randbelow(1_000_000):06}"
         values = SignInCode(
             email=email,

@@ -18,7 +18,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def limit_client_rate(request: Request, resources: ResourcesDep) -> None:
     rates = resources.settings.sign_in_client_rate_limit
     client_host = request.client and request.client.host
-    await resources.rate_limiter.enforce(rates, request.scope["path"], client_host)
+    await resources.rate_limiter.enforce_limit(rates, request.scope["path"], client_host)
 
 
 @router.post("/code/request", status_code=204, dependencies=[Depends(limit_client_rate)])

@@ -26,7 +26,7 @@ async def verify_entitlement(
     body: VerifyRequest, session: SessionDep, resources: ResourcesDep, user: CurrentUser
 ) -> CurrentUserResponse:
     """Also succeeds for a genuine purchase that has ended. The response's `tier` tells which."""
-    await resources.rate_limiter.enforce(VERIFY_RATE_LIMIT, "verify-purchase", user.id)
+    await resources.rate_limiter.enforce_limit(VERIFY_RATE_LIMIT, "verify-purchase", user.id)
     # Returns the database connection to the pool while the store answers.
     await session.close()
     purchase = await service.verify_receipt(resources, body.store, body.receipt)

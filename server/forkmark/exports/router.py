@@ -36,7 +36,7 @@ async def download_export(
     file: ExportFileName = ExportFileName.JSON,
 ) -> StreamingResponse:
     """One file of the caller's own data."""
-    await resources.rate_limiter.enforce(EXPORT_RATE_LIMIT, "export", user.id)
+    await resources.rate_limiter.enforce_limit(EXPORT_RATE_LIMIT, "export", user.id)
     await service.write_export(session, user, file, output)
     return StreamingResponse(
         service.read_export(output),

@@ -21,7 +21,7 @@ from forkmark.sync.snapshots import SNAPSHOT_RESPONSES, IfNoneMatch, create_smal
 from forkmark.users.models import User
 
 REQUEST_RATE_LIMIT = "60/hour;200/day"
-# Sending and cancelling in a loop would otherwise notify one person again and again.
+# Sending and cancelling in a loop would otherwise notify one user repeatedly.
 REQUEST_TO_ONE_USER_RATE_LIMIT = "10/day"
 SEARCH_RATE_LIMIT = "60/minute;2000/day"
 
@@ -33,7 +33,7 @@ async def search_users(
     q: QueryText, session: SessionDep, resources: ResourcesDep, user: SocialUser
 ) -> UserProfileCollection:
     """The users whose handle starts with `q`."""
-    await resources.rate_limiter.enforce(SEARCH_RATE_LIMIT, "user-search", user.id)
+    await resources.rate_limiter.enforce_limit(SEARCH_RATE_LIMIT, "user-search", user.id)
     return UserProfileCollection(items=await profiles.search_profiles(session, user.id, q))
 
 
@@ -66,10 +66,10 @@ async def send_friend_request(
     body: FriendRequestCreate, session: SessionDep, resources: ResourcesDep, user: SocialUser
 ) -> UserProfile:
     """The relationship is `friend` at once if the other user had already asked."""
-    await resources.rate_limiter.enforce(REQUEST_RATE_LIMIT, "friend-request", user.id)
+    await resources.rate_limiter.enforce_limit(REQUEST_RATE_LIMIT, "friend-request", user.id)
     addressee = await get_visible_user(session, user.id, col(User.handle) == body.handle)
     await service.send_request(session, user.id, addressee.id)
-    await resources.rate_limiter.enforce(
+    await resources.rate_limiter.enforce_limit(
         REQUEST_TO_ONE_USER_RATE_LIMIT, "friend-request-to-user", (user.id, addressee.id)
     )
     return await profiles.get_profile(session, user.id, addressee.id)

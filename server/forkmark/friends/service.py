@@ -128,7 +128,7 @@ def _reject_repeated_request(friendship: Friendship, user_id: UUID) -> None:
         raise ConflictError("already_friends", "You’re already friends.")
     if friendship.requester_id != user_id:
         return
-    # A recent decline gets the refusal of a pending request, so that it stays silent.
+    # A recent decline gets the refusal of a pending request, so that the sender cannot detect it.
     declined_at = friendship.responded_at
     if declined_at is None or get_current_time() < declined_at + RESEND_DELAY:
         raise ConflictError("request_already_sent", "Request already sent")

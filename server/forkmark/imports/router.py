@@ -30,7 +30,7 @@ async def start_import(
     session: SessionDep, resources: ResourcesDep, user: CurrentUser, file: UploadFile
 ) -> ImportSummary:
     """Store the file for the worker. Nothing is saved until rows are confirmed."""
-    await resources.rate_limiter.enforce(UPLOAD_RATE_LIMIT, "import", user.id)
+    await resources.rate_limiter.enforce_limit(UPLOAD_RATE_LIMIT, "import", user.id)
     return ImportSummary.model_validate(await service.start_import(session, user, file))
 
 

@@ -35,5 +35,5 @@ async def unblock_user(user_id: UUID, session: SessionDep, user: SocialUser) -> 
 async def create_report(
     body: ReportCreate, session: SessionDep, resources: ResourcesDep, user: SocialUser
 ) -> None:
-    await resources.rate_limiter.enforce(REPORT_RATE_LIMIT, "report", user.id)
+    await resources.rate_limiter.enforce_limit(REPORT_RATE_LIMIT, "report", user.id)
     await reports.create_report(session, user.id, body)

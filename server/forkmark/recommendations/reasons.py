@@ -1,4 +1,4 @@
-"""Says in plain words why a place is recommended."""
+"""Builds the user-facing reason for a recommendation."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -25,17 +25,19 @@ class Opinion:
 
 
 def describe_opinions(opinions: Sequence[Opinion], group_size: int) -> tuple[str, ReasonKind]:
-    positive = [opinion for opinion in opinions if opinion.score > 0]
+    positive_opinions = [opinion for opinion in opinions if opinion.score > 0]
     wishlist_opinions = [
-        opinion for opinion in positive if opinion.status == SavedPlaceStatus.WISHLIST
+        opinion for opinion in positive_opinions if opinion.status == SavedPlaceStatus.WISHLIST
     ]
-    good_ratings = [opinion for opinion in positive if opinion.status == SavedPlaceStatus.VISITED]
+    good_ratings = [
+        opinion for opinion in positive_opinions if opinion.status == SavedPlaceStatus.VISITED
+    ]
     poor_ratings = [opinion for opinion in opinions if opinion.score < 0]
 
     clauses = []
     if wishlist_opinions:
         verb = "want" if len(wishlist_opinions) > 1 or wishlist_opinions[0].is_viewer else "wants"
-        clauses.append(f"{_name_people(wishlist_opinions, group_size)} {verb} to go")
+        clauses.append(f"{_format_names(wishlist_opinions, group_size)} {verb} to go")
     if good_ratings:
         clauses.append(_describe_ratings(good_ratings, group_size, "highly"))
     if poor_ratings:
@@ -52,7 +54,7 @@ def describe_opinions(opinions: Sequence[Opinion], group_size: int) -> tuple[str
 
 def _describe_ratings(opinions: Sequence[Opinion], group_size: int, adverb: str) -> str:
     """One person's rating is given in the scale that it was entered in."""
-    names = _name_people(opinions, group_size)
+    names = _format_names(opinions, group_size)
     if len(opinions) > 1:
         return f"{names} rated it {adverb}"
     rating = opinions[0].rating
@@ -61,11 +63,13 @@ def _describe_ratings(opinions: Sequence[Opinion], group_size: int, adverb: str)
     return f"{names} gave it {rating} {'star' if rating == 1 else 'stars'}"
 
 
-def _name_people(opinions: Sequence[Opinion], group_size: int) -> str:
+def _format_names(opinions: Sequence[Opinion], group_size: int) -> str:
     if len(opinions) == group_size:
         return "you both" if group_size == 2 else "you all"
     if len(opinions) > MAX_LISTED_NAME_COUNT:
         return f"{len(opinions)} of you"
-    ordered = sorted(opinions, key=lambda opinion: (not opinion.is_viewer, opinion.name))
-    *names, last_name = (VIEWER_NAME if each.is_viewer else each.name for each in ordered)
+    sorted_opinions = sorted(opinions, key=lambda opinion: (not opinion.is_viewer, opinion.name))
+    *names, last_name = (
+        VIEWER_NAME if opinion.is_viewer else opinion.name for opinion in sorted_opinions
+    )
     return f"{', '.join(names)} and {last_name}" if names else last_name

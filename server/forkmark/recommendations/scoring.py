@@ -1,4 +1,4 @@
-"""What one person's save says about a place."""
+"""Scores one group member's save of a place."""
 
 from sqlalchemy import ColumnElement
 from sqlmodel import case, col

@@ -19,7 +19,7 @@ async def list_replaced_texts(
 ) -> Response:
     # Every write that adds or deletes a replaced text advances this revision.
     return await create_snapshot_response(
-        f"{user.id}-{user.saved_places_revision}",
+        user.snapshot_revision,
         if_none_match,
         lambda: service.read_replaced_text_documents(session, user.id),
     )

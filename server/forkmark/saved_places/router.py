@@ -32,7 +32,7 @@ async def list_saved_places(
     session: SessionDep, user: CurrentUser, if_none_match: IfNoneMatch = None
 ) -> Response:
     return await create_snapshot_response(
-        f"{user.id}-{user.saved_places_revision}",
+        user.snapshot_revision,
         if_none_match,
         lambda: read_saved_place_documents(session, user.id),
     )

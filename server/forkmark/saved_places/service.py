@@ -115,7 +115,7 @@ async def remove_saved_place(
     session: Session, user: User, place_id: UUID, removal: TimedWrite
 ) -> None:
     saved_place = await get_saved_place(session, user, place_id)
-    # The visits go with the place, so a visit that changed after the removal also overrules it.
+    # The removal deletes the visits too, so a visit that changed later also makes it stale.
     latest_change = select(func.greatest(func.max(Visit.updated_at), saved_place.updated_at))
     result = await session.exec(latest_change.where(Visit.saved_place_id == saved_place.id))
     reject_stale_write(removal, result.one())

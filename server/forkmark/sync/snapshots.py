@@ -86,8 +86,7 @@ async def create_snapshot_response(
         response = Response(status_code=304)
     else:
         response = create_collection_response(await read_items())
-    # The app stores snapshots itself, per user. The phone's HTTP cache must not keep a copy.
-    response.headers.update({"ETag": etag, "Cache-Control": "no-store"})
+    response.headers["ETag"] = etag
     return response
 
 

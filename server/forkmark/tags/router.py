@@ -22,8 +22,7 @@ async def list_tags(
         tags = await service.list_tags(session, user.id)
         return [TagResponse.model_validate(tag).model_dump_json() for tag in tags]
 
-    revision = f"{user.id}-{user.saved_places_revision}"
-    return await create_snapshot_response(revision, if_none_match, read_documents)
+    return await create_snapshot_response(user.snapshot_revision, if_none_match, read_documents)
 
 
 @router.post("/tags", status_code=201, responses=REPEATED_WRITE_RESPONSES)

@@ -49,5 +49,10 @@ class User(Table, table=True):
         return Tier.FREE if self.pro_source == ProSource.NONE or is_expired else Tier.PRO
 
     @property
+    def snapshot_revision(self) -> str:
+        """Identifies the state of the user's saved places, tags and replaced texts."""
+        return f"{self.id}-{self.saved_places_revision}"
+
+    @property
     def saved_place_limit(self) -> int | None:
         return FREE_SAVED_PLACE_LIMIT if self.tier == Tier.FREE else None

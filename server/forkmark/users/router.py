@@ -32,7 +32,7 @@ async def update_current_user(patch: CurrentUserPatch, user: CurrentUser) -> Cur
 async def set_handle(
     body: HandleRequest, session: SessionDep, resources: ResourcesDep, user: CurrentUser
 ) -> CurrentUserResponse:
-    await resources.rate_limiter.enforce(HANDLE_RATE_LIMIT, "handle", user.id)
+    await resources.rate_limiter.enforce_limit(HANDLE_RATE_LIMIT, "handle", user.id)
     await service.set_handle(session, user, body.handle)
     return CurrentUserResponse.model_validate(user)
 
@@ -41,6 +41,6 @@ async def set_handle(
 async def get_handle_availability(
     handle: Handle, session: SessionDep, resources: ResourcesDep, user: CurrentUser
 ) -> HandleAvailabilityResponse:
-    await resources.rate_limiter.enforce(HANDLE_RATE_LIMIT, "handle", user.id)
+    await resources.rate_limiter.enforce_limit(HANDLE_RATE_LIMIT, "handle", user.id)
     is_available = await service.is_handle_available(session, user, handle)
     return HandleAvailabilityResponse(is_available=is_available)
