@@ -7,16 +7,15 @@ import type {ReportCreate} from '../../types/api';
 import {zReportReason} from '../../types/api/zod.gen';
 import {NOTE_LIMIT, noteSchema} from '../../utils/textSchemas';
 import {
-  AppText,
   Chip,
   ChipGroup,
+  FieldError,
   FormTextField,
   openSheet,
   Section,
   Sheet,
   showToast,
   SubmitButton,
-  useAnnouncement,
   useSheetDraft,
   useSheetSubmit,
 } from '../shared';
@@ -47,7 +46,6 @@ function ReportForm({name, subject, onBlock}: ReportFormProps) {
   const reasonError = reason.fieldState.invalid
     ? t('moderation.form.reasonRequired')
     : undefined;
-  useAnnouncement(reasonError);
   const submitForm = useSheetSubmit(form, async values => {
     await sendReport({...subject, ...values, details: values.details || null});
     showToast({
@@ -79,15 +77,7 @@ function ReportForm({name, subject, onBlock}: ReportFormProps) {
             />
           ))}
         </ChipGroup>
-        {!!reasonError && (
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="secondary"
-            color="error">
-            {reasonError}
-          </AppText>
-        )}
+        <FieldError message={reasonError} />
       </Section>
       <FormTextField
         control={form.control}

@@ -19,7 +19,7 @@ import {PlaceDetailSkeleton} from './PlaceDetailSkeleton';
 import {PlaceHero, useHeroHeight} from './PlaceHero';
 import {PlaceLinks} from './PlaceLinks';
 import {PlaceNotes} from './PlaceNotes';
-import {PlaceSummary} from './PlaceSummary';
+import {PlaceHeading} from './PlaceHeading';
 import {PlaceToolbar, TOOLBAR_HEIGHT} from './PlaceToolbar';
 
 export function PlaceDetailScreen({
@@ -68,7 +68,7 @@ export function PlaceDetailScreen({
         <PlaceHero place={place} />
         <View style={styles.sections}>
           <View style={styles.overview}>
-            <PlaceSummary place={place} savedPlace={savedPlace} />
+            <PlaceHeading place={place} savedPlace={savedPlace} />
             <SyncMarker entityId={place.id} />
             {savedPlace && <PlaceChips savedPlace={savedPlace} />}
             <PlaceActions place={place} savedPlace={savedPlace} />

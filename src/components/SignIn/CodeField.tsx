@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {createStyles, radii, spacing, useTheme} from '../../theme';
-import {AppText, useAnnouncement} from '../shared';
+import {AppText, FieldError} from '../shared';
 
 export const CODE_LENGTH = 6;
 
@@ -16,7 +16,6 @@ export function CodeField({value, onChange, error}: CodeFieldProps) {
   const {t} = useTranslation();
   const {scheme} = useTheme();
   const styles = useStyles();
-  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -50,15 +49,7 @@ export function CodeField({value, onChange, error}: CodeFieldProps) {
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {!!error && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="secondary"
-          color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import {
   getToday,
   toCalendarDate,
 } from '../../utils/calendarDate';
-import {AppText, Chip, ChipGroup, Section} from '../shared';
+import {Chip, ChipGroup, FieldError, Section} from '../shared';
 
 interface VisitDateInputProps {
   /** A calendar date, `YYYY-MM-DD`. */
@@ -62,11 +62,7 @@ export function VisitDateInput({value, onChange, error}: VisitDateInputProps) {
           onDismiss={() => setIsPicking(false)}
         />
       )}
-      {!!error && (
-        <AppText role="alert" variant="secondary" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, TextInput} from 'react-native';
 import {
   enterText,
@@ -33,6 +33,16 @@ it('has VoiceOver read a field’s error', async () => {
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Keep it to 1,000 characters or fewer.',
+  );
+});
+
+it('has VoiceOver read the visit date’s error', async () => {
+  await pressControl('Pick a date');
+  fireEvent.changeText(screen.getByTestId('date-picker'), '2999-01-01');
+  await pressControl('Save visit');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'A visit can’t be in the future.',
   );
 });
 

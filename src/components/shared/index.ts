@@ -10,6 +10,7 @@ export * from './ConfirmationDialog';
 export * from './ContextLine';
 export * from './EmptyState';
 export * from './ErrorBoundary';
+export * from './FieldError';
 export * from './FloatingButton';
 export * from './ForkmarkMark';
 export * from './HeaderIconButton';

@@ -7,12 +7,12 @@ import {getTierScale} from '../../utils/ratings';
 import {OwnRating} from '../SavedPlaces/OwnRating';
 import {AppText, joinDetails} from '../shared';
 
-interface PlaceSummaryProps {
+interface PlaceHeadingProps {
   place: Place;
   savedPlace?: SavedPlace;
 }
 
-export function PlaceSummary({place, savedPlace}: PlaceSummaryProps) {
+export function PlaceHeading({place, savedPlace}: PlaceHeadingProps) {
   const {t} = useTranslation();
   const address = [place.address, place.city].filter(Boolean).join(', ');
   const hasStars = getTierScale(useCurrentUser().tier) === 'five';
