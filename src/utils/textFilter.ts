@@ -15,16 +15,14 @@ const REPLACEMENTS: Record<string, string> = {
 };
 
 // Only Latin combining marks are dropped: without its mark, ガスト would match カスト.
-const DROPPED_CHARACTERS = /[\u0300-\u036f'‘’]/g;
-const REPLACED_CHARACTERS = /[ßæœøłđðþı]/g;
+const FOLDED_CHARACTERS = /[\u0300-\u036f'‘’ßæœøłđðþı]/g;
 
 /** Removes differences of case, accents, character width and apostrophes. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(DROPPED_CHARACTERS, '')
-    .replace(REPLACED_CHARACTERS, character => REPLACEMENTS[character]);
+    .replace(FOLDED_CHARACTERS, character => REPLACEMENTS[character] ?? '');
 }
 
 // A record is never mutated: an edit replaces it, and with it its entry here.
