@@ -120,3 +120,21 @@ test('long and Japanese names', async ({createAccount, openApp}) => {
   await expect(page.getByText('No one found')).toBeVisible();
   await captureScreen(page, 'add-friend-no-results');
 });
+
+test('reminders in the history', async ({createAccount, openApp}) => {
+  const account = await createAccount({tier: 'pro'});
+  await account.api.patch('/notification-settings', {
+    nearby_enabled: true,
+    review_enabled: true,
+  });
+  const nearbyPlace = await account.savePlace('karl fazer');
+  await account.api.post('/reminders/nearby', {place_id: nearbyPlace.id});
+  await account.logVisit(await account.savePlace('kappeli'), {
+    visited_on: new Date().toISOString().slice(0, 10),
+  });
+  await account.api.post('/dev/review-reminders/deliver');
+
+  const page = await openApp(account, {path: '/notifications'});
+  await expect(page.getByText('How was')).toBeVisible();
+  await captureScreen(page, 'notifications-reminders');
+});
