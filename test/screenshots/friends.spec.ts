@@ -1,15 +1,8 @@
 import {pressControl} from '../e2e/support/actions';
-import {expect, test} from '../e2e/support/fixtures';
+import {test} from '../e2e/support/fixtures';
 import {createFriendship, sendFriendRequest} from '../e2e/support/friends';
-import {captureScreen} from './support/captureScreen';
+import {captureScreen, captureWhenVisible} from './support/captureScreen';
 import {LONG_USER_NAME} from './support/extremes';
-
-async function captureWhenVisible(page, text, name) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('feed and notifications', async ({demoAccount, openApp}) => {
   const page = await openApp(demoAccount);

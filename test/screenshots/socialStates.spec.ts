@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {pressControl} from '../e2e/support/actions';
 import {expect, test} from '../e2e/support/fixtures';
 import {createFriendship, sendFriendRequest} from '../e2e/support/friends';
@@ -137,4 +139,22 @@ test('reminders in the history', async ({createAccount, openApp}) => {
   const page = await openApp(account, {path: '/notifications'});
   await expect(page.getByText('How was')).toBeVisible();
   await captureScreen(page, 'notifications-reminders');
+});
+
+test('a friend with 5,000 places', async ({demoAccount, openApp}) => {
+  const page = await openApp(demoAccount, {path: '/u/maya_reyes'});
+  await page.route('**/friends/*/saved-places', async route => {
+    const response = await route.fetch();
+    const {items: saves} = await response.json();
+    const items = Array.from({length: 5000}, (_, index) => {
+      const save = saves[index % saves.length];
+      return {...save, place: {...save.place, id: randomUUID()}};
+    });
+    await route.fulfill({response, json: {items}});
+  });
+
+  await pressControl(page, /@maya_reyes/);
+  await pressControl(page, 'Ranked', 'radio');
+  await expect(page.getByLabel(/^\d,\d{3} Visited/)).toBeVisible();
+  await captureScreen(page, 'friend-profile-many-places');
 });

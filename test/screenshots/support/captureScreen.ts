@@ -99,6 +99,8 @@ export async function captureWhenVisible(
   text: string | RegExp,
   name: string,
 ) {
-  await expect(page.getByText(text).last()).toBeVisible();
+  await expect(
+    page.getByText(text).filter({visible: true}).last(),
+  ).toBeVisible();
   await captureScreen(page, name);
 }
