@@ -23,7 +23,9 @@ export function StatsCard({stats}: {stats: Stat[]}) {
             aria-label={`${valueText} ${label}`}
             onPress={onPress}
             style={[styles.stat, index > 0 && styles.divider]}>
-            <AppText variant="heading">{valueText}</AppText>
+            <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+              {valueText}
+            </AppText>
             <AppText
               variant="secondary"
               color="textSecondary"
