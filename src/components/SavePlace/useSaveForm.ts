@@ -12,8 +12,12 @@ import {getToday} from '../../utils/calendarDate';
 import {getTierScale} from '../../utils/ratings';
 import {useApplyListChoices} from '../Lists/ListSelection';
 import {showToast, useSheetDraft, useSheetSubmit} from '../shared';
-import {PINNED_VISIT_FIELDS, toVisitInput} from '../Visits/visitForm';
-import {saveFormSchema, type SaveFormValues} from './saveForm';
+import {toVisitInput} from '../Visits/visitForm';
+import {
+  PINNED_SAVE_FIELDS,
+  saveFormSchema,
+  type SaveFormValues,
+} from './saveForm';
 
 export interface SaveDefaults {
   status?: SavedPlaceStatus;
@@ -37,6 +41,8 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
       status: savedPlace?.status ?? defaults.status ?? 'wishlist',
       sourceNote: savedPlace?.source_note ?? '',
       note: savedPlace?.note ?? '',
+      baseSourceNote: savedPlace?.source_note ?? null,
+      baseNote: savedPlace?.note ?? null,
       listChoices: {},
       tagIds: savedPlace?.tag_ids ?? [],
       visitedOn: getToday(),
@@ -44,7 +50,7 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
       ratingScale: scale,
     },
   });
-  useSheetDraft(form, `savedPlace/${place.id}`, PINNED_VISIT_FIELDS);
+  useSheetDraft(form, `savedPlace/${place.id}`, PINNED_SAVE_FIELDS);
 
   const submitValues = useSheetSubmit(form, async values => {
     const fields = {
@@ -53,7 +59,11 @@ export function useSaveForm(place: Place, defaults: SaveDefaults) {
       source_note: values.sourceNote || null,
     };
     if (savedPlace) {
-      await editSavedPlace(savedPlace, fields);
+      const baseTexts = {
+        note: values.baseNote,
+        source_note: values.baseSourceNote,
+      };
+      await editSavedPlace({...savedPlace, ...baseTexts}, fields);
       await assignTags(place, values.tagIds, savedPlace.tag_ids);
       await applyListChoices(values.listChoices);
       return;

@@ -26,6 +26,7 @@ function getInitialValues(
         : null,
     ratingScale: scale,
     note: visit?.note ?? '',
+    baseNote: visit?.note ?? null,
   };
 }
 
@@ -52,7 +53,7 @@ export function useVisitForm(place: Place, visit: Visit | undefined) {
       // The form holds a converted rating: sending it back would replace a 9 with 5 stars.
       await editVisit(
         place,
-        visit,
+        {...visit, note: values.baseNote},
         dirtyFields.rating
           ? input
           : {visited_on: input.visited_on, note: input.note},

@@ -14,12 +14,19 @@ export const visitFormSchema = z.object({
   // Fixed when the form opens: an upgrade must not turn 4 stars into 4 out of 10.
   ratingScale: zRatingScale,
   note: noteSchema,
+  // The stored note when editing began. The server keeps a different one as a conflict.
+  baseNote: z.string().nullable(),
 });
 
 export type VisitFormValues = z.infer<typeof visitFormSchema>;
 
-/** A draft keeps these together: today's date and the tier's scale can both change. */
-export const PINNED_VISIT_FIELDS = ['visitedOn', 'rating', 'ratingScale'];
+/** A draft keeps these: today's date, the tier's scale and the stored note can all change. */
+export const PINNED_VISIT_FIELDS = [
+  'visitedOn',
+  'rating',
+  'ratingScale',
+  'baseNote',
+];
 
 export function toVisitInput({
   visitedOn,

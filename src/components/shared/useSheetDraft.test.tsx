@@ -5,7 +5,11 @@ import {
   renderPlaceDetail,
 } from '../../../test/actions';
 import {reopenApp} from '../../../test/device';
-import {createSavedPlace, createUser} from '../../../test/factories';
+import {
+  createSavedPlace,
+  createUser,
+  createVisit,
+} from '../../../test/factories';
 import {SIGN_IN_CODE} from '../../../test/server';
 import {deviceStorage} from '../../sync/deviceStorage';
 
@@ -121,5 +125,47 @@ it('does not revert another device’s change to an untouched field', async () =
   expect(server.savedPlaces.get(id)).toMatchObject({
     note: NOTE,
     source_note: 'Maya',
+  });
+});
+
+it('lets the server keep a note that another device wrote after the draft began', async () => {
+  const {server, restartApp} = await renderPlaceDetail(savedPlace);
+  await pressControl('Edit');
+  await enterText('Note', NOTE);
+  const {id} = savedPlace.place;
+  server.savedPlaces.set(id, {...savedPlace, note: 'From the tablet'});
+  await restartApp();
+  await reopenSheet('Edit');
+  await pressControl('Save changes');
+
+  expect(
+    server.getRequests('PATCH /saved-places/{place_id}')[0].body,
+  ).toMatchObject({
+    note: NOTE,
+    base_texts: {note: null},
+  });
+});
+
+it('lets the server keep a visit’s note that another device wrote after the draft began', async () => {
+  const visit = createVisit({note: 'Duck'});
+  const visited = createSavedPlace({
+    place: savedPlace.place,
+    status: 'wishlist',
+    visits: [visit],
+  });
+  const {server, restartApp} = await renderPlaceDetail(visited);
+  await pressControl('Duck');
+  await enterText('Note', NOTE);
+  server.savedPlaces.set(visited.place.id, {
+    ...visited,
+    visits: [{...visit, note: 'Goose'}],
+  });
+  await restartApp();
+  await reopenSheet('Goose');
+  await pressControl('Save visit');
+
+  expect(server.getRequests('PATCH /visits/{visit_id}')[0].body).toMatchObject({
+    note: NOTE,
+    base_texts: {note: 'Duck'},
   });
 });
