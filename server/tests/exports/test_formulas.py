@@ -35,7 +35,14 @@ def test_exported_note_is_imported_unchanged_but_trimmed(note):
 
 @pytest.mark.parametrize(
     ("cell", "expected"),
-    [("'=1", "=1"), ("' =1", "=1"), ("a;=1", "a;=1"), ("a;'=1", "a;'=1"), ("'t Zusje", "'t Zusje")],
+    [
+        ("'=1", "=1"),
+        ("' =1", "=1"),
+        ("''=1", "''=1"),
+        ("a;=1", "a;=1"),
+        ("a;'=1", "a;'=1"),
+        ("'t Zusje", "'t Zusje"),
+    ],
 )
 def test_export_that_escaped_only_the_start_of_a_cell_is_imported(cell, expected):
     assert import_note(f'"name","note"\r\n"Savoy","{cell}"\r\n') == expected
