@@ -40,6 +40,19 @@ def test_place_named_total_is_kept(line):
 
 
 @pytest.mark.parametrize(
+    ("header", "line"),
+    [
+        ("Name,Lat,Lng", "Total,48.8566,2.3522"),
+        ("Name,Rating,Visited", "Total,4,2025-03-14"),
+        ("Name,Added", "Total,14.3.2025"),
+        ("Name,URL", "Total,https://maps.google.com/?cid=1"),
+    ],
+)
+def test_place_named_total_is_kept_with_a_position_date_or_link(header, line):
+    assert [row.name for row in parse_lines(header, line).rows] == ["Total"]
+
+
+@pytest.mark.parametrize(
     ("header", "line", "expected"),
     [
         ("Name,Price,Order", "Savoy,high,Vorschmack", "Price: high\nOrder: Vorschmack"),
@@ -48,6 +61,9 @@ def test_place_named_total_is_kept(line):
         ("Name,Cuisine", "Savoy,Karelian", "Cuisine: Karelian"),
         ("Name,Status", "Savoy,Booked", "Status: Booked"),
         ("Name,", "Savoy,Top floor", "Top floor"),
+        ("Price,Name", "90,Savoy", "Price: 90"),
+        ("#,Name", "1,Savoy", None),
+        (",Name", "0,Savoy", None),
         ("Name,Order", ",Vorschmack", "Order: Vorschmack"),
         ("No.,Name,Cuisine,Status,Price", "1,Savoy,Pizza,visited,n/a", None),
         ("name,icon", "Savoy,generic", None),

@@ -16,6 +16,7 @@ _SUMMARY_LABEL = re.compile(
 _UNIT = re.compile(r"[(\[].{1,12}[)\]]")
 _LETTER = re.compile(r"[^\W\d_]")
 _DIGIT = re.compile(r"\d")
+_NUMERIC_DATE = re.compile(r"\d{1,4}([-./])\d{1,2}\1\d{1,4}")
 
 
 def get_name(record: Record) -> str:
@@ -35,11 +36,19 @@ def is_blank_record(record: Record) -> bool:
 
 
 def is_summary_record(record: Record) -> bool:
-    """Whether the row is a label such as "Total" and numbers. A place would have other text."""
+    """Whether the row is a label such as "Total" and numbers, and not a place of that name."""
     values = record.list_values()
     texts = [value for value in values if _LETTER.search(value)]
-    is_labeled = len(texts) == 1 and _SUMMARY_LABEL.fullmatch(texts[0]) is not None
-    return is_labeled and get_name(record) in ("", texts[0]) and any(map(_DIGIT.search, values))
+    if len(texts) != 1 or not _SUMMARY_LABEL.fullmatch(texts[0]):
+        return False
+    if get_name(record) and (get_name(record) != texts[0] or _has_position_or_date(record)):
+        return False
+    return any(map(_DIGIT.search, values))
+
+
+def _has_position_or_date(record: Record) -> bool:
+    dates = [record.get_cell(Column.VISITED), record.get_cell(Column.SAVED)]
+    return bool(record.get_cell(Column.LATITUDE)) or any(map(_NUMERIC_DATE.match, dates))
 
 
 def format_extra_text(table: CsvTable, record: Record) -> str | None:

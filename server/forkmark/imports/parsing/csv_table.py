@@ -22,6 +22,8 @@ DELIMITERS = ",;\t|"
 MAX_PREAMBLE_LINE_COUNT = 50
 MAX_HEADER_LINE_LENGTH = 2_000
 _EXCEL_DELIMITER_HINT = re.compile(r"\A\"?sep=.\"?\n", re.IGNORECASE)
+# pandas and R write no header above their row numbers.
+_ROW_NUMBER_HEADER = re.compile(r"(#|№|no?|nr|num|number|row|index|id)?\.?", re.IGNORECASE)
 
 
 class Record(NamedTuple):
@@ -114,8 +116,7 @@ def _read_rows(lines: Iterator[str], header: _Header) -> Iterator[tuple[int, lis
 def _create_record(line_number: int, cells: list[str], header: _Header) -> Record:
     values = {index: cell for index, cell in enumerate(cells) if cell}
     known_cells = {column: values.pop(index, "") for column, index in header.columns.items()}
-    # A number in an unknown first column is the row's number.
-    if values.get(0, "").isdigit():
+    if values.get(0, "").isdigit() and _ROW_NUMBER_HEADER.fullmatch(header.cells[0]):
         del values[0]
     extra_cells = [(header.cells[index], value) for index, value in values.items()]
     return Record(line_number, known_cells, extra_cells)
