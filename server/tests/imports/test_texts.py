@@ -4,7 +4,7 @@ import pytest
 
 from forkmark.imports.limits import MAX_IMPORTED_TEXT_LENGTH
 from forkmark.schemas import MAX_NOTE_LENGTH
-from tests.imports.helpers import create_long_text, create_review_json
+from tests.imports.helpers import create_archive, create_long_text, create_review_json
 from tests.lists.factories import create_list
 
 MAX_TEXT_LENGTH = MAX_NOTE_LENGTH + MAX_IMPORTED_TEXT_LENGTH
@@ -117,3 +117,13 @@ async def test_description_is_kept_when_the_list_exists(
     await importer.import_file("Best first\nTitle,Note,URL\nZyx,,", "Trip.csv")
 
     assert sorted(item["description"] for item in await user.list_items("/lists")) == expected
+
+
+async def test_description_of_an_empty_list_is_kept_when_the_list_exists(importer, user):
+    await create_list(user, name="Trip", description="Mine", visibility="private")
+    files = {"Trip.csv": "Best first\nTitle,Note,URL\n", "Other.csv": "Name\nZyx"}
+
+    await importer.import_file(create_archive(files), "takeout.zip")
+
+    [place_list] = await user.list_items("/lists")
+    assert place_list["description"] == "Mine\n\nBest first"

@@ -44,7 +44,7 @@ class ListWriter:
                 rule_tag_ids = [tag_ids.get(key, uuid4()) for key in source.smart_rules.tag_ids]
                 rules = source.smart_rules.model_copy(update={"tag_ids": rule_tag_ids})
                 await self._write_smart_list(source, rules)
-            elif source.is_empty and not await self._lock_matching_lists(source):
+            elif source.is_empty and not await self._merge_description(source):
                 await self._add_list(source)
             elif self._items[source.key]:
                 await self._write_items(source, self._items[source.key])
@@ -84,22 +84,29 @@ class ListWriter:
             return
         await self._add_list(source, rules)
 
+    async def _merge_description(self, source: SourceList) -> list[PlaceList]:
+        """Append `source.description` to the matching lists, and return those that now hold it."""
+        description = source.description or ""
+        merged_lists = []
+        for place_list in await self._lock_matching_lists(source):
+            if contains_text(place_list.description, description):
+                merged_lists.append(place_list)
+            elif await self._has_same_viewers(place_list, source) and append_to_field(
+                place_list, "description", description
+            ):
+                place_list.updated_at = self._now
+                await announce_list_change(self._session, place_list)
+                merged_lists.append(place_list)
+        return merged_lists
+
     async def _write_items(self, source: SourceList, items: dict[UUID, SourceListItem]) -> None:
         """Fill the matching lists that have the same viewers, then create lists for the rest."""
         open_lists = []
-        for place_list in await self._lock_matching_lists(source):
-            has_same_visibility = place_list.visibility == source.visibility
-            is_open = has_same_visibility and await self._has_no_members(place_list)
-            if source.description and not contains_text(place_list.description, source.description):
-                if not (is_open and append_to_field(place_list, "description", source.description)):
-                    # A new list keeps the description.
-                    continue
-                place_list.updated_at = self._now
-                await announce_list_change(self._session, place_list)
+        for place_list in await self._merge_description(source):
             query = select(ListItem.place_id, ListItem.position).filter_by(list_id=place_list.id)
             positions = dict((await self._session.exec(query)).all())
             items = {key: item for key, item in items.items() if key not in positions}
-            if is_open:
+            if await self._has_same_viewers(place_list, source):
                 open_lists.append((place_list, list(positions.values())))
         pending_items = sorted(items.items(), key=lambda entry: entry[1].position)
         while pending_items:
@@ -113,7 +120,9 @@ class ListWriter:
                 )
                 pending_items = pending_items[free_count:]
 
-    async def _has_no_members(self, place_list: PlaceList) -> bool:
+    async def _has_same_viewers(self, place_list: PlaceList, source: SourceList) -> bool:
+        if place_list.visibility != source.visibility:
+            return False
         query = select(ListMember.user_id).filter_by(list_id=place_list.id)
         return (await self._session.exec(query)).first() is None
 
