@@ -23,6 +23,17 @@ const IMPERIAL_RADII_METERS = [152, 322, 483, 644, 805, 966];
 const MIN_RELIABLE_RADIUS_METERS = 200;
 const DELAYS_DAYS = [1, 2, 3, 4, 5, 6, 7];
 
+/** Returns the locale's presets, with `storedRadius` if it was chosen in other units. */
+function listRadiusOptions(storedRadius: number): number[] {
+  const presets = isImperialLocale()
+    ? IMPERIAL_RADII_METERS
+    : METRIC_RADII_METERS;
+  const hasPreset = presets.some(
+    radius => formatDistance(radius) === formatDistance(storedRadius),
+  );
+  return hasPreset ? presets : [...presets, storedRadius].sort((a, b) => a - b);
+}
+
 interface ReminderRowsProps {
   settings: NotificationSettings;
   onChange: (changes: Partial<NotificationSettings>) => void;
@@ -84,18 +95,14 @@ function NearbyRows({settings, onChange}: ReminderRowsProps) {
   }
 
   function openRadiusMenu() {
-    const radii = isImperialLocale()
-      ? IMPERIAL_RADII_METERS
-      : METRIC_RADII_METERS;
     openActionMenu({
       title: t('reminders.nearby.radius'),
-      actions: radii.map(radius => ({
+      actions: listRadiusOptions(settings.nearby_radius_m).map(radius => ({
         label: formatDistance(radius),
         description:
           radius < MIN_RELIABLE_RADIUS_METERS
             ? t('reminders.nearby.smallRadius')
             : undefined,
-        // The stored radius may have been chosen in other units.
         isSelected: formatDistance(radius) === distance,
         onPress: () => onChange({nearby_radius_m: radius}),
       })),

@@ -122,6 +122,30 @@ it.each([
   },
 );
 
+it.each([
+  ['en-US', 100, '330 ft'],
+  ['en-US', 200, '0.1 mi'],
+  ['en-US', 300, '0.2 mi'],
+  ['en-IE', 483, '480 m'],
+])(
+  'selects one distance in %s for a stored radius of %d m',
+  async (locale, radius, expectedLabel) => {
+    jest
+      .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+      .mockReturnValue({locale});
+    await renderSettings({
+      settings: {nearby_enabled: true, nearby_radius_m: radius},
+    });
+
+    await pressControl(/^Distance/);
+
+    expect(screen.getByRole('button', {selected: true})).toHaveTextContent(
+      expectedLabel,
+      {exact: false},
+    );
+  },
+);
+
 it('stores the chosen delay', async () => {
   const {data} = await renderSettings({settings: {review_enabled: true}});
 
