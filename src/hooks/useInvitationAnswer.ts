@@ -1,4 +1,4 @@
-import {useQueryClient} from '@tanstack/react-query';
+import {useQueryClient, type QueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
 import {
@@ -6,15 +6,29 @@ import {
   type AnswerPayload,
 } from '../sync/lists/memberOperations';
 import {NOTIFICATIONS_QUERY_KEY} from '../sync/social/queryKeys';
+import {hasUnsentReadMark} from '../sync/social/socialOperations';
 import type {InvitationAnswer} from '../types/lists';
 import {useOperations} from './useSyncStatus';
+
+async function refetchNotifications(queryClient: QueryClient): Promise<void> {
+  const queryKey = NOTIFICATIONS_QUERY_KEY;
+  await queryClient.invalidateQueries({queryKey});
+  // A query that was disabled until this render starts its own request, after the call above.
+  await queryClient.refetchQueries(
+    {queryKey, fetchStatus: 'fetching'},
+    {cancelRefetch: false},
+  );
+}
 
 /** The answer to `listId`'s invitation, from when it is queued until the notifications show it. */
 export function useInvitationAnswer(
   listId: string,
 ): InvitationAnswer | undefined {
   const queryClient = useQueryClient();
-  const operation = useOperations().find(
+  const operations = useOperations();
+  // The notification queries are disabled while a read mark is unsent.
+  const canRefetch = !hasUnsentReadMark(operations);
+  const operation = operations.find(
     ({type, entityIds}) =>
       type === answerInvitationOperation.type && entityIds.includes(listId),
   );
@@ -25,12 +39,12 @@ export function useInvitationAnswer(
   useEffect(() => {
     if (queuedAnswer) {
       setLastAnswer(queuedAnswer);
-    } else if (lastAnswer) {
-      void queryClient
-        .invalidateQueries({queryKey: NOTIFICATIONS_QUERY_KEY})
-        .then(() => setLastAnswer(undefined));
+    } else if (lastAnswer && canRefetch) {
+      void refetchNotifications(queryClient).then(() =>
+        setLastAnswer(undefined),
+      );
     }
-  }, [queryClient, queuedAnswer, lastAnswer]);
+  }, [queryClient, queuedAnswer, lastAnswer, canRefetch]);
 
   return queuedAnswer ?? lastAnswer;
 }

@@ -193,6 +193,24 @@ describe('an invitation', () => {
     await waitFor(() => expect(screen.queryByLabelText('Unread')).toBeNull());
   });
 
+  it.each([
+    ['its read mark is sent', 'POST /notifications/{id}/read'],
+    ['the history is read again', 'GET /notifications'],
+  ])('keeps showing the sent answer until %s', async (_, route) => {
+    const {server, setOnline} = await renderInvitation();
+    await screen.findByText('Accept');
+    await setOnline(false);
+    await pressControl(/^Accept/);
+    server.requests.length = 0;
+    const releaseResponse = server.delayNextResponse(route);
+
+    await setOnline(true);
+    await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
+
+    expect(screen.getByText('Accepted the invitation')).toBeVisible();
+    await act(async () => releaseResponse());
+  });
+
   it('opens a preview that becomes editable once it is accepted', async () => {
     await renderInvitation();
     await pressControl(/invited you to/);
