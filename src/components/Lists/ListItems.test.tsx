@@ -145,6 +145,17 @@ describe('adding places', () => {
     expect(server.savedPlaces.size).toBe(0);
   });
 
+  it('shows one offline notice when the search fails', async () => {
+    const {setOnline} = await renderListDetail(createList());
+    await pressControl('Add places');
+    await setOnline(false);
+
+    await enterText(/Search your places/, 'dor');
+
+    await screen.findByRole('button', {name: 'Retry'});
+    expect(screen.getAllByText(/^You’re offline/)).toHaveLength(1);
+  });
+
   it('starts a new list with the place from Place Detail', async () => {
     const {lists} = await renderAppWithLists([], {
       savedPlaces: [createSavedPlace({place})],

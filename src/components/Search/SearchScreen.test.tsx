@@ -172,6 +172,16 @@ describe('offline', () => {
     expect(await screen.findByText('Ekberg')).toBeVisible();
   });
 
+  it('shows one offline notice', async () => {
+    const {setOnline} = await renderSearch();
+    await setOnline(false);
+
+    await searchFor('ekb');
+
+    await screen.findByText(/^Search needs a connection/);
+    expect(screen.getAllByText(/^You’re offline/)).toHaveLength(1);
+  });
+
   it("finds the user's saved places", async () => {
     const {setOnline} = await renderSearch({
       savedPlaces: [createSavedPlace({place: ekberg})],

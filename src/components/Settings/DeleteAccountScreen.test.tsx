@@ -42,6 +42,14 @@ it('says that it needs a connection', async () => {
   expect(screen.getByRole('button', {name: SUBMIT_LABEL})).toBeDisabled();
 });
 
+it('shows one offline notice', async () => {
+  const {setOnline} = await renderDeletion();
+
+  await setOnline(false);
+
+  expect(screen.getAllByText(/^You’re offline/)).toHaveLength(1);
+});
+
 it('shows a failure and keeps the user signed in', async () => {
   const {server, platform} = await renderDeletion();
   server.refuseNext('DELETE /me', 503, 'unavailable', 'Try again soon.');

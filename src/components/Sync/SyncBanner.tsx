@@ -16,7 +16,14 @@ import {createStyles} from '../../theme';
 import {Banner} from '../shared';
 import {useRefusedToastDismissal} from './useRefusedToastDismissal';
 
-const ROUTES_WITH_OFFLINE_BANNER = ['Map', 'ListMap'];
+// These screens show their own notice, which the banner would duplicate.
+const ROUTES_WITH_OFFLINE_NOTICE = [
+  'AddListPlaces',
+  'DeleteAccount',
+  'ListMap',
+  'Map',
+  'Search',
+];
 
 function subscribeToNavigation(listener: () => void): () => void {
   return navigationRef.addListener('state', listener);
@@ -43,7 +50,7 @@ function useBannerProps(): ComponentProps<typeof Banner> | null {
     onPress: () => navigationRef.navigate('UnsentChanges'),
   };
 
-  if (!isOnline && ROUTES_WITH_OFFLINE_BANNER.includes(routeName)) {
+  if (!isOnline && ROUTES_WITH_OFFLINE_NOTICE.includes(routeName)) {
     return null;
   }
   if (!isOnline) {
