@@ -52,6 +52,15 @@ export function useUnreadCount(): number | undefined {
   }).data;
 }
 
+function getCachedNotifications(
+  queryClient: QueryClient,
+): NotificationResponse[] {
+  const history = queryClient.getQueryData<InfiniteData<NotificationPage>>(
+    notificationHistoryQuery.queryKey,
+  );
+  return history?.pages.flatMap(({items}) => items) ?? [];
+}
+
 function markCachedNotificationsRead(
   queryClient: QueryClient,
   isMatch: (notification: NotificationResponse) => boolean,
@@ -81,14 +90,27 @@ export function useNotificationWrites() {
     await engine.enqueue(write);
   }
 
+  async function markRead(notificationId: string): Promise<void> {
+    await enqueueReadMark(createWrite(markReadOperation, {notificationId}));
+    markCachedNotificationsRead(queryClient, ({id}) => id === notificationId);
+    queryClient.setQueryData<number>(
+      unreadCountQuery.queryKey,
+      count => count && count - 1,
+    );
+  }
+
   return {
-    async markRead(notificationId: string) {
-      await enqueueReadMark(createWrite(markReadOperation, {notificationId}));
-      markCachedNotificationsRead(queryClient, ({id}) => id === notificationId);
-      queryClient.setQueryData<number>(
-        unreadCountQuery.queryKey,
-        count => count && count - 1,
+    markRead,
+
+    /** Does nothing if the cached history has no unread invitation to `listId`. */
+    async markInvitationRead(listId: string) {
+      const invitation = getCachedNotifications(queryClient).find(
+        ({type, list, read_at}) =>
+          type === 'list_invite' && list?.id === listId && read_at === null,
       );
+      if (invitation) {
+        await markRead(invitation.id);
+      }
     },
 
     async markAllRead(newest: NotificationResponse) {

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useInvitationAnswer} from '../../hooks/useInvitationAnswer';
 import {useListWrites} from '../../hooks/useListWrites';
+import {useNotificationWrites} from '../../hooks/useNotifications';
 import {spacing} from '../../theme';
 import type {InvitationAnswer, PlaceList} from '../../types/lists';
 import {Button, ContextLine, showSaveFailure} from '../shared';
@@ -11,18 +12,21 @@ const ANSWERS: InvitationAnswer[] = ['accept', 'decline'];
 
 interface InvitationButtonsProps {
   list: Pick<PlaceList, 'id' | 'name'>;
-  onAnswer: (answer: InvitationAnswer) => void;
+  onAnswer?: (answer: InvitationAnswer) => void;
 }
 
 /** Accept and Decline, or the answer while it is pending. */
 export function InvitationButtons({list, onAnswer}: InvitationButtonsProps) {
   const {t} = useTranslation();
   const {answerInvitation} = useListWrites();
+  const {markInvitationRead} = useNotificationWrites();
   const pendingAnswer = useInvitationAnswer(list.id);
 
   async function submitAnswer(answer: InvitationAnswer) {
     await answerInvitation(list, answer);
-    onAnswer(answer);
+    // An invitation can be answered offline, long before the server marks it read.
+    await markInvitationRead(list.id);
+    onAnswer?.(answer);
   }
 
   if (pendingAnswer) {

@@ -12,6 +12,7 @@ import {
   createNotification,
   createProfile,
 } from '../../../test/socialFactories';
+import {navigationRef} from '../../navigation/navigationRef';
 import {toListPreview} from '../../utils/lists';
 
 const UNAVAILABLE = 'This list isn’t available';
@@ -209,6 +210,21 @@ describe('an invitation', () => {
 
     expect(screen.getByText('Accepted the invitation')).toBeVisible();
     await act(async () => releaseResponse());
+  });
+
+  it('marks its notification read when it is answered offline in List detail', async () => {
+    const {list, setOnline} = await renderInvitation();
+    await screen.findByLabelText('Unread');
+    await act(async () =>
+      navigationRef.navigate('ListDetail', {listId: list.id}),
+    );
+    await screen.findByText('Aito');
+    await setOnline(false);
+
+    await pressControl(/^Decline/);
+
+    await screen.findByText(/invited you to/);
+    await waitFor(() => expect(screen.queryByLabelText('Unread')).toBeNull());
   });
 
   it('opens a preview that becomes editable once it is accepted', async () => {

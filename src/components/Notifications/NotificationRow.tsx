@@ -30,14 +30,10 @@ export function NotificationRow({notification}: NotificationProps) {
   const {type, actor, place, list, resolution} = notification;
   const isUnread = notification.read_at === null;
 
-  function markNotificationRead() {
+  function openNotification() {
     if (isUnread) {
       markRead(notification.id).catch(showSaveFailure);
     }
-  }
-
-  function openNotification() {
-    markNotificationRead();
     openNotificationTarget(notification);
   }
 
@@ -77,12 +73,7 @@ export function NotificationRow({notification}: NotificationProps) {
         </View>
         {!isLargeText && status}
       </Touchable>
-      {resolution === null && (
-        <AnswerButtons
-          notification={notification}
-          onInvitationAnswer={markNotificationRead}
-        />
-      )}
+      {resolution === null && <AnswerButtons notification={notification} />}
     </View>
   );
 }
@@ -102,26 +93,14 @@ function NotificationIcon({notification: {type, actor}}: NotificationProps) {
   );
 }
 
-interface AnswerButtonsProps extends NotificationProps {
-  /** An invitation can be answered offline, long before the server marks it read. */
-  onInvitationAnswer: () => void;
-}
-
-function AnswerButtons({
-  notification: {type, actor, list},
-  onInvitationAnswer,
-}: AnswerButtonsProps) {
+function AnswerButtons({notification: {type, actor, list}}: NotificationProps) {
   const styles = useStyles();
   const style = [styles.buttons, !useIsLargeText() && styles.belowMessage];
 
   if (type === 'list_invite' && list !== null) {
     return (
       <View style={style}>
-        <InvitationButtons
-          key={list.id}
-          list={list}
-          onAnswer={onInvitationAnswer}
-        />
+        <InvitationButtons key={list.id} list={list} />
       </View>
     );
   }
