@@ -23,7 +23,8 @@ export function PersonRow({
   ...rowProps
 }: PersonRowProps) {
   const styles = useStyles();
-  const isStacked = useIsLargeText() || isActionBelow;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || isActionBelow;
 
   return (
     <View style={hasDivider && styles.divider}>
@@ -34,7 +35,11 @@ export function PersonRow({
         hasDivider={false}
         {...rowProps}
       />
-      {isStacked && !!action && <View style={styles.action}>{action}</View>}
+      {isStacked && !!action && (
+        <View style={[styles.action, !isLargeText && styles.belowName]}>
+          {action}
+        </View>
+      )}
     </View>
   );
 }
@@ -43,8 +48,8 @@ const useStyles = createStyles(({colors}) => ({
   divider: {borderBottomWidth: 1, borderBottomColor: colors.border},
   action: {
     alignItems: 'flex-start',
-    paddingLeft: spacing.gutter + AVATAR_SIZE + spacing.md,
-    paddingRight: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
+  belowName: {marginLeft: AVATAR_SIZE + spacing.md},
 }));

@@ -1,21 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useIsLargeText} from '../../theme';
 import {Card, IconTile, ListRow} from '../shared';
 
 /** The entry point on Social. */
 export function RecommendationsCard() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={
-          !isLargeText && <IconTile icon="silverware-fork-knife" size={42} />
-        }
+        leading={<IconTile icon="silverware-fork-knife" size={42} />}
         title={t('recommendations.title')}
         subtitle={t('recommendations.subtitle')}
         hasDivider={false}

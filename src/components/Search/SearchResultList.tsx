@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {SearchArea} from '../../hooks/useSearchArea';
-import {spacing, useIsLargeText} from '../../theme';
+import {spacing} from '../../theme';
 import type {Place} from '../../types/models';
 import {openAddPlaceSheet} from '../CustomPlace/CustomPlaceSheet';
 import {AppText, IconTile, ItemList, ListRow, Touchable} from '../shared';
@@ -26,7 +26,6 @@ export function SearchResultList({
 }: SearchResultListProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
 
   return (
     <ItemList
@@ -44,11 +43,7 @@ export function SearchResultList({
             subtitle={
               text ? t('search.addNamed', {text}) : t('search.addYourself')
             }
-            leading={
-              !isLargeText && (
-                <IconTile icon="map-marker-plus-outline" size={42} />
-              )
-            }
+            leading={<IconTile icon="map-marker-plus-outline" size={42} />}
             onPress={() =>
               openAddPlaceSheet({name: text, mapCenter: area.origin})
             }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useProAccess} from '../../hooks/useProAccess';
 import {useSmartListMatches, type SmartList} from '../../hooks/useSmartLists';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import {
   AppText,
   Card,
@@ -79,11 +79,13 @@ function CardLayout({
   onPress,
   children,
 }: CardLayoutProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card style={styles.card} onPress={onPress}>
-      <IconTile icon="auto-fix" tone={tone} size={58} />
+      {!isLargeText && <IconTile icon="auto-fix" tone={tone} size={58} />}
       <View style={styles.lines}>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

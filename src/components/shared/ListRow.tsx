@@ -13,7 +13,7 @@ interface ListRowProps {
   /** A line below the subtitle, usually a ContextLine. */
   context?: ReactNode;
   icon?: IconName;
-  /** Replaces the icon tile, for example with an Avatar. */
+  /** Replaces the icon tile, for example with an Avatar. Large text hides both. */
   leading?: ReactNode;
   /** Secondary text on the right, such as the current setting. */
   value?: string;
@@ -59,13 +59,13 @@ export function ListRow({
       {value}
     </AppText>
   );
+  const iconTile = icon && (
+    <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />
+  );
   const hasIndicator = onPress && trailing === undefined && !action;
   const content = (
     <>
-      {leading ??
-        (icon && !isLargeText && (
-          <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />
-        ))}
+      {!isLargeText && (leading ?? iconTile)}
       <View style={styles.lines}>
         <AppText
           variant="rowTitle"
