@@ -4,12 +4,12 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Float, text
-from sqlmodel import case, col, func, not_, select
+from sqlalchemy import BindParameter, Float, text
+from sqlmodel import bindparam, case, col, func, not_, select
 
 from forkmark.database import Session
 from forkmark.errors import NotFoundError
-from forkmark.friends.visibility import select_friend_ids
+from forkmark.friends.visibility import VIEWER_ID, select_friend_ids
 from forkmark.places.areas import disable_plan_reuse, is_within_bounds
 from forkmark.places.geo import DISTANCE_SQL, Position, get_circle_bounds
 from forkmark.places.models import Place
@@ -31,6 +31,21 @@ MIN_OVERLAP_COUNT = 2
 _SCORE = score_save()
 # An aggregate, so that it is computed for the saved places only and not for all in the area.
 _DISTANCE_M = func.min(text(DISTANCE_SQL), type_=Float)
+_BEST_SCORE_FIRST = func.sum(_SCORE).desc()
+_MEAN_RATING = func.coalesce(func.avg(TEN_POINT_RATING).filter(_SCORE != 0), 0)
+_BEST_RATING_FIRST = case((func.sum(_SCORE) > 0, _MEAN_RATING), else_=-1).desc()
+
+_USER_IDS: BindParameter[UUID] = bindparam("user_ids", expanding=True)
+_FRIEND_NAMES = select(User.id, func.split_part(User.display_name, " ", 1)).where(
+    col(User.id).in_(_USER_IDS), col(User.id).in_(select_friend_ids(VIEWER_ID))
+)
+_SCORED_SAVES = (
+    select(SavedPlace, Place, _SCORE)
+    .join(Place)
+    .where(
+        col(SavedPlace.user_id).in_(_USER_IDS), col(SavedPlace.place_id).in_(bindparam("place_ids"))
+    )
+)
 
 
 async def recommend_places(
@@ -50,11 +65,7 @@ async def recommend_places(
 
 async def _get_friend_names(session: Session, viewer: User, ids: set[UUID]) -> dict[UUID, str]:
     """First names by user id. Raises unless every id is a friend's."""
-    result = await session.exec(
-        select(User.id, func.split_part(User.display_name, " ", 1)).where(
-            col(User.id).in_(ids), col(User.id).in_(select_friend_ids(viewer.id))
-        )
-    )
+    result = await session.exec(_FRIEND_NAMES, params={"viewer_id": viewer.id, "user_ids": [*ids]})
     names = dict(result.all())
     if len(names) != len(ids):
         raise NotFoundError("user_not_found", "Someone in this group isn’t your friend.")
@@ -65,21 +76,18 @@ async def _rank_places(
     session: Session, member_ids: list[UUID], query: RecommendationQuery, *, is_by_rating: bool
 ) -> Sequence[UUID]:
     """The best open places in the area that someone supports, the nearer first among equals."""
-    score = func.sum(_SCORE)
-    rank = case((score > 0, func.avg(TEN_POINT_RATING)), else_=-1) if is_by_rating else score
     bounds = get_circle_bounds(Position(query.lat, query.lng), query.radius_m)
     statement = (
         select(Place.id)
         .join(SavedPlace)
         .where(
             col(SavedPlace.user_id).in_(member_ids),
-            _SCORE != 0,
             not_(col(Place.is_closed)),
             is_within_bounds(bounds),
         )
         .group_by(col(Place.id))
         .having(func.max(_SCORE) > 0, query.radius_m >= _DISTANCE_M)
-        .order_by(func.coalesce(rank, 0).desc(), _DISTANCE_M)
+        .order_by(_BEST_RATING_FIRST if is_by_rating else _BEST_SCORE_FIRST, _DISTANCE_M)
         .limit(MAX_RECOMMENDATION_COUNT)
     )
     if query.category:
@@ -90,11 +98,7 @@ async def _rank_places(
 async def _explain_places(
     session: Session, viewer: User, names: dict[UUID, str], place_ids: Sequence[UUID]
 ) -> list[Recommendation]:
-    saves = await session.exec(
-        select(SavedPlace, Place, _SCORE)
-        .join(Place)
-        .where(col(SavedPlace.user_id).in_(names), col(SavedPlace.place_id).in_(place_ids))
-    )
+    saves = await session.exec(_SCORED_SAVES, params={"user_ids": [*names], "place_ids": place_ids})
     places_by_id: dict[UUID, Place] = {}
     opinions_by_place_id: dict[UUID, list[Opinion]] = defaultdict(list)
     for save, place, score in saves:
