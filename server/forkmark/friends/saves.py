@@ -5,8 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Subquery
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlmodel import ARRAY, Text, Uuid, any_, cast, col, func, literal, select
+from sqlmodel import Text, cast, col, func, select
 
+from forkmark.conditions import is_any_of
 from forkmark.database import Session
 from forkmark.friends.schemas import (
     FriendContext,
@@ -85,12 +86,12 @@ async def read_place_contexts(
 async def read_map_places(session: Session, viewer_id: UUID, bounds: MapBounds) -> Sequence[str]:
     """The places within `bounds` that the most friends have saved."""
     # As values, from which the planner can tell how many saves these friends have.
-    friend_ids = literal(await list_friend_ids(session, viewer_id), ARRAY(Uuid))
+    friend_ids = await list_friend_ids(session, viewer_id)
     await disable_plan_reuse(session)
     places_within_bounds = select(Place.id).where(is_within_bounds(Bounds(**dict(bounds))))
     summaries = (
         _select_summaries(
-            col(SavedPlace.user_id) == any_(friend_ids),
+            is_any_of(SavedPlace.user_id, friend_ids),
             col(SavedPlace.place_id).in_(places_within_bounds),
         )
         .order_by(func.count().desc(), col(SavedPlace.place_id))

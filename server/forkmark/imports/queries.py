@@ -1,13 +1,12 @@
 """Look-ups that the review and the confirmation share."""
 
 from collections.abc import Iterable
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import Uuid, any_, col, exists, literal, select
+from sqlmodel import col, exists, select
 
+from forkmark.conditions import is_any_of
 from forkmark.database import Session
 from forkmark.imports.models import ImportLink
 from forkmark.places.models import Place
@@ -18,11 +17,6 @@ class Link(NamedTuple):
     place_id: UUID
     is_saved: bool
     is_own_place: bool
-
-
-def is_any_of(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Like `in_`, with one parameter: PostgreSQL takes at most 32,767."""
-    return col(column) == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 async def read_links(session: Session, user_id: UUID, keys: Iterable[UUID]) -> dict[UUID, Link]:

@@ -9,9 +9,10 @@ from uuid import UUID
 from sqlalchemy import Row, select
 from sqlmodel import col
 
+from forkmark.conditions import is_any_of
 from forkmark.database import Session
 from forkmark.imports.models import Import, ImportRow, ImportStatus
-from forkmark.imports.queries import Link, is_any_of, read_links
+from forkmark.imports.queries import Link, read_links
 from forkmark.imports.records import SourceCollections, SourceRow
 from forkmark.imports.schemas import ImportGroup, ImportItem, ImportResponse, ImportSummary
 from forkmark.places.models import Place

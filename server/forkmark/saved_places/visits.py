@@ -38,6 +38,7 @@ async def log_visit(session: Session, user: User, body: VisitCreate) -> SavedPla
     if visit.rating is not None:
         await record_rating_activity(session, saved_place, visit)
     await _apply_visit_change(session, user, saved_place)
+    # After the queries above, so that it is flushed in one UPDATE with the current rating.
     saved_place.status = SavedPlaceStatus.VISITED
     await schedule_review_reminder(session, user, saved_place, body.updated_at)
     return saved_place

@@ -8,11 +8,11 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
+from forkmark.conditions import is_any_of
 from forkmark.database import Session
 from forkmark.errors import InvalidInputError
 from forkmark.imports.limits import MAX_IMPORTED_TEXT_LENGTH
 from forkmark.imports.parsing.errors import quote_value
-from forkmark.imports.queries import is_any_of
 from forkmark.replaced_texts.models import IS_IMPORTED_TEXT, ReplacedText, TextField
 from forkmark.saved_places.models import SavedPlace
 from forkmark.schemas import MAX_NOTE_LENGTH

@@ -8,10 +8,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import func, select
 
 from forkmark.clock import get_current_time
+from forkmark.conditions import is_any_of
 from forkmark.database import Session
 from forkmark.errors import NotFoundError
 from forkmark.imports.models import ImportLink, ImportRow
-from forkmark.imports.queries import is_any_of, read_links
+from forkmark.imports.queries import read_links
 from forkmark.imports.records import SourceRow
 from forkmark.places.models import USER_PROVIDER_PREFIX, Place
 from forkmark.places.visibility import is_place_visible_to

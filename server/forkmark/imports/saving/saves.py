@@ -11,9 +11,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import select
 
 from forkmark.clock import get_current_time
+from forkmark.conditions import is_any_of
 from forkmark.database import Session
 from forkmark.imports.parsing.rows import join_paragraphs
-from forkmark.imports.queries import is_any_of
 from forkmark.imports.records import SourceRow, SourceVisit
 from forkmark.imports.saving.notes import NoteWriter, contains_text, split_text
 from forkmark.imports.saving.places import ResolvedRow
